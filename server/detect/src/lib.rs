@@ -1,0 +1,1 @@
+//! Detection of signature, initials and date fields.

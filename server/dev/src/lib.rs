@@ -1,0 +1,1 @@
+//! Development server with a mail catcher, a push recorder and demo data.

@@ -1,0 +1,1 @@
+//! Simulated photos and scans of the sample forms.

@@ -1,0 +1,1 @@
+//! Words and shapes of photographed and scanned pages.
