@@ -1,0 +1,133 @@
+//! A long-running Tesseract process that recognizes one image after another.
+
+use std::fs::{self, File};
+use std::io::{self, BufRead, BufReader, Read, Write};
+use std::path::Path;
+use std::process::{Child, ChildStdin, ChildStdout, Command, Stdio};
+
+use curbsign_pdf::content::Bounds;
+use image::{GrayImage, Luma};
+use tempfile::TempDir;
+
+use crate::ScanError;
+
+const PROGRAM: &str = "tesseract";
+const LANGUAGE: &str = "eng";
+const IMAGE_FILE_NAME: &str = "image.pgm";
+const SENTINEL_FILE_NAME: &str = "sentinel.pgm";
+const SENTINEL_SIDE_PX: u32 = 16;
+const STDERR_FILE_NAME: &str = "stderr.log";
+const TSV_PAGE_PREFIX: &str = "1\t";
+const TSV_WORD_LEVEL: &str = "5";
+
+/// Checks that Tesseract and its English data are installed. The error names the package.
+pub fn check_tesseract() -> Result<(), ScanError> {
+    check_program(PROGRAM)
+}
+
+fn check_program(program: &str) -> Result<(), ScanError> {
+    let output = Command::new(program)
+        .arg("--list-langs")
+        .output()
+        .map_err(ScanError::TesseractMissing)?;
+    let languages = String::from_utf8_lossy(&output.stdout);
+    if languages.lines().any(|line| line.trim() == LANGUAGE) {
+        Ok(())
+    } else {
+        Err(ScanError::LanguageDataMissing)
+    }
+}
+
+pub struct RecognizedWord {
+    pub text: String,
+    /// In pixels of the recognized image.
+    pub bounds: Bounds,
+}
+
+/// Loads the language model once, which costs about as much as reading a page's captions.
+pub struct Tesseract {
+    process: Child,
+    stdin: ChildStdin,
+    stdout: BufReader<ChildStdout>,
+    directory: TempDir,
+}
+
+impl Tesseract {
+    pub fn spawn() -> Result<Self, ScanError> {
+        let directory = TempDir::with_prefix("curbsign-ocr-")?;
+        let sentinel = GrayImage::from_pixel(SENTINEL_SIDE_PX, SENTINEL_SIDE_PX, Luma([u8::MAX]));
+        write_pgm(&directory.path().join(SENTINEL_FILE_NAME), &sentinel)?;
+        let mut process = Command::new(PROGRAM)
+            .args([
+                "stdin", "stdout", "-l", LANGUAGE, "--psm", "6", "--dpi", "300",
+            ])
+            .args(["-c", "stream_filelist=1", "-c", "tessedit_create_tsv=1"])
+            .env("OMP_THREAD_LIMIT", "1")
+            .current_dir(&directory)
+            .stdin(Stdio::piped())
+            .stdout(Stdio::piped())
+            .stderr(File::create(directory.path().join(STDERR_FILE_NAME))?)
+            .spawn()
+            .map_err(ScanError::TesseractMissing)?;
+        Ok(Self {
+            stdin: process.stdin.take().expect("stdin is piped"),
+            stdout: BufReader::new(process.stdout.take().expect("stdout is piped")),
+            process,
+            directory,
+        })
+    }
+
+    /// The TSV output has no end-of-image marker, so a blank sentinel image follows `image`, and
+    /// the sentinel's page row ends the result.
+    pub fn recognize_words(&mut self, image: &GrayImage) -> Result<Vec<RecognizedWord>, ScanError> {
+        write_pgm(&self.directory.path().join(IMAGE_FILE_NAME), image)?;
+        writeln!(self.stdin, "{IMAGE_FILE_NAME}\n{SENTINEL_FILE_NAME}")?;
+        let mut words = Vec::new();
+        let mut has_seen_page_row = false;
+        for row in self.stdout.by_ref().lines() {
+            let row = row?;
+            if row.starts_with(TSV_PAGE_PREFIX) {
+                if has_seen_page_row {
+                    return Ok(words);
+                }
+                has_seen_page_row = true;
+            }
+            words.extend(parse_word_row(&row));
+        }
+        let stderr = fs::read_to_string(self.directory.path().join(STDERR_FILE_NAME))?;
+        Err(ScanError::TesseractEnded { stderr })
+    }
+}
+
+impl Drop for Tesseract {
+    fn drop(&mut self) {
+        // Both calls fail only if the process has already been reaped.
+        let _ = self.process.kill();
+        let _ = self.process.wait();
+    }
+}
+
+fn write_pgm(path: &Path, image: &GrayImage) -> io::Result<()> {
+    let header = format!("P5\n{} {}\n255\n", image.width(), image.height());
+    let mut file = File::create(path)?;
+    file.write_all(header.as_bytes())?;
+    file.write_all(image)
+}
+
+fn parse_word_row(row: &str) -> Option<RecognizedWord> {
+    let columns: Vec<&str> = row.split('\t').collect();
+    let [TSV_WORD_LEVEL, .., left, top, width, height, _, text] = columns[..] else {
+        return None;
+    };
+    let (left, top): (f64, f64) = (left.parse().ok()?, top.parse().ok()?);
+    let word = RecognizedWord {
+        text: text.trim().to_owned(),
+        bounds: Bounds {
+            left,
+            top,
+            right: left + width.parse::<f64>().ok()?,
+            bottom: top + height.parse::<f64>().ok()?,
+        },
+    };
+    (!word.text.is_empty()).then_some(word)
+}
