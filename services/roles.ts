@@ -8,13 +8,12 @@ export type SignerRole = {
 };
 
 const ROLE_NAMES = { buyer: "Buyer", seller: "Seller", other: "Other" };
-const FIRST_COLOR_INDEX = { buyer: 0, seller: 2, other: 4 };
 
 export function formatRole({ role, roleIndex, roleLabel }: SignerRole): string {
   return roleLabel ?? `${ROLE_NAMES[role]} ${roleIndex}`;
 }
 
 export function getRoleColor({ role, roleIndex }: SignerRole): string {
-  const index = (FIRST_COLOR_INDEX[role] + roleIndex - 1) % partyColors.length;
-  return partyColors[index] ?? partyColors[0];
+  const palette = partyColors[role];
+  return palette[(roleIndex - 1) % palette.length] ?? palette[0];
 }
