@@ -34,5 +34,6 @@ pub mod signing;
 pub mod storage;
 pub mod text;
 pub mod token;
+pub mod tracking;
 pub mod web;
 pub mod worker;
