@@ -6,6 +6,7 @@ pub mod auth;
 pub mod backup;
 pub mod clock;
 pub mod config;
+pub mod content_disposition;
 pub mod context;
 pub mod database;
 pub mod dispatch;

@@ -1,1 +1,75 @@
+//! The layers around every route.
 
+mod drain;
+mod headers;
+mod request_log;
+
+use std::any::Any;
+
+use anyhow::anyhow;
+use axum::Router;
+use axum::extract::{DefaultBodyLimit, Request};
+use axum::http::{Extensions, HeaderMap, StatusCode, Version, header};
+use axum::middleware::{Next, from_fn, map_request, map_response_with_state};
+use axum::response::{IntoResponse, Response};
+use tower::ServiceBuilder;
+use tower_http::catch_panic::CatchPanicLayer;
+use tower_http::compression::predicate::SizeAbove;
+use tower_http::compression::{CompressionLayer, Predicate};
+use tower_http::timeout::RequestBodyTimeoutLayer;
+
+use crate::context::AppContext;
+use crate::error::ApiError;
+
+/// Fits a submission with two ink images. Upload routes set their own limit.
+const DEFAULT_MAX_BODY_BYTES: usize = 4 * 1024 * 1024;
+const MIN_COMPRESSED_BYTES: u64 = 1400;
+const COMPRESSIBLE_TYPES: [&str; 4] = ["text/", "application/json", "image/svg", "font/ttf"];
+
+pub fn apply_middleware(router: Router, context: &AppContext) -> Router {
+    let compression = CompressionLayer::new()
+        .compress_when(SizeAbove::new(MIN_COMPRESSED_BYTES).and(is_compressible));
+    router
+        .layer(RequestBodyTimeoutLayer::new(
+            context.config.get_client_timeout(),
+        ))
+        .layer(compression)
+        .layer(CatchPanicLayer::custom(convert_panic))
+        .layer(
+            ServiceBuilder::new()
+                .layer(from_fn(run_to_completion))
+                .layer(from_fn(request_log::log_request))
+                .layer(map_response_with_state(
+                    context.clone(),
+                    headers::add_security_headers,
+                ))
+                .layer(headers::create_cors_layer())
+                .layer(map_request(drain::drain_body_on_drop))
+                .layer(DefaultBodyLimit::max(DEFAULT_MAX_BODY_BYTES)),
+        )
+}
+
+/// Runs a mutating request in its own task. A disconnect would otherwise cancel the handler
+/// between two steps, such as storing a file and committing the row that names it.
+async fn run_to_completion(request: Request, next: Next) -> Response {
+    if request.method().is_safe() {
+        return next.run(request).await;
+    }
+    tokio::spawn(next.run(request))
+        .await
+        .unwrap_or_else(|error| ApiError::from(anyhow!(error)).into_response())
+}
+
+fn convert_panic(_: Box<dyn Any + Send>) -> Response {
+    ApiError::from(anyhow!("the handler panicked")).into_response()
+}
+
+fn is_compressible(_: StatusCode, _: Version, headers: &HeaderMap, _: &Extensions) -> bool {
+    headers
+        .get(header::CONTENT_TYPE)
+        .is_some_and(|content_type| {
+            COMPRESSIBLE_TYPES
+                .iter()
+                .any(|prefix| content_type.as_bytes().starts_with(prefix.as_bytes()))
+        })
+}
