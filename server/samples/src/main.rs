@@ -24,7 +24,10 @@ fn main() -> Result<()> {
         ("purchase-offer-30.pdf", create_purchase_offer(30)),
         ("amendment.pdf", create_amendment()),
         ("disclosure.pdf", create_disclosure()),
-        ("representation-agreement.pdf", create_representation_agreement()),
+        (
+            "representation-agreement.pdf",
+            create_representation_agreement(),
+        ),
         ("no-fields.pdf", create_document_without_fields()),
     ];
     for (file_name, bytes) in files {

@@ -1,15 +1,18 @@
 //! The words and shapes of a page: the input of field detection.
 
-use crate::PageSize;
+mod bounds;
+mod collector;
+mod extractor;
+mod paths;
+mod rules;
+mod words;
 
-/// A rectangle in points, from the top left of the displayed page.
-#[derive(Clone, Copy, Debug, PartialEq)]
-pub struct Bounds {
-    pub left: f64,
-    pub top: f64,
-    pub right: f64,
-    pub bottom: f64,
-}
+pub use bounds::Bounds;
+pub use extractor::ContentExtractor;
+pub use rules::merge_rules;
+pub use words::group_into_lines;
+
+use crate::PageSize;
 
 #[derive(Clone, Debug)]
 pub struct Word {

@@ -27,7 +27,10 @@ const CLAUSES: &[Clause] = &[
 /// which the sellers reject it, applies only later.
 pub fn create_amendment() -> Vec<u8> {
     let mut layout = PageLayout::new(FORM_NAME, 1, 1);
-    layout.add_title(FORM_NAME, "The parties agree to change their accepted offer as follows.");
+    layout.add_title(
+        FORM_NAME,
+        "The parties agree to change their accepted offer as follows.",
+    );
     layout.add_summary(&[
         ("Property", PROPERTY_ADDRESS),
         ("New purchase price", "$507,500"),

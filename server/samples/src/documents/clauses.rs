@@ -86,6 +86,37 @@ pub const OFFER_CLAUSES: &[Clause] = &[
             that they hold for the included appliances.",
     },
     Clause {
+        heading: "Appraisal",
+        text: "If the lender values the Property below the price, the Buyers may make up the \
+            difference, agree on a lower price with the Sellers, or withdraw. They must give \
+            notice of their choice within three days after they receive the appraisal.",
+    },
+    Clause {
+        heading: "Rented equipment",
+        text: "The water softener is rented for $19 a month. The Buyers will take over that \
+            rental at closing, and the Sellers will pay everything that is owed on it until \
+            then. No other equipment at the Property is rented, leased or being bought by \
+            instalments.",
+    },
+    Clause {
+        heading: "Access before closing",
+        text: "On one day of notice, the Buyers may visit the Property twice, for up to an hour \
+            each time, to take measurements or to obtain estimates from tradespeople. They \
+            will repair any damage that a visit causes.",
+    },
+    Clause {
+        heading: "Assignment",
+        text: "The Buyers may not transfer this contract to anyone else without the written \
+            consent of the Sellers. They may add a member of their immediate family to the \
+            title if they remain responsible for every obligation in this contract.",
+    },
+    Clause {
+        heading: "Brokerage fees",
+        text: "Each brokerage is paid under its own written agreement with its client. Neither \
+            side has dealt with any other person who could claim a fee for this sale, and each \
+            will cover such a claim if it arises from their own conduct.",
+    },
+    Clause {
         heading: "Default",
         text: "If the Buyers fail to close without a reason that this contract allows, the \
             Sellers may keep the deposit. If the Sellers fail to close, the Buyers may recover \

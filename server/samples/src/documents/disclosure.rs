@@ -1,6 +1,6 @@
+use super::PROPERTY_ADDRESS;
 use super::clauses::Clause;
 use super::layout::PageLayout;
-use super::PROPERTY_ADDRESS;
 use crate::form::build_form;
 
 const FORM_NAME: &str = "Property Disclosure";
@@ -27,13 +27,18 @@ const CLAUSES: &[Clause] = &[
 /// alternatives; two buyers and two sellers sign and date.
 pub fn create_disclosure() -> Vec<u8> {
     let mut layout = PageLayout::new(FORM_NAME, 1, 1);
-    layout.add_title(FORM_NAME, "What the Sellers know about the home. This statement is not a warranty.");
+    layout.add_title(
+        FORM_NAME,
+        "What the Sellers know about the home. This statement is not a warranty.",
+    );
     layout.add_summary(&[("Property", PROPERTY_ADDRESS), ("Year built", "1962")]);
     layout.add_clauses(CLAUSES);
     layout.add_section_heading("Buyers' statements (initial)");
     layout.add_initialled_statement("The Buyers have read this disclosure and kept a copy of it.");
-    layout.add_paragraph("Each Buyer initials one of the following:");
-    layout.add_initialled_statement("I have received ten days in which to test the home for lead; or");
+    layout.add_section_heading("Lead test (each Buyer initials one)");
+    layout.add_initialled_statement(
+        "I have received ten days in which to test the home for lead; or",
+    );
     layout.add_initialled_statement("I have waived the opportunity to test the home for lead.");
     layout.add_section_heading("Signatures");
     layout.add_paragraph("Each of us confirms that our statements above are accurate.");

@@ -22,9 +22,14 @@ pub struct PageLayout {
 impl PageLayout {
     /// Starts a page that has the running header and the footnote.
     pub fn new(form_name: &str, page_number: u32, page_count: u32) -> Self {
-        let mut layout = Self { page: FormPage::default(), baseline: BODY_TOP };
+        let mut layout = Self {
+            page: FormPage::default(),
+            baseline: BODY_TOP,
+        };
         layout.draw_margin_line(form_name, PROPERTY_ADDRESS, HEADER_BASELINE);
-        layout.page.draw_rule(MARGIN, HEADER_BASELINE + 7.0, CONTENT_WIDTH, DIVIDER_COLOR);
+        layout
+            .page
+            .draw_rule(MARGIN, HEADER_BASELINE + 7.0, CONTENT_WIDTH, DIVIDER_COLOR);
         layout.draw_margin_line(
             "Sample form with fictitious terms. Not for use in a real transaction.",
             &format!("Page {page_number} of {page_count}"),
@@ -35,7 +40,8 @@ impl PageLayout {
 
     pub fn add_title(&mut self, title: &str, subtitle: &str) {
         self.baseline += 8.0;
-        self.page.draw_text(title, MARGIN, self.baseline, TITLE_STYLE);
+        self.page
+            .draw_text(title, MARGIN, self.baseline, TITLE_STYLE);
         self.baseline += 19.0;
         self.add_paragraph(subtitle);
     }
@@ -44,13 +50,16 @@ impl PageLayout {
     pub fn add_summary(&mut self, entries: &[(&str, &str)]) {
         let top = self.baseline - PARAGRAPH_GAP;
         let height = entries.len().div_ceil(2) as f64 * SUMMARY_ROW_HEIGHT + SUMMARY_PADDING;
-        self.page.fill_box(Area::new(MARGIN, top, CONTENT_WIDTH, height), TINT_COLOR);
-        self.page.fill_box(Area::new(MARGIN, top, 3.0, height), ACCENT_COLOR);
+        self.page
+            .fill_box(Area::new(MARGIN, top, CONTENT_WIDTH, height), TINT_COLOR);
+        self.page
+            .fill_box(Area::new(MARGIN, top, 3.0, height), ACCENT_COLOR);
         for (index, (label, value)) in entries.iter().enumerate() {
             let left = MARGIN + SUMMARY_PADDING + 3.0 + (index % 2) as f64 * CONTENT_WIDTH / 2.0;
             let baseline = top + 20.0 + (index / 2) as f64 * SUMMARY_ROW_HEIGHT;
             self.page.draw_text(label, left, baseline, CAPTION_STYLE);
-            self.page.draw_text(value, left, baseline + 15.0, VALUE_STYLE);
+            self.page
+                .draw_text(value, left, baseline + 15.0, VALUE_STYLE);
         }
         self.baseline = top + height + 26.0;
     }
@@ -85,12 +94,16 @@ impl PageLayout {
     }
 
     fn add_lines(&mut self, text: &str, style: TextStyle) {
-        self.baseline = self.page.draw_paragraph(text, MARGIN, self.baseline, CONTENT_WIDTH, style);
+        self.baseline = self
+            .page
+            .draw_paragraph(text, MARGIN, self.baseline, CONTENT_WIDTH, style);
     }
 
     fn draw_margin_line(&mut self, left_text: &str, right_text: &str, baseline: f64) {
-        self.page.draw_text(left_text, MARGIN, baseline, CAPTION_STYLE);
+        self.page
+            .draw_text(left_text, MARGIN, baseline, CAPTION_STYLE);
         let left = CONTENT_RIGHT - CAPTION_STYLE.measure_text(right_text);
-        self.page.draw_text(right_text, left, baseline, CAPTION_STYLE);
+        self.page
+            .draw_text(right_text, left, baseline, CAPTION_STYLE);
     }
 }

@@ -30,7 +30,10 @@ const STEPS: &[Clause] = &[
 /// Creates one page of text with nothing to sign.
 pub fn create_document_without_fields() -> Vec<u8> {
     let mut layout = PageLayout::new(FORM_NAME, 1, 1);
-    layout.add_title(FORM_NAME, "Four steps to a calm first day in your new home.");
+    layout.add_title(
+        FORM_NAME,
+        "Four steps to a calm first day in your new home.",
+    );
     layout.add_clauses(STEPS);
     build_form(vec![layout.page])
 }

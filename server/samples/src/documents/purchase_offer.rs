@@ -14,7 +14,11 @@ pub fn create_purchase_offer(page_count: u32) -> Vec<u8> {
     let mut clauses = (1..).zip(OFFER_CLAUSES.iter().cycle()).peekable();
     let pages = (1..=page_count).map(|page_number| {
         let is_last_page = page_number == page_count;
-        let reserved_height = if is_last_page { SIGNATURE_BLOCKS_HEIGHT } else { 0.0 };
+        let reserved_height = if is_last_page {
+            SIGNATURE_BLOCKS_HEIGHT
+        } else {
+            0.0
+        };
         let mut layout = PageLayout::new(FORM_NAME, page_number, page_count);
         if page_number == 1 {
             add_introduction(&mut layout);
@@ -25,8 +29,18 @@ pub fn create_purchase_offer(page_count: u32) -> Vec<u8> {
             layout.add_clause(number, clause);
         }
         if is_last_page {
-            add_signature_block(&mut layout, "Buyer", "Offer", "We offer to buy the Property on these terms.");
-            add_signature_block(&mut layout, "Seller", "Acceptance", "We agree to sell the Property on these terms.");
+            add_signature_block(
+                &mut layout,
+                "Buyer",
+                "Offer",
+                "We offer to buy the Property on these terms.",
+            );
+            add_signature_block(
+                &mut layout,
+                "Seller",
+                "Acceptance",
+                "We agree to sell the Property on these terms.",
+            );
         }
         layout.add_initials_footer();
         layout.page
@@ -35,7 +49,10 @@ pub fn create_purchase_offer(page_count: u32) -> Vec<u8> {
 }
 
 fn add_introduction(layout: &mut PageLayout) {
-    layout.add_title(FORM_NAME, "Residential property. Once accepted, this offer is a binding contract.");
+    layout.add_title(
+        FORM_NAME,
+        "Residential property. Once accepted, this offer is a binding contract.",
+    );
     layout.add_summary(&[
         ("Property", PROPERTY_ADDRESS),
         ("Purchase price", "$512,000"),

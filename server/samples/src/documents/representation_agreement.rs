@@ -1,6 +1,6 @@
+use super::BUYER_NAMES;
 use super::clauses::Clause;
 use super::layout::PageLayout;
-use super::BUYER_NAMES;
 use crate::form::build_form;
 
 const FORM_NAME: &str = "Buyer Representation Agreement";
@@ -67,7 +67,11 @@ pub fn create_representation_agreement() -> Vec<u8> {
     signatures.add_section_heading("Signatures");
     signatures.add_paragraph("We have read this agreement and accept its terms.");
     signatures.add_signature_pair("Buyer");
-    signatures.add_signature_row(&[("Broker's signature", 2.0), ("Date", 1.0), ("Licence number", 3.2)]);
+    signatures.add_signature_row(&[
+        ("Broker's signature", 2.0),
+        ("Date", 1.0),
+        ("Licence number", 3.2),
+    ]);
     signatures.add_shared_initials_footer();
     build_form(vec![terms.page, signatures.page])
 }

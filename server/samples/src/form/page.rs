@@ -74,11 +74,21 @@ pub struct Area {
 
 impl Area {
     pub const fn new(left: f64, top: f64, width: f64, height: f64) -> Self {
-        Self { left, top, width, height }
+        Self {
+            left,
+            top,
+            width,
+            height,
+        }
     }
 
     fn format_path(self) -> String {
-        let Self { left, top, width, height } = self;
+        let Self {
+            left,
+            top,
+            width,
+            height,
+        } = self;
         let bottom = PAGE_HEIGHT - top - height;
         format!("{left:.2} {bottom:.2} {width:.2} {height:.2} re")
     }
@@ -145,8 +155,11 @@ impl FormPage {
     }
 
     pub fn fill_box(&mut self, area: Area, color: Color) {
-        self.operations
-            .push(format!("{} rg {} f", color.format_operands(), area.format_path()));
+        self.operations.push(format!(
+            "{} rg {} f",
+            color.format_operands(),
+            area.format_path()
+        ));
     }
 
     pub fn draw_oval(&mut self, area: Area, color: Color) {
@@ -171,8 +184,10 @@ impl FormPage {
     }
 
     fn stroke_path(&mut self, path: &str, color: Color) {
-        self.operations
-            .push(format!("{} RG {STROKE_WIDTH} w {path} S", color.format_operands()));
+        self.operations.push(format!(
+            "{} RG {STROKE_WIDTH} w {path} S",
+            color.format_operands()
+        ));
     }
 
     pub(super) fn into_content(self) -> Vec<u8> {

@@ -1,0 +1,107 @@
+use hayro::hayro_interpret::{
+    Context, InterpreterCache, InterpreterSettings, TransformExt, interpret_page,
+};
+use hayro::kurbo;
+
+use super::collector::ContentCollector;
+use super::words::assemble_words;
+use super::{PageContent, Shape, ShapeKind, Word};
+use crate::{ParsedPdf, PdfError};
+
+/// Images that cover this fraction of a page can be a scan of the whole page.
+const SCAN_IMAGE_COVERAGE: f64 = 0.45;
+/// Up to this many glyphs on such a page are stamps or typed values, not the form's own text.
+const MAX_STAMP_GLYPH_COUNT: usize = 1200;
+/// A page with this many more freehand paths than glyphs has its text converted to outlines.
+const MIN_OUTLINE_COUNT: usize = 150;
+const MAX_UNREADABLE_GLYPH_RATIO: f64 = 0.4;
+/// Fewer words than this are too small a sample to be judged as noise.
+const MIN_NOISE_SAMPLE_SIZE: usize = 8;
+const MIN_PLAUSIBLE_WORD_RATIO: f64 = 0.45;
+
+/// Extracts pages on one thread, with one cache of the document's fonts.
+pub struct ContentExtractor<'pdf> {
+    pdf: &'pdf ParsedPdf,
+    cache: InterpreterCache<'pdf>,
+}
+
+impl<'pdf> ContentExtractor<'pdf> {
+    pub fn new(pdf: &'pdf ParsedPdf) -> Self {
+        Self {
+            pdf,
+            cache: InterpreterCache::new(),
+        }
+    }
+
+    /// Returns the content of the 1-based `page`, or `None` if only OCR can read it.
+    pub fn extract_page(&self, page: u32) -> Result<Option<PageContent>, PdfError> {
+        let size = self.pdf.get_page_size(page)?;
+        let page = self.pdf.get_page(page)?;
+        let page_rect = kurbo::Rect::new(0.0, 0.0, size.width, size.height);
+        let mut context = Context::new(
+            page.initial_transform(true).to_kurbo(),
+            page_rect,
+            &self.cache,
+            page.xref(),
+            InterpreterSettings::default(),
+        );
+        let mut collector = ContentCollector::new(page_rect.into());
+        interpret_page(page, &mut context, &mut collector);
+        if !has_usable_glyphs(&collector, page_rect.area()) {
+            return Ok(None);
+        }
+
+        let (words, text_rules) = assemble_words(&collector.glyphs);
+        let mut shapes = collector.shapes;
+        shapes.extend(text_rules.into_iter().map(|bounds| Shape {
+            kind: ShapeKind::HorizontalRule,
+            bounds,
+        }));
+        Ok((!is_noise(&words)).then_some(PageContent {
+            size,
+            words,
+            shapes,
+        }))
+    }
+}
+
+fn has_usable_glyphs(collector: &ContentCollector, page_area: f64) -> bool {
+    let glyph_count = collector.readable_glyph_count;
+    let unreadable_count = collector.unreadable_glyph_count;
+    let is_scan = collector.image_area >= SCAN_IMAGE_COVERAGE * page_area
+        && glyph_count <= MAX_STAMP_GLYPH_COUNT;
+    let has_only_images = collector.image_area > 0.0 && glyph_count == 0;
+    let is_outlined = collector.outline_count >= MIN_OUTLINE_COUNT + 3 * glyph_count;
+    let is_unreadable = unreadable_count as f64
+        > MAX_UNREADABLE_GLYPH_RATIO * (glyph_count + unreadable_count) as f64;
+    !(is_scan || has_only_images || is_outlined || is_unreadable)
+}
+
+/// Returns whether `words` come from a font whose codes map to the wrong characters.
+fn is_noise(words: &[Word]) -> bool {
+    let sample: Vec<&str> = words
+        .iter()
+        .map(|word| word.text.as_str())
+        .filter(|text| text.len() >= 3 && !is_number(text))
+        .collect();
+    let plausible_count = sample.iter().filter(|text| is_plausible_word(text)).count();
+    sample.len() >= MIN_NOISE_SAMPLE_SIZE
+        && (plausible_count as f64) < MIN_PLAUSIBLE_WORD_RATIO * sample.len() as f64
+}
+
+fn is_number(text: &str) -> bool {
+    text.chars()
+        .all(|character| character.is_ascii_digit() || "$%().,-/:".contains(character))
+}
+
+/// A plausible word is mostly letters, and at least a fifth of its ASCII letters are vowels.
+fn is_plausible_word(text: &str) -> bool {
+    let count_characters =
+        |predicate: fn(&char) -> bool| -> usize { text.chars().filter(predicate).count() };
+    let letter_count = count_characters(|character| character.is_alphabetic());
+    let vowel_count = count_characters(|character| {
+        matches!(character.to_ascii_lowercase(), 'a' | 'e' | 'i' | 'o' | 'u')
+    });
+    2 * letter_count > text.chars().count()
+        && 5 * vowel_count >= count_characters(char::is_ascii_alphabetic)
+}
