@@ -24,12 +24,7 @@ export const colors = {
 
 /** A foreground colour that has a matching `${Tone}Tint` background. */
 export type Tone =
-  | "accent"
-  | "info"
-  | "success"
-  | "warning"
-  | "error"
-  | "muted";
+  "accent" | "info" | "success" | "warning" | "error" | "muted";
 
 /** Each role has its own palette, so a buyer never shares a seller's colour. */
 export const partyColors = {

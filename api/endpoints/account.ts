@@ -1,0 +1,31 @@
+import { requestEmpty, requestJson } from "@/api/client";
+import type {
+  Agent,
+  ExportResponse,
+  SetPasswordRequest,
+  UpdateAccountRequest,
+} from "@/api/generated/types.gen";
+import { zAgent, zExportResponse } from "@/api/generated/zod.gen";
+
+export function getAccount(signal: AbortSignal): Promise<Agent> {
+  return requestJson(zAgent, "/account", { signal });
+}
+
+export function updateAccount(changes: UpdateAccountRequest): Promise<Agent> {
+  return requestJson(zAgent, "/account", { method: "patch", json: changes });
+}
+
+export function setPassword(change: SetPasswordRequest): Promise<Agent> {
+  return requestJson(zAgent, "/account/password", {
+    method: "put",
+    json: change,
+  });
+}
+
+export function getAccountExport(): Promise<ExportResponse> {
+  return requestJson(zExportResponse, "/account/export");
+}
+
+export function deleteAccount(): Promise<void> {
+  return requestEmpty("/account", { method: "delete" });
+}

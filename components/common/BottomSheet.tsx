@@ -1,0 +1,112 @@
+import type { ReactElement, ReactNode } from "react";
+import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import {
+  GestureDetector,
+  GestureHandlerRootView,
+} from "react-native-gesture-handler";
+import { KeyboardAvoidingView } from "react-native-keyboard-controller";
+import Animated from "react-native-reanimated";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { shadows } from "@/constants/theme";
+import { useSheetTransition } from "@/hooks/useSheetTransition";
+import BottomSheetHeader from "./BottomSheetHeader";
+
+const TOP_MARGIN = 16;
+
+export type BottomSheetProps = {
+  isVisible: boolean;
+  title: string;
+  /** Called by the close button, the backdrop, a downward drag and Android's back button. */
+  onClose: () => void;
+  /**
+   * Called once the modal is dismissed. Present the next sheet, picker or share
+   * sheet from here: iOS ignores a presentation during a dismissal.
+   */
+  onClosed?: () => void;
+  /** Mounted only while the sheet is on screen. They scroll when they overflow. */
+  children: ReactNode;
+  /** Fixed under the content. */
+  footer?: ReactNode;
+  /** When false the backdrop is transparent, so the screen behind stays readable. */
+  isDimmed?: boolean;
+  onHeightChange?: (height: number) => void;
+};
+
+export default function BottomSheet({
+  isVisible,
+  title,
+  onClose,
+  onClosed,
+  children,
+  footer,
+  isDimmed = true,
+  onHeightChange,
+}: BottomSheetProps): ReactElement {
+  const insets = useSafeAreaInsets();
+  const transition = useSheetTransition({ isVisible, onClose, onClosed });
+
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      visible={transition.isPresented}
+      onRequestClose={onClose}
+      onDismiss={transition.handleModalDismiss}
+    >
+      {/* On Android a modal is a separate window, outside the app's gesture root. */}
+      <GestureHandlerRootView style={styles.root}>
+        <Animated.View
+          style={[StyleSheet.absoluteFill, transition.backdropStyle]}
+        >
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={() => onClose()}
+            className={`flex-1 ${isDimmed ? "bg-text/40" : ""}`}
+          />
+        </Animated.View>
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
+          style={[styles.container, { paddingTop: insets.top + TOP_MARGIN }]}
+        >
+          <Animated.View
+            onAccessibilityEscape={onClose}
+            onLayout={({ nativeEvent: { layout } }) => {
+              transition.setSheetHeight(layout.height);
+              onHeightChange?.(layout.height);
+            }}
+            style={[styles.sheet, transition.sheetStyle]}
+          >
+            <View
+              className="shrink rounded-t-3xl bg-screen"
+              style={[shadows.overlay, { paddingBottom: insets.bottom }]}
+            >
+              <GestureDetector gesture={transition.dragGesture}>
+                <View collapsable={false}>
+                  <BottomSheetHeader title={title} onClose={onClose} />
+                </View>
+              </GestureDetector>
+              <ScrollView
+                alwaysBounceVertical={false}
+                keyboardShouldPersistTaps="handled"
+                contentContainerClassName="gap-3 px-4 pb-4 pt-1"
+              >
+                {children}
+              </ScrollView>
+              {footer && <View className="gap-1 px-4 pb-3">{footer}</View>}
+            </View>
+          </Animated.View>
+        </KeyboardAvoidingView>
+      </GestureHandlerRootView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, overflow: "hidden" },
+  container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  sheet: { flexShrink: 1 },
+});

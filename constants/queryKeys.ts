@@ -1,0 +1,13 @@
+import type { DocumentFilter } from "@/api/endpoints/documents";
+
+export const queryKeys = {
+  account: ["account"] as const,
+  /** The prefix of every tab and search. */
+  documentLists: ["documentLists"] as const,
+  documentList: (filter: DocumentFilter) => ["documentLists", filter] as const,
+  document: (documentId: string) => ["document", documentId] as const,
+  fields: (documentId: string) => ["fields", documentId] as const,
+  pages: (documentId: string) => ["pages", documentId] as const,
+  detection: (documentId: string) => ["detection", documentId] as const,
+  contacts: (search: string) => ["contacts", search] as const,
+};

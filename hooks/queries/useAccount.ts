@@ -1,0 +1,57 @@
+import {
+  type UseMutationResult,
+  type UseQueryResult,
+  useMutation,
+  useQuery,
+  useQueryClient,
+} from "@tanstack/react-query";
+import {
+  getAccount,
+  setPassword,
+  updateAccount,
+} from "@/api/endpoints/account";
+import type {
+  Agent,
+  SetPasswordRequest,
+  UpdateAccountRequest,
+} from "@/api/generated/types.gen";
+import { queryKeys } from "@/constants/queryKeys";
+import { PERSISTED_QUERY_OPTIONS } from "@/lib/queryPersister";
+
+export function useAccount(): UseQueryResult<Agent> {
+  return useQuery({
+    ...PERSISTED_QUERY_OPTIONS,
+    queryKey: queryKeys.account,
+    queryFn: ({ signal }) => getAccount(signal),
+  });
+}
+
+export function useUpdateAccount(): UseMutationResult<
+  Agent,
+  Error,
+  UpdateAccountRequest
+> {
+  return useAccountMutation(updateAccount);
+}
+
+export function useSetPassword(): UseMutationResult<
+  Agent,
+  Error,
+  SetPasswordRequest
+> {
+  return useAccountMutation(setPassword);
+}
+
+function useAccountMutation<Variables>(
+  mutationFn: (variables: Variables) => Promise<Agent>,
+): UseMutationResult<Agent, Error, Variables> {
+  const queryClient = useQueryClient();
+  return useMutation({
+    mutationFn,
+    onSuccess: async (agent) => {
+      // A fetch that began before the change would restore the old values.
+      await queryClient.cancelQueries({ queryKey: queryKeys.account });
+      queryClient.setQueryData(queryKeys.account, agent);
+    },
+  });
+}

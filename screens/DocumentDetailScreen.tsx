@@ -1,0 +1,3 @@
+export default function DocumentDetailScreen(): null {
+  return null;
+}

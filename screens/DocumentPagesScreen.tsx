@@ -1,0 +1,3 @@
+export default function DocumentPagesScreen(): null {
+  return null;
+}

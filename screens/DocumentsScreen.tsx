@@ -1,0 +1,3 @@
+export default function DocumentsScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function FieldReviewScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function NewDocumentScreen(): null {
+  return null;
+}

@@ -1,0 +1,3 @@
+export default function PartiesScreen(): null {
+  return null;
+}

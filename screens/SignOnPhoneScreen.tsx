@@ -1,0 +1,3 @@
+export default function SignOnPhoneScreen(): null {
+  return null;
+}

@@ -1,0 +1,76 @@
+import * as Notifications from "expo-notifications";
+import { Platform } from "react-native";
+import * as z from "zod";
+import { NOTIFICATION_CHANNEL_ID } from "@/constants/notifications";
+import type { Push, PushPermission } from "../push";
+
+const payloadSchema = z.object({ documentId: z.uuid() });
+
+export const expoPush: Push = {
+  async getPermission() {
+    return mapPermission(await Notifications.getPermissionsAsync());
+  },
+
+  async requestPermission() {
+    await createAndroidChannel();
+    return mapPermission(await Notifications.requestPermissionsAsync());
+  },
+
+  async getDeviceToken() {
+    await createAndroidChannel();
+    const { data } = await Notifications.getDevicePushTokenAsync();
+    return { token: data, platform: Platform.OS === "ios" ? "ios" : "android" };
+  },
+
+  async unregister() {
+    Notifications.clearLastNotificationResponse();
+    await Notifications.dismissAllNotificationsAsync();
+    await Notifications.unregisterForNotificationsAsync();
+  },
+
+  setForegroundFilter(shouldShow) {
+    Notifications.setNotificationHandler({
+      handleNotification: async () => ({
+        shouldShowBanner: shouldShow(),
+        shouldShowList: shouldShow(),
+        shouldPlaySound: shouldShow(),
+        shouldSetBadge: false,
+      }),
+    });
+  },
+
+  subscribeToTaps(listener) {
+    function handleResponse(
+      response: Notifications.NotificationResponse | null,
+    ): void {
+      if (!response) return;
+      Notifications.clearLastNotificationResponse();
+      const payload = payloadSchema.safeParse(
+        response.notification.request.content.data,
+      );
+      if (payload.success) listener(payload.data.documentId);
+    }
+
+    handleResponse(Notifications.getLastNotificationResponse());
+    const subscription =
+      Notifications.addNotificationResponseReceivedListener(handleResponse);
+    return () => subscription.remove();
+  },
+};
+
+function mapPermission({
+  granted,
+  canAskAgain,
+}: Notifications.NotificationPermissionsStatus): PushPermission {
+  if (granted) return "granted";
+  return canAskAgain ? "undetermined" : "denied";
+}
+
+/** Android 13 shows the permission prompt only once a channel exists. */
+async function createAndroidChannel(): Promise<void> {
+  if (Platform.OS !== "android") return;
+  await Notifications.setNotificationChannelAsync(NOTIFICATION_CHANNEL_ID, {
+    name: "Signing updates",
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}

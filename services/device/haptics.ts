@@ -1,0 +1,5 @@
+export type Haptics = {
+  playLight(): void;
+  playSuccess(): void;
+  playError(): void;
+};

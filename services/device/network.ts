@@ -1,0 +1,4 @@
+export type Network = {
+  /** Reports the current state and every change. Returns the unsubscribe function. */
+  subscribe(listener: (isOnline: boolean) => void): () => void;
+};

@@ -1,0 +1,4 @@
+export type Settings = {
+  /** Opens this app's page in the system settings. */
+  openSettings(): Promise<void>;
+};
