@@ -1,4 +1,5 @@
 fn main() {
-    // `sqlx::migrate!` embeds this directory but does not track new files in it.
+    // `sqlx::migrate!` and `rust_embed` embed these directories but do not track new files in them.
     println!("cargo:rerun-if-changed=migrations");
+    println!("cargo:rerun-if-changed=../signer/dist");
 }

@@ -58,7 +58,7 @@ impl Notice {
             },
             Self::Unknown => NoticeContent {
                 icon: "unlink",
-                tone: "neutral",
+                tone: "muted",
                 heading: "This link doesn’t work",
                 explanation: "Part of it may be missing, or the document is no longer available. \
                               Try the button in your email again, or contact your agent for a new link.",

@@ -1,5 +1,5 @@
 <div class="prose">
-  <p>By ticking the box, you agree to sign this document electronically and to get it, and notices about it, by email. You mean your electronic signature and initials to count just as they would in ink.</p>
+  <p>By checking the box, you agree to sign this document electronically and to get it, and notices about it, by email. You mean your electronic signature and initials to count just as they would in ink.</p>
   <h3>It covers this document only</h3>
   <p>You’ll be asked again for any other document.</p>
   <h3>You can sign on paper instead</h3>
