@@ -3,7 +3,7 @@
 {% block title %}Check a sealed PDF{% endblock %}
 
 {% block content -%}
-<div class="card stack" id="drop-zone">
+<div class="card stack">
   <div id="result" aria-live="polite">
     <div class="hero">
       <span class="hero-badge tone-info"><span class="icon icon-shield-check"></span></span>
