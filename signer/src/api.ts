@@ -6,7 +6,12 @@ import type {
 } from "@/api/generated/types.gen";
 
 const REQUEST_TIMEOUT_MS = 60_000;
-const LINK_ERROR_CODES = ["link_expired", "link_replaced", "link_unknown", "document_voided"];
+const LINK_ERROR_CODES = [
+  "link_expired",
+  "link_replaced",
+  "link_unknown",
+  "document_voided",
+];
 
 /** The page's own path, `/sign/{token}`, is the prefix of every route. */
 const linkPath = location.pathname;
@@ -48,7 +53,10 @@ function getLocalization(): { timeZone: string; locale: string } {
 }
 
 /** Sends a POST if there is a `body`, and a GET otherwise. */
-async function sendRequest<Result>(route: string, body?: object): Promise<Result> {
+async function sendRequest<Result>(
+  route: string,
+  body?: object,
+): Promise<Result> {
   // `AbortSignal.timeout` needs Safari 16.
   const controller = new AbortController();
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);

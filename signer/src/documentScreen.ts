@@ -29,13 +29,21 @@ export class DocumentScreen {
     const { session } = store;
     const showFirstPage = (): void => this.viewer.showFirstPage();
     this.form = new SigningForm(session.fields, loadProgress(session));
-    this.viewer = new Viewer(session.pages, getElement("first-page-image"), this.form, {
-      onFieldTap: (field, isAmbiguous) => this.handleFieldTap(field, isAmbiguous),
-      onViewChange: () => this.updatePosition(),
-    });
+    this.viewer = new Viewer(
+      session.pages,
+      getElement("first-page-image"),
+      this.form,
+      {
+        onFieldTap: (field, isAmbiguous) =>
+          this.handleFieldTap(field, isAmbiguous),
+        onViewChange: () => this.updatePosition(),
+      },
+    );
     this.guide = new Guide(this.form, session.signer.name, this.viewer);
     this.guidePanel = new GuidePanel(this.guide, store, showFirstPage);
-    this.welcomePanel = createWelcomePanel(store, this.form.steps.length, () => this.startSigning());
+    this.welcomePanel = createWelcomePanel(store, this.form.steps.length, () =>
+      this.startSigning(),
+    );
     this.updateTopBar = mountTopBar({
       title: session.title,
       pageCount: session.pages.length,
@@ -91,7 +99,8 @@ export class DocumentScreen {
       if (!this.welcomePanel.requireConsent()) return;
       this.startSigning();
     }
-    if (isFirstTap || isAmbiguous) this.guide.goToStep(this.form.getStepIndex(field));
+    if (isFirstTap || isAmbiguous)
+      this.guide.goToStep(this.form.getStepIndex(field));
     else this.guide.activateField(field);
     if (field.type === "text") this.guidePanel.focus();
   }
@@ -102,14 +111,29 @@ export class DocumentScreen {
     // The welcome panel makes room for a signer who reads before consenting.
     const isReading = pageNumber > 1 || isZoomedIn;
     this.welcomePanel.element.classList.toggle("is-compact", isReading);
-    this.updateTopBar({ showsTitle: isReading || this.form.hasConsented, pageNumber, isZoomedIn });
+    this.updateTopBar({
+      showsTitle: isReading || this.form.hasConsented,
+      pageNumber,
+      isZoomedIn,
+    });
   }
 }
 
 function createOfflineBanner(): HTMLElement {
-  const element = createElement("div", { class: "offline-banner", "aria-live": "polite" });
+  const element = createElement("div", {
+    class: "offline-banner",
+    "aria-live": "polite",
+  });
   const update = (): void =>
-    setChildren(element, !navigator.onLine && createBanner("warning", "wifi-off", "You’re offline. Reconnect to finish."));
+    setChildren(
+      element,
+      !navigator.onLine &&
+        createBanner(
+          "warning",
+          "wifi-off",
+          "You’re offline. Reconnect to finish.",
+        ),
+    );
   addEventListener("online", update);
   addEventListener("offline", update);
   return element;

@@ -1,5 +1,10 @@
 export type Point = { x: number; y: number };
-export type Bounds = { left: number; top: number; right: number; bottom: number };
+export type Bounds = {
+  left: number;
+  top: number;
+  right: number;
+  bottom: number;
+};
 
 export function clamp(value: number, min: number, max: number): number {
   return Math.max(min, Math.min(max, value));
@@ -16,7 +21,12 @@ export function getCenter({ left, top, right, bottom }: Bounds): Point {
 export function getEnclosingBounds(points: Point[]): Bounds {
   const xs = points.map(({ x }) => x);
   const ys = points.map(({ y }) => y);
-  return { left: Math.min(...xs), top: Math.min(...ys), right: Math.max(...xs), bottom: Math.max(...ys) };
+  return {
+    left: Math.min(...xs),
+    top: Math.min(...ys),
+    right: Math.max(...xs),
+    bottom: Math.max(...ys),
+  };
 }
 
 /** Returns 0 for a `point` inside `bounds`. */

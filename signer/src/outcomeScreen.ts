@@ -31,7 +31,12 @@ export function showOutcomeScreen(session: SignerSession): void {
   content.querySelector("h1")?.focus();
 }
 
-function describeOutcome({ state, sender, waitingFor, isInPerson }: SignerSession): HeroContent {
+function describeOutcome({
+  state,
+  sender,
+  waitingFor,
+  isInPerson,
+}: SignerSession): HeroContent {
   const handBack = `Please hand the phone back to ${sender.name}.`;
   if (state === "declined") {
     return {
@@ -43,36 +48,75 @@ function describeOutcome({ state, sender, waitingFor, isInPerson }: SignerSessio
         : `${sender.name} has been told. If you change your mind, ask for a new link.`,
     };
   }
-  const signed = { icon: "check", tone: "success", heading: "You’ve signed" } as const;
-  const delivery = "You’ll get the sealed PDF by email once everyone has signed.";
-  if (isInPerson) return { ...signed, icon: "smartphone", explanation: `${handBack} ${delivery}` };
+  const signed = {
+    icon: "check",
+    tone: "success",
+    heading: "You’ve signed",
+  } as const;
+  const delivery =
+    "You’ll get the sealed PDF by email once everyone has signed.";
+  if (isInPerson)
+    return {
+      ...signed,
+      icon: "smartphone",
+      explanation: `${handBack} ${delivery}`,
+    };
   if (state === "completed") {
     return {
       icon: "badge-check",
       tone: "success",
       heading: "Signed and sealed",
-      explanation: "Everyone has signed. You also get the sealed PDF by email, with its audit trail.",
+      explanation:
+        "Everyone has signed. You also get the sealed PDF by email, with its audit trail.",
     };
   }
   return {
     ...signed,
-    explanation: waitingFor.length > 0 ? `There’s nothing more to do. ${delivery}` : "That was the last signature. Sealing your PDF…",
+    explanation:
+      waitingFor.length > 0
+        ? `There’s nothing more to do. ${delivery}`
+        : "That was the last signature. Sealing your PDF…",
   };
 }
 
-function createDownloadLink({ state, waitingFor, isInPerson }: SignerSession): Child {
+function createDownloadLink({
+  state,
+  waitingFor,
+  isInPerson,
+}: SignerSession): Child {
   const isSealing = state === "waiting" && waitingFor.length === 0;
   if (isInPerson || isSealing || state === "declined") return null;
-  const [variant, label] = state === "completed" ? ["primary", "Download sealed PDF"] : ["secondary", "Download a copy"];
-  return createElement("a", { class: `button button-${variant}`, href: downloadUrl, download: "" }, createIcon("download"), label);
+  const [variant, label] =
+    state === "completed"
+      ? ["primary", "Download sealed PDF"]
+      : ["secondary", "Download a copy"];
+  return createElement(
+    "a",
+    { class: `button button-${variant}`, href: downloadUrl, download: "" },
+    createIcon("download"),
+    label,
+  );
 }
 
-function createDetails({ state, waitingFor, sender }: SignerSession): HTMLElement[] {
-  const others = state === "waiting" ? waitingFor.map((name) => createPerson(name, name, null)) : [];
-  return [...createSection("Still to sign", others), ...createSection("Sent by", [createContact(sender)])];
+function createDetails({
+  state,
+  waitingFor,
+  sender,
+}: SignerSession): HTMLElement[] {
+  const others =
+    state === "waiting"
+      ? waitingFor.map((name) => createPerson(name, name, null))
+      : [];
+  return [
+    ...createSection("Still to sign", others),
+    ...createSection("Sent by", [createContact(sender)]),
+  ];
 }
 
 function createSection(label: string, rows: HTMLElement[]): HTMLElement[] {
   if (rows.length === 0) return [];
-  return [createElement("h2", { class: "section-label" }, label), createElement("div", { class: "card stack" }, ...rows)];
+  return [
+    createElement("h2", { class: "section-label" }, label),
+    createElement("div", { class: "card stack" }, ...rows),
+  ];
 }

@@ -39,7 +39,8 @@ export class SessionStore {
     try {
       this.setSession(await request);
     } catch (error) {
-      const isLinkInvalid = error instanceof RefusalError && error.isLinkInvalid;
+      const isLinkInvalid =
+        error instanceof RefusalError && error.isLinkInvalid;
       if (isLinkInvalid && !this.isFinal()) this.onLinkInvalid();
       throw error;
     }

@@ -1,7 +1,16 @@
 /** Entry point of `/verify`. */
-import type { ErrorBody, Verification, VerificationStatus } from "@/api/generated/types.gen";
+import type {
+  ErrorBody,
+  Verification,
+  VerificationStatus,
+} from "@/api/generated/types.gen";
 import { MAX_VERIFIED_COPY_BYTES } from "@/constants/limits";
-import { createHero, type HeroContent, showButtonBusy, updateButton } from "./ui/components";
+import {
+  createHero,
+  type HeroContent,
+  showButtonBusy,
+  updateButton,
+} from "./ui/components";
 import { getElement, setChildren } from "./ui/dom";
 
 const RESULTS: Record<VerificationStatus, HeroContent> = {
@@ -9,7 +18,8 @@ const RESULTS: Record<VerificationStatus, HeroContent> = {
     icon: "shield-check",
     tone: "success",
     heading: "This copy is intact",
-    explanation: "It is exactly the PDF that was sealed. Nothing has changed since.",
+    explanation:
+      "It is exactly the PDF that was sealed. Nothing has changed since.",
   },
   altered: {
     icon: "shield-alert",
@@ -22,7 +32,8 @@ const RESULTS: Record<VerificationStatus, HeroContent> = {
     icon: "shield-question-mark",
     tone: "muted",
     heading: "This file is unknown",
-    explanation: "It matches no document sealed here. It may come from somewhere else, or its sender may have deleted their account.",
+    explanation:
+      "It matches no document sealed here. It may come from somewhere else, or its sender may have deleted their account.",
   },
 };
 
@@ -38,21 +49,32 @@ const chooseButton = getElement("choose");
 let isChecking = false;
 
 function describeFailure(explanation: string): HeroContent {
-  return { icon: "circle-alert", tone: "warning", heading: "Couldn’t check this file", explanation };
+  return {
+    icon: "circle-alert",
+    tone: "warning",
+    heading: "Couldn’t check this file",
+    explanation,
+  };
 }
 
 async function requestVerification(file: File): Promise<HeroContent> {
   if (file.size > MAX_VERIFIED_COPY_BYTES) {
-    return describeFailure("It is over 200 MB, which is larger than any sealed PDF.");
+    return describeFailure(
+      "It is over 200 MB, which is larger than any sealed PDF.",
+    );
   }
   const body = new FormData();
   body.append("file", file);
   try {
     const response = await fetch("/verify", { method: "POST", body });
     const result: Verification | ErrorBody = await response.json();
-    return "verificationStatus" in result ? RESULTS[result.verificationStatus] : describeFailure(result.message);
+    return "verificationStatus" in result
+      ? RESULTS[result.verificationStatus]
+      : describeFailure(result.message);
   } catch {
-    return describeFailure("Check your connection, then choose the file again.");
+    return describeFailure(
+      "Check your connection, then choose the file again.",
+    );
   }
 }
 
@@ -66,7 +88,10 @@ async function checkFile(file: File | undefined): Promise<void> {
   showButtonBusy(chooseButton, "Checking…");
   showResult(CHECKING, file);
   showResult(await requestVerification(file), file);
-  updateButton(chooseButton, { label: "Choose another PDF", variant: "secondary" });
+  updateButton(chooseButton, {
+    label: "Choose another PDF",
+    variant: "secondary",
+  });
   // Otherwise choosing the same file again fires no `change` event.
   fileInput.value = "";
   isChecking = false;

@@ -19,7 +19,9 @@
   }
 }
 
-*, ::before, ::after {
+*,
+::before,
+::after {
   box-sizing: border-box;
   min-width: 0;
   margin: 0;
@@ -34,17 +36,26 @@ body {
   -webkit-tap-highlight-color: transparent;
 }
 
-.has-web-font { font-family: Inter, var(--system-font); }
+.has-web-font {
+  font-family: Inter, var(--system-font);
+}
 
-h1, h2 {
+h1,
+h2 {
   font-size: 1.375rem;
   line-height: 1.25;
   letter-spacing: -0.02em;
 }
 
-strong { color: var(--text); font-weight: 600; }
+strong {
+  color: var(--text);
+  font-weight: 600;
+}
 
-a, button, input, textarea {
+a,
+button,
+input,
+textarea {
   padding: 0;
   border: 0;
   background: none;
@@ -53,16 +64,22 @@ a, button, input, textarea {
   text-decoration: none;
 }
 
-button, label { cursor: pointer; }
+button,
+label {
+  cursor: pointer;
+}
 
 :focus-visible {
   outline: 2px solid var(--text);
   outline-offset: 2px;
 }
 
-[tabindex="-1"]:focus { outline: 0; }
+[tabindex="-1"]:focus {
+  outline: 0;
+}
 
-[role="alert"]:empty, .visually-hidden {
+[role="alert"]:empty,
+.visually-hidden {
   position: absolute;
   width: 1px;
   height: 1px;
@@ -71,17 +88,29 @@ button, label { cursor: pointer; }
   white-space: nowrap;
 }
 
-.stack { display: grid; gap: var(--gap); }
+.stack {
+  display: grid;
+  gap: var(--gap);
+}
 
-.muted { color: var(--muted); }
+.muted {
+  color: var(--muted);
+}
 
-.caption, .footnote {
+.caption,
+.footnote {
   color: var(--muted);
   font-size: 0.8125rem;
 }
 
-@keyframes pulse { to { opacity: 0.5; } }
+@keyframes pulse {
+  to {
+    opacity: 0.5;
+  }
+}
 
 @media (prefers-reduced-motion: reduce) {
-  :root { --motion: 0; }
+  :root {
+    --motion: 0;
+  }
 }

@@ -14,17 +14,35 @@
   text-transform: uppercase;
 }
 
-.footnote { padding: 4px 16px; text-align: center; }
+.footnote {
+  padding: 4px 16px;
+  text-align: center;
+}
 
-.tone-info { background: var(--info-tint); color: var(--info); }
+.tone-info {
+  background: var(--info-tint);
+  color: var(--info);
+}
 
-.tone-success { background: var(--success-tint); color: var(--success); }
+.tone-success {
+  background: var(--success-tint);
+  color: var(--success);
+}
 
-.tone-warning { background: var(--warning-tint); color: var(--warning); }
+.tone-warning {
+  background: var(--warning-tint);
+  color: var(--warning);
+}
 
-.tone-error { background: var(--error-tint); color: var(--error); }
+.tone-error {
+  background: var(--error-tint);
+  color: var(--error);
+}
 
-.tone-muted { background: var(--muted-tint); color: var(--muted); }
+.tone-muted {
+  background: var(--muted-tint);
+  color: var(--muted);
+}
 
 .banner {
   --icon-size: 18px;
@@ -37,7 +55,11 @@
   font-weight: 600;
 }
 
-.hero { display: grid; gap: 8px; text-align: center; }
+.hero {
+  display: grid;
+  gap: 8px;
+  text-align: center;
+}
 
 .hero-badge {
   --icon-size: 40px;
@@ -53,9 +75,14 @@
   animation: grow calc(400ms * var(--motion, 1)) cubic-bezier(0.3, 1.5, 0.6, 1);
 }
 
-@keyframes grow { from { transform: scale(0.6); } }
+@keyframes grow {
+  from {
+    transform: scale(0.6);
+  }
+}
 
-.document-tile, .contact-link {
+.document-tile,
+.contact-link {
   display: flex;
   align-items: center;
   gap: 12px;
@@ -69,13 +96,25 @@
   overflow-wrap: anywhere;
 }
 
-.document-tile { justify-content: center; gap: 8px; margin-top: 12px; }
+.document-tile {
+  justify-content: center;
+  gap: 8px;
+  margin-top: 12px;
+}
 
-.contact-link { color: var(--accent); }
+.contact-link {
+  color: var(--accent);
+}
 
-.person { display: flex; align-items: center; gap: 12px; }
+.person {
+  display: flex;
+  align-items: center;
+  gap: 12px;
+}
 
-.person-name { font-weight: 600; }
+.person-name {
+  font-weight: 600;
+}
 
 .avatar {
   display: grid;

@@ -1,4 +1,5 @@
-.button, .icon-button {
+.button,
+.icon-button {
   display: flex;
   align-items: center;
   justify-content: center;
@@ -13,18 +14,30 @@
   user-select: none;
 }
 
-.button { padding: 4px 12px; }
+.button {
+  padding: 4px 12px;
+}
 
-.button-primary, .button-secondary {
+.button-primary,
+.button-secondary {
   min-height: var(--button-height);
   font-weight: 700;
 }
 
-.button-primary { background: var(--accent); color: var(--card); }
+.button-primary {
+  background: var(--accent);
+  color: var(--card);
+}
 
-.button-secondary { background: var(--accent-tint); color: var(--accent); }
+.button-secondary {
+  background: var(--accent-tint);
+  color: var(--accent);
+}
 
-.button-text { color: var(--accent); font-size: 0.9375rem; }
+.button-text {
+  color: var(--accent);
+  font-size: 0.9375rem;
+}
 
 .button-quiet {
   --icon-size: 18px;
@@ -46,10 +59,14 @@ button[aria-disabled="true"] {
 }
 
 @media (hover: hover) {
-  :is(a, button, .option):not([aria-disabled="true"]):hover { opacity: 0.9; }
+  :is(a, button, .option):not([aria-disabled="true"]):hover {
+    opacity: 0.9;
+  }
 }
 
-:is(a, button, .option):not([aria-disabled="true"]):active { opacity: 0.7; }
+:is(a, button, .option):not([aria-disabled="true"]):active {
+  opacity: 0.7;
+}
 
 .input-label {
   display: grid;
@@ -71,7 +88,10 @@ button[aria-disabled="true"] {
   resize: none;
 }
 
-.text-input::placeholder { color: var(--muted); opacity: 1; }
+.text-input::placeholder {
+  color: var(--muted);
+  opacity: 1;
+}
 
 .option {
   display: flex;
@@ -97,9 +117,13 @@ button[aria-disabled="true"] {
   cursor: inherit;
 }
 
-.option [type="radio"] { border-radius: 50%; }
+.option [type="radio"] {
+  border-radius: 50%;
+}
 
-.option [type="radio"]:checked { border: 8px solid var(--accent); }
+.option [type="radio"]:checked {
+  border: 8px solid var(--accent);
+}
 
 .option [type="checkbox"]:checked {
   border-color: var(--accent);
@@ -121,7 +145,10 @@ button[aria-disabled="true"] {
   background: var(--screen);
 }
 
-.pill { position: relative; flex: 1; }
+.pill {
+  position: relative;
+  flex: 1;
+}
 
 .pill input {
   position: absolute;
@@ -142,4 +169,7 @@ button[aria-disabled="true"] {
   font-weight: 600;
 }
 
-.pill :checked + span { background: var(--text); color: var(--card); }
+.pill :checked + span {
+  background: var(--text);
+  color: var(--card);
+}

@@ -33,4 +33,3 @@
   font-display: block;
   src: url("../fonts/Caveat-Medium.woff2");
 }
-

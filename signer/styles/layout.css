@@ -24,9 +24,13 @@
   background: url("../../assets/brand/mark.svg");
 }
 
-.shows-title .brand { display: none; }
+.shows-title .brand {
+  display: none;
+}
 
-.top-bar-title { flex: 1; }
+.top-bar-title {
+  flex: 1;
+}
 
 .top-bar:not(.shows-title) .top-bar-title {
   position: absolute;
@@ -40,19 +44,35 @@
   white-space: nowrap;
 }
 
-.top-bar-title h1 { font-size: 1rem; font-weight: 600; letter-spacing: -0.01em; }
+.top-bar-title h1 {
+  font-size: 1rem;
+  font-weight: 600;
+  letter-spacing: -0.01em;
+}
 
-.top-bar .icon-button { background: var(--card); box-shadow: var(--shadow); }
+.top-bar .icon-button {
+  background: var(--card);
+  box-shadow: var(--shadow);
+}
 
 /* Notices, outcomes and /verify: a column of cards. */
-.card-layout { max-width: 30rem; margin: 0 auto; }
+.card-layout {
+  max-width: 30rem;
+  margin: 0 auto;
+}
 
-.card-layout main { padding: 4px 16px 32px; }
+.card-layout main {
+  padding: 4px 16px 32px;
+}
 
-.card-layout .top-bar { padding-inline: 16px; }
+.card-layout .top-bar {
+  padding-inline: 16px;
+}
 
 @media (min-width: 700px) and (min-height: 700px) {
-  .card-layout { padding-top: 6vh; }
+  .card-layout {
+    padding-top: 6vh;
+  }
 }
 
 /* Signing: only the document and the panel scroll. ui/visualViewport.ts sets the variables. */
@@ -71,7 +91,10 @@
   min-height: 0;
 }
 
-.viewer { position: relative; flex: 1; }
+.viewer {
+  position: relative;
+  flex: 1;
+}
 
 .panel {
   position: relative;
@@ -81,7 +104,8 @@
   gap: var(--gap);
   order: 1;
   max-height: 78%;
-  padding: calc(var(--gap) + 6px) var(--edge-right) var(--edge-bottom) var(--edge-left);
+  padding: calc(var(--gap) + 6px) var(--edge-right) var(--edge-bottom)
+    var(--edge-left);
   overflow-y: auto;
   border-radius: 24px 24px 0 0;
   background: var(--card);
@@ -104,12 +128,18 @@
   pointer-events: none;
 }
 
-.offline-banner .banner { box-shadow: var(--shadow); }
+.offline-banner .banner {
+  box-shadow: var(--shadow);
+}
 
 @media (min-width: 560px) and (orientation: landscape) {
-  .document-layout main { flex-direction: row; }
+  .document-layout main {
+    flex-direction: row;
+  }
 
-  .viewport { bottom: 0; }
+  .viewport {
+    bottom: 0;
+  }
 
   .panel {
     align-self: flex-start;
@@ -123,5 +153,8 @@
 }
 
 @media (min-width: 1340px) {
-  .document-layout { max-width: 1340px; margin: 0 auto; }
+  .document-layout {
+    max-width: 1340px;
+    margin: 0 auto;
+  }
 }

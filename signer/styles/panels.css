@@ -13,9 +13,13 @@
   -webkit-line-clamp: 3;
 }
 
-.welcome-summary { font-size: 0.9375rem; }
+.welcome-summary {
+  font-size: 0.9375rem;
+}
 
-.welcome-summary span { display: inline-block; }
+.welcome-summary span {
+  display: inline-block;
+}
 
 .consent {
   display: flex;
@@ -44,10 +48,15 @@
   margin: calc(4px - var(--gap)) 0 -8px;
 }
 
-.welcome-links .button { flex: 1 1 auto; padding-inline: 0; }
+.welcome-links .button {
+  flex: 1 1 auto;
+  padding-inline: 0;
+}
 
 @media (orientation: portrait) {
-  .is-compact :is(.welcome-introduction, .welcome-links) { display: none; }
+  .is-compact :is(.welcome-introduction, .welcome-links) {
+    display: none;
+  }
 }
 
 .guide-header {
@@ -57,11 +66,17 @@
   gap: 2px 12px;
 }
 
-.guide-header h2 { font-size: 1.125rem; }
+.guide-header h2 {
+  font-size: 1.125rem;
+}
 
-.guide-status { grid-column: 1 / -1; }
+.guide-status {
+  grid-column: 1 / -1;
+}
 
-.counter { font-variant-numeric: tabular-nums; }
+.counter {
+  font-variant-numeric: tabular-nums;
+}
 
 .progress-bar {
   height: 5px;
@@ -80,7 +95,9 @@
   transition: width calc(300ms * var(--motion, 1));
 }
 
-.is-summary .progress-bar::before { background: var(--success); }
+.is-summary .progress-bar::before {
+  background: var(--success);
+}
 
 .tile {
   display: flex;
@@ -92,33 +109,63 @@
   background: var(--screen);
 }
 
-.tile .button { flex: none; max-width: 60%; }
+.tile .button {
+  flex: none;
+  max-width: 60%;
+}
 
-.ink-preview { flex: 1; height: calc(var(--button-height) - 12px); }
+.ink-preview {
+  flex: 1;
+  height: calc(var(--button-height) - 12px);
+}
 
-.summary-inks, .choice-options, .guide-actions {
+.summary-inks,
+.choice-options,
+.guide-actions {
   display: flex;
   flex-wrap: wrap;
   gap: 8px;
 }
 
-.summary-inks .tile { flex: 1 1 100%; }
+.summary-inks .tile {
+  flex: 1 1 100%;
+}
 
-.choice-options .option { flex: 1 1 auto; }
+.choice-options .option {
+  flex: 1 1 auto;
+}
 
-.guide-actions .icon-button { width: var(--button-height); }
+.guide-actions .icon-button {
+  width: var(--button-height);
+}
 
 /* Finish never moves under the main button, so one tap too many cannot finish. */
-.guide-actions .button { flex: 99 1 auto; padding-inline: 4px; }
+.guide-actions .button {
+  flex: 99 1 auto;
+  padding-inline: 4px;
+}
 
-.guide-actions .button:last-child { flex: 1 1 max(25%, 4.5rem); }
+.guide-actions .button:last-child {
+  flex: 1 1 max(25%, 4.5rem);
+}
 
-.is-summary .guide-actions .button:last-child { flex-basis: max(42%, 4.5rem); }
+.is-summary .guide-actions .button:last-child {
+  flex-basis: max(42%, 4.5rem);
+}
 
 @media (max-height: 640px) {
-  .welcome-title { margin-top: 0; font-size: 1.125rem; -webkit-line-clamp: 2; }
+  .welcome-title {
+    margin-top: 0;
+    font-size: 1.125rem;
+    -webkit-line-clamp: 2;
+  }
 
-  .welcome-summary, .consent .option { font-size: 0.8125rem; }
+  .welcome-summary,
+  .consent .option {
+    font-size: 0.8125rem;
+  }
 
-  .panel-skeleton span { height: 56px; }
+  .panel-skeleton span {
+    height: 56px;
+  }
 }

@@ -18,7 +18,9 @@
   animation: fade-in calc(300ms * var(--motion, 1));
 }
 
-.sheet::backdrop { background: none; }
+.sheet::backdrop {
+  background: none;
+}
 
 .sheet-body {
   display: grid;
@@ -30,7 +32,8 @@
   border-radius: 24px 24px 0 0;
   background: var(--card);
   overscroll-behavior: contain;
-  animation: slide-in calc(300ms * var(--motion, 1)) cubic-bezier(0.2, 0.8, 0.2, 1);
+  animation: slide-in calc(300ms * var(--motion, 1))
+    cubic-bezier(0.2, 0.8, 0.2, 1);
 }
 
 .sheet:not([open]) {
@@ -42,13 +45,29 @@
   animation: slide-out calc(200ms * var(--motion, 1)) ease-in forwards;
 }
 
-@keyframes fade-in { from { background: transparent; } }
+@keyframes fade-in {
+  from {
+    background: transparent;
+  }
+}
 
-@keyframes fade-out { to { opacity: 0; } }
+@keyframes fade-out {
+  to {
+    opacity: 0;
+  }
+}
 
-@keyframes slide-in { from { transform: translateY(var(--slide-distance, 100%)); } }
+@keyframes slide-in {
+  from {
+    transform: translateY(var(--slide-distance, 100%));
+  }
+}
 
-@keyframes slide-out { to { transform: translateY(var(--slide-distance, 100%)); } }
+@keyframes slide-out {
+  to {
+    transform: translateY(var(--slide-distance, 100%));
+  }
+}
 
 .sheet-header {
   position: sticky;
@@ -81,11 +100,20 @@
   text-align: start;
 }
 
-.menu-item .icon { color: var(--accent); }
+.menu-item .icon {
+  color: var(--accent);
+}
 
-.prose h3 { margin: 16px 0 2px; font-size: 1rem; font-weight: 600; }
+.prose h3 {
+  margin: 16px 0 2px;
+  font-size: 1rem;
+  font-weight: 600;
+}
 
-.prose h3 + p { color: var(--muted); font-size: 0.9375rem; }
+.prose h3 + p {
+  color: var(--muted);
+  font-size: 0.9375rem;
+}
 
 /* Both editors have this height, so that switching does not move the tabs. */
 .adopt-editor {
@@ -93,9 +121,13 @@
   min-height: calc((min(100vw, 32rem) - 32px) * 9 / 16 + var(--target));
 }
 
-.adopt-editor .stack { grid-template-rows: auto 1fr; }
+.adopt-editor .stack {
+  grid-template-rows: auto 1fr;
+}
 
-.adopt-footer [role="alert"]:not(:empty) + .caption { display: none; }
+.adopt-footer [role="alert"]:not(:empty) + .caption {
+  display: none;
+}
 
 .pad {
   position: relative;
@@ -106,7 +138,12 @@
   user-select: none;
 }
 
-.pad canvas { position: absolute; width: 100%; height: 100%; cursor: crosshair; }
+.pad canvas {
+  position: absolute;
+  width: 100%;
+  height: 100%;
+  cursor: crosshair;
+}
 
 .pad-hint {
   position: absolute;
@@ -118,23 +155,43 @@
   text-align: center;
 }
 
-.has-ink .pad-hint { font-size: 0; }
+.has-ink .pad-hint {
+  font-size: 0;
+}
 
-.pad-actions { display: flex; justify-content: space-between; }
+.pad-actions {
+  display: flex;
+  justify-content: space-between;
+}
 
-.ink-styles { display: grid; gap: 8px; }
+.ink-styles {
+  display: grid;
+  gap: 8px;
+}
 
-.ink-style { color: var(--ink); font-size: 34px; line-height: 1.1; }
+.ink-style {
+  color: var(--ink);
+  font-size: 34px;
+  line-height: 1.1;
+}
 
 @media (min-width: 560px) and (min-height: 501px) {
-  .sheet { --slide-distance: 24px; align-items: center; padding: 24px; }
+  .sheet {
+    --slide-distance: 24px;
+    align-items: center;
+    padding: 24px;
+  }
 
-  .sheet-body { border-radius: 24px; }
+  .sheet-body {
+    border-radius: 24px;
+  }
 }
 
 /* A phone on its side: the pad takes the full height, with the controls beside it. */
 @media (min-width: 560px) and (max-height: 500px) {
-  .adopt-sheet { padding: 0; }
+  .adopt-sheet {
+    padding: 0;
+  }
 
   .adopt-sheet .sheet-body {
     grid-template: auto auto 1fr / 1fr 14rem;

@@ -14,7 +14,11 @@
   margin: 0 auto;
 }
 
-.pages::after { content: ""; display: block; padding-top: 22%; }
+.pages::after {
+  content: "";
+  display: block;
+  padding-top: 22%;
+}
 
 .page {
   position: relative;
@@ -43,7 +47,8 @@
 .page-skeleton {
   width: 80%;
   height: 84%;
-  background: linear-gradient(var(--muted-tint) 45%, transparent 0) 0 0 / 100% 4%;
+  background:
+    linear-gradient(var(--muted-tint) 45%, transparent 0) 0 0 / 100% 4%;
   animation: pulse calc(1s * var(--motion, 1)) infinite alternate;
 }
 
@@ -87,7 +92,9 @@
   outline-offset: calc(var(--line-width) / -2);
 }
 
-.is-optional .field-box { outline-style: dashed; }
+.is-optional .field-box {
+  outline-style: dashed;
+}
 
 .is-filled .field-box {
   justify-content: flex-start;
@@ -97,11 +104,19 @@
   outline-color: transparent;
 }
 
-.field-date { pointer-events: none; }
+.field-date {
+  pointer-events: none;
+}
 
-.field-date .field-box { align-items: flex-end; background: none; outline: 0; }
+.field-date .field-box {
+  align-items: flex-end;
+  background: none;
+  outline: 0;
+}
 
-.is-current { z-index: 1; }
+.is-current {
+  z-index: 1;
+}
 
 .is-current .field-box {
   outline-color: var(--party);
@@ -122,9 +137,15 @@
   animation: write calc(280ms * var(--motion, 1)) ease-out;
 }
 
-.field-initials .ink { object-position: center bottom; }
+.field-initials .ink {
+  object-position: center bottom;
+}
 
 @keyframes write {
-  from { clip-path: inset(0 100% 0 0); }
-  to { clip-path: inset(0); }
+  from {
+    clip-path: inset(0 100% 0 0);
+  }
+  to {
+    clip-path: inset(0);
+  }
 }

@@ -21,10 +21,19 @@ pub enum Block<'a> {
     Paragraph(String),
     /// Rows of label and value.
     Facts(Vec<(&'static str, String)>),
-    Button { label: &'static str, url: &'a str },
-    Quote { label: String, text: &'a str },
+    Button {
+        label: &'static str,
+        url: &'a str,
+    },
+    Quote {
+        label: String,
+        text: &'a str,
+    },
     Code(&'a str),
-    Seal { hash: &'a str, verify_url: &'a str },
+    Seal {
+        hash: &'a str,
+        verify_url: &'a str,
+    },
 }
 
 pub struct Chip {

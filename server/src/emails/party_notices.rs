@@ -3,7 +3,8 @@
 use super::DocumentEmail;
 use super::layout::{Block, Chip, Message, Tone, join_names};
 
-const FOOTER: &str = "Sent with Curbsign. Curbsign never asks for money or sends wiring instructions.";
+const FOOTER: &str =
+    "Sent with Curbsign. Curbsign never asks for money or sends wiring instructions.";
 
 pub fn compose_invitation<'a>(
     email: &DocumentEmail<'a>,
@@ -13,9 +14,17 @@ pub fn compose_invitation<'a>(
     is_reminder: bool,
 ) -> Message<'a> {
     let (subject_prefix, chip, request) = if is_reminder {
-        ("Reminder to sign", Chip::new(Tone::Warning, "Reminder"), "is still waiting for your signature")
+        (
+            "Reminder to sign",
+            Chip::new(Tone::Warning, "Reminder"),
+            "is still waiting for your signature",
+        )
     } else {
-        ("Please sign", Chip::new(Tone::Info, "Signature requested"), "sent you this document to review and sign")
+        (
+            "Please sign",
+            Chip::new(Tone::Info, "Signature requested"),
+            "sent you this document to review and sign",
+        )
     };
     let facts = [
         ("Signer", email.recipient_name),
@@ -29,8 +38,17 @@ pub fn compose_invitation<'a>(
         subject: format_subject(subject_prefix, email),
         chip: Some(chip),
         heading: email.title,
-        summary: format!("{} {request}. You can sign on your phone, with no app or account.", email.sender.name),
-        blocks: vec![Block::Button { label: "Review and sign", url }, Block::Facts(facts)],
+        summary: format!(
+            "{} {request}. You can sign on your phone, with no app or account.",
+            email.sender.name
+        ),
+        blocks: vec![
+            Block::Button {
+                label: "Review and sign",
+                url,
+            },
+            Block::Facts(facts),
+        ],
         sender: Some(email.sender),
         footer: "Please don’t forward this email: anyone who has the link can sign as you. \
                  Curbsign never asks for money or sends wiring instructions.",
@@ -45,15 +63,25 @@ pub fn compose_completed<'a>(
     download_url: Option<&'a str>,
 ) -> Message<'a> {
     let summary = match download_url {
-        None => "Everyone has signed. The sealed PDF is attached, with its audit trail on the last pages. \
-                 Keep it for your records.",
-        Some(_) => "Everyone has signed. The sealed PDF is too large to attach, so download it \
-                    within 14 days and keep it for your records.",
+        None => {
+            "Everyone has signed. The sealed PDF is attached, with its audit trail on the last pages. \
+                 Keep it for your records."
+        }
+        Some(_) => {
+            "Everyone has signed. The sealed PDF is too large to attach, so download it \
+                    within 14 days and keep it for your records."
+        }
     };
-    let download_button = download_url.map(|url| Block::Button { label: "Download sealed PDF", url });
+    let download_button = download_url.map(|url| Block::Button {
+        label: "Download sealed PDF",
+        url,
+    });
     let details = [
         Block::Facts(vec![("Signed by", join_names(signer_names))]),
-        Block::Seal { hash: seal_hash, verify_url },
+        Block::Seal {
+            hash: seal_hash,
+            verify_url,
+        },
     ];
     Message {
         subject: format_subject("Completed", email),
@@ -68,7 +96,10 @@ pub fn compose_completed<'a>(
 
 pub fn compose_voided<'a>(email: &DocumentEmail<'a>, reason: Option<&'a str>) -> Message<'a> {
     let sender_name = &email.sender.name;
-    let quote = reason.map(|text| Block::Quote { label: format!("{sender_name} wrote"), text });
+    let quote = reason.map(|text| Block::Quote {
+        label: format!("{sender_name} wrote"),
+        text,
+    });
     let next_step = Block::Paragraph(
         "There is nothing you need to do. If there is a new version, it will come in its own email.".to_owned(),
     );
@@ -83,7 +114,10 @@ pub fn compose_voided<'a>(email: &DocumentEmail<'a>, reason: Option<&'a str>) ->
     }
 }
 
-pub fn compose_signed_in_person<'a>(email: &DocumentEmail<'a>, signed_at_text: &str) -> Message<'a> {
+pub fn compose_signed_in_person<'a>(
+    email: &DocumentEmail<'a>,
+    signed_at_text: &str,
+) -> Message<'a> {
     let sender_name = &email.sender.name;
     Message {
         subject: format_subject("Signed in person", email),

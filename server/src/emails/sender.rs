@@ -35,7 +35,10 @@ impl Sender {
     }
 
     pub(crate) fn get_email_url(&self) -> String {
-        format!("mailto:{}", utf8_percent_encode(&self.email, MAILTO_ESCAPES))
+        format!(
+            "mailto:{}",
+            utf8_percent_encode(&self.email, MAILTO_ESCAPES)
+        )
     }
 
     /// Returns a `tel:` URL for `phone`, without any extension ("ext. 12") that follows the number.

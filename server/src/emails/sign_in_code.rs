@@ -9,7 +9,9 @@ pub fn render_code_email(code: &str) -> EmailContent {
         summary: "Enter this code in the Curbsign app. It works once, for 10 minutes.".to_owned(),
         blocks: vec![
             Block::Code(code),
-            Block::Paragraph("Keep it to yourself. Nobody from Curbsign will ask for it.".to_owned()),
+            Block::Paragraph(
+                "Keep it to yourself. Nobody from Curbsign will ask for it.".to_owned(),
+            ),
         ],
         sender: None,
         footer: "Didn’t ask for a code? You can ignore this email.",

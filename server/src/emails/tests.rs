@@ -46,19 +46,39 @@ fn create_all_kinds(text: &str) -> [DocumentEmailKind; 8] {
     [
         create_invitation(None),
         create_completion(&[text], None),
-        DocumentEmailKind::Voided { reason: Some(text.to_owned()) },
-        DocumentEmailKind::SignedInPerson { signed_at_text: "Jan 10, 2027".to_owned() },
-        DocumentEmailKind::Declined { party_name: text.to_owned(), reason: text.to_owned() },
-        DocumentEmailKind::DocumentExpired { waiting_for: vec![text.to_owned()] },
-        DocumentEmailKind::LinkExpired { party_name: text.to_owned() },
-        DocumentEmailKind::DeadlinePassed { sign_by_text: "Jan 11, 2027".to_owned(), waiting_for: vec![text.to_owned()] },
+        DocumentEmailKind::Voided {
+            reason: Some(text.to_owned()),
+        },
+        DocumentEmailKind::SignedInPerson {
+            signed_at_text: "Jan 10, 2027".to_owned(),
+        },
+        DocumentEmailKind::Declined {
+            party_name: text.to_owned(),
+            reason: text.to_owned(),
+        },
+        DocumentEmailKind::DocumentExpired {
+            waiting_for: vec![text.to_owned()],
+        },
+        DocumentEmailKind::LinkExpired {
+            party_name: text.to_owned(),
+        },
+        DocumentEmailKind::DeadlinePassed {
+            sign_by_text: "Jan 11, 2027".to_owned(),
+            waiting_for: vec![text.to_owned()],
+        },
     ]
 }
 
 #[track_caller]
 fn assert_both_parts_contain(email: &EmailContent, expected: &str) {
-    assert!(email.html.contains(expected), "HTML part lacks {expected:?}");
-    assert!(email.text.contains(expected), "text part lacks {expected:?}");
+    assert!(
+        email.html.contains(expected),
+        "HTML part lacks {expected:?}"
+    );
+    assert!(
+        email.text.contains(expected),
+        "text part lacks {expected:?}"
+    );
 }
 
 #[test]
@@ -74,7 +94,10 @@ fn every_subject_names_the_document_and_the_signer() {
     for kind in create_all_kinds("Maria Okafor") {
         let subject = render_email(kind).subject;
 
-        assert!(subject.contains(TITLE) && subject.contains("Maria Okafor"), "{subject}");
+        assert!(
+            subject.contains(TITLE) && subject.contains("Maria Okafor"),
+            "{subject}"
+        );
     }
 }
 
@@ -82,7 +105,13 @@ fn every_subject_names_the_document_and_the_signer() {
 fn invitation_has_the_link_deadline_and_contact_in_both_parts() {
     let email = render_email(create_invitation(Some("Jan 11, 5:00 PM EST")));
 
-    for expected in [LINK, "Jan 11, 5:00 PM EST", "Jan 24, 2027", "Harbour Realty", "(555) 010-0142"] {
+    for expected in [
+        LINK,
+        "Jan 11, 5:00 PM EST",
+        "Jan 24, 2027",
+        "Harbour Realty",
+        "(555) 010-0142",
+    ] {
         assert_both_parts_contain(&email, expected);
     }
 }
@@ -96,7 +125,11 @@ fn text_part_has_the_link_on_its_own_line() {
 
 #[test]
 fn invitation_without_a_deadline_mentions_none() {
-    assert!(!render_email(create_invitation(None)).text.contains("Sign by"));
+    assert!(
+        !render_email(create_invitation(None))
+            .text
+            .contains("Sign by")
+    );
 }
 
 #[test]
@@ -138,14 +171,20 @@ fn hostile_text_stays_text_in_every_email() {
 
 #[test]
 fn phone_url_omits_the_extension() {
-    let sender = Sender { phone: Some("Office +1 (555) 010-0142 ext. 12".to_owned()), ..create_sender() };
+    let sender = Sender {
+        phone: Some("Office +1 (555) 010-0142 ext. 12".to_owned()),
+        ..create_sender()
+    };
 
     assert_eq!(sender.get_phone_url(), "tel:+15550100142");
 }
 
 #[test]
 fn email_url_cannot_carry_headers() {
-    let sender = Sender { email: "a?bcc=b@example.com".to_owned(), ..create_sender() };
+    let sender = Sender {
+        email: "a?bcc=b@example.com".to_owned(),
+        ..create_sender()
+    };
 
     assert_eq!(sender.get_email_url(), "mailto:a%3Fbcc%3Db@example.com");
 }

@@ -28,7 +28,9 @@ pub struct Manifest {
 static MANIFEST: LazyLock<Manifest> = LazyLock::new(|| read_manifest().unwrap_or_default());
 
 #[derive(Debug, thiserror::Error)]
-#[error("this binary was built without signer/dist: run `npm run build:signer`, then build the server again")]
+#[error(
+    "this binary was built without signer/dist: run `npm run build:signer`, then build the server again"
+)]
 pub struct MissingAssetsError;
 
 /// Fails if the binary cannot serve a working signer page.

@@ -72,5 +72,11 @@ pub fn render_notice_page(notice: Notice, details: Option<NoticeDetails<'_>>) ->
         Notice::Unknown => StatusCode::NOT_FOUND,
         Notice::Expired | Notice::Voided | Notice::Replaced => StatusCode::GONE,
     };
-    render_page(status, &NoticePage { content: notice.get_content(), details })
+    render_page(
+        status,
+        &NoticePage {
+            content: notice.get_content(),
+            details,
+        },
+    )
 }

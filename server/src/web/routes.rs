@@ -6,6 +6,7 @@ use utoipa_axum::router::OpenApiRouter;
 
 use super::assets;
 use super::response::render_page;
+use crate::context::AppContext;
 
 const ROBOTS_TXT: &str = "User-agent: *\nDisallow: /\n";
 
@@ -17,7 +18,7 @@ struct HomePage;
 #[template(path = "pages/verify.html")]
 struct VerifyPage;
 
-pub fn create_router<State: Clone + Send + Sync + 'static>() -> OpenApiRouter<State> {
+pub fn create_router() -> OpenApiRouter<AppContext> {
     OpenApiRouter::new()
         .route("/", get(show_home_page))
         .route("/verify", get(show_verify_page))

@@ -21,7 +21,11 @@ fn extract_between<'a>(html: &'a str, start: &str, end: &str) -> &'a str {
 fn render_with_title(title: &str) -> Response {
     render_signer_page(&SignerPage {
         title,
-        first_page: Some(FirstPage { image_url: "/sign/token/pages/1", width: 612.0, height: 792.0 }),
+        first_page: Some(FirstPage {
+            image_url: "/sign/token/pages/1",
+            width: 612.0,
+            height: 792.0,
+        }),
         session: &json!({ "title": title }),
     })
 }
@@ -37,7 +41,8 @@ async fn signer_page_holds_the_first_image_in_its_html() {
 async fn hostile_title_stays_text_in_the_signer_page() {
     let html = read_body(render_with_title(HOSTILE_TEXT)).await;
 
-    let session: Value = serde_json::from_str(extract_between(&html, r#"id="session">"#, "</script>")).unwrap();
+    let session: Value =
+        serde_json::from_str(extract_between(&html, r#"id="session">"#, "</script>")).unwrap();
     assert_eq!(session["title"], HOSTILE_TEXT);
     assert!(!html.contains("<img src=x"));
 }
@@ -45,17 +50,25 @@ async fn hostile_title_stays_text_in_the_signer_page() {
 #[tokio::test]
 async fn content_security_policy_allows_exactly_the_inline_stylesheet() {
     let response = render_with_title("Offer");
-    let policy = response.headers()["content-security-policy"].to_str().unwrap().to_owned();
+    let policy = response.headers()["content-security-policy"]
+        .to_str()
+        .unwrap()
+        .to_owned();
     let html = read_body(response).await;
 
-    let hash = BASE64_STANDARD.encode(Sha256::digest(extract_between(&html, "<style>", "</style>")));
+    let hash = BASE64_STANDARD.encode(Sha256::digest(extract_between(
+        &html, "<style>", "</style>",
+    )));
     assert!(policy.contains(&format!("style-src 'sha256-{hash}';")));
     assert!(!policy.contains("unsafe"));
 }
 
 #[test]
 fn pages_forbid_referrers_indexing_framing_and_caching() {
-    for response in [render_with_title("Offer"), render_notice_page(Notice::Unknown, None)] {
+    for response in [
+        render_with_title("Offer"),
+        render_notice_page(Notice::Unknown, None),
+    ] {
         let headers = response.headers();
         assert_eq!(headers["referrer-policy"], "no-referrer");
         assert_eq!(headers["x-robots-tag"], "noindex, nofollow");
@@ -72,7 +85,10 @@ async fn notice_gives_the_contact_as_text() {
         brokerage: Some(HOSTILE_TEXT.to_owned()),
         phone: None,
     };
-    let details = NoticeDetails { title: HOSTILE_TEXT, sender: &sender };
+    let details = NoticeDetails {
+        title: HOSTILE_TEXT,
+        sender: &sender,
+    };
 
     let html = read_body(render_notice_page(Notice::Expired, Some(details))).await;
 
@@ -82,9 +98,14 @@ async fn notice_gives_the_contact_as_text() {
 
 #[test]
 fn disclosure_wording_changes_only_with_its_version() {
-    let words: String = include_str!("../../templates/pages/disclosure.html").split_whitespace().collect();
+    let words: String = include_str!("../../templates/pages/disclosure.html")
+        .split_whitespace()
+        .collect();
 
     let hash = hex::encode(Sha256::digest(words));
 
-    assert_eq!((DISCLOSURE_VERSION, &hash[..16]), ("2027-01", "e7aed7aad5dd1106"));
+    assert_eq!(
+        (DISCLOSURE_VERSION, &hash[..16]),
+        ("2027-01", "e7aed7aad5dd1106")
+    );
 }

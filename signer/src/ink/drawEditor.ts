@@ -21,8 +21,15 @@ export class DrawEditor implements InkEditor {
     private readonly kind: InkKind,
     onInput: () => void,
   ) {
-    this.canvas = createElement("canvas", { role: "img", "aria-label": `Drawing area for your ${kind}` });
-    this.pad = new SignaturePad(this.canvas, { penColor: colors.ink, minDistance: 2, throttle: 8 });
+    this.canvas = createElement("canvas", {
+      role: "img",
+      "aria-label": `Drawing area for your ${kind}`,
+    });
+    this.pad = new SignaturePad(this.canvas, {
+      penColor: colors.ink,
+      minDistance: 2,
+      throttle: 8,
+    });
     this.element = createElement(
       "div",
       { class: "draw-editor" },
@@ -38,10 +45,14 @@ export class DrawEditor implements InkEditor {
         createButton({ label: "Undo", variant: "quiet", icon: "undo-2" }, () =>
           this.setStrokes(this.pad.toData().slice(0, -1)),
         ),
-        createButton({ label: "Clear", variant: "quiet" }, () => this.setStrokes([])),
+        createButton({ label: "Clear", variant: "quiet" }, () =>
+          this.setStrokes([]),
+        ),
       ),
     );
-    this.pad.addEventListener("beginStroke", () => this.element.classList.add("has-ink"));
+    this.pad.addEventListener("beginStroke", () =>
+      this.element.classList.add("has-ink"),
+    );
     // On `beginStroke`, removing an error message would move the pad under the finger.
     this.pad.addEventListener("endStroke", onInput);
     new ResizeObserver(() => this.resizeCanvas()).observe(this.canvas);
@@ -49,7 +60,8 @@ export class DrawEditor implements InkEditor {
 
   findProblem(): string | null {
     const strokes = this.pad.toData();
-    if (strokes.length === 0) return `Draw your ${this.kind} first, or choose Type.`;
+    if (strokes.length === 0)
+      return `Draw your ${this.kind} first, or choose Type.`;
     return hasVisibleLine(strokes, this.padWidth)
       ? null
       : `That’s too small to be your ${this.kind}. Draw a little more.`;

@@ -21,14 +21,24 @@ export function isInkKind(type: string): type is InkKind {
 }
 
 export function encodeInk(canvas: HTMLCanvasElement, method: InkMethod): Ink {
-  return { method, pngBase64: canvas.toDataURL("image/png").slice(PNG_URL_PREFIX.length) };
+  return {
+    method,
+    pngBase64: canvas.toDataURL("image/png").slice(PNG_URL_PREFIX.length),
+  };
 }
 
 export function createInkImage(ink: Ink, alt: string): HTMLImageElement {
-  return createElement("img", { class: "ink", src: PNG_URL_PREFIX + ink.pngBase64, alt, draggable: "false" });
+  return createElement("img", {
+    class: "ink",
+    src: PNG_URL_PREFIX + ink.pngBase64,
+    alt,
+    draggable: "false",
+  });
 }
 
-export function getCanvasContext(canvas: HTMLCanvasElement): CanvasRenderingContext2D {
+export function getCanvasContext(
+  canvas: HTMLCanvasElement,
+): CanvasRenderingContext2D {
   const context = canvas.getContext("2d");
   if (!context) throw new Error("The canvas has no 2D context");
   return context;

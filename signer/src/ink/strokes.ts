@@ -1,5 +1,10 @@
 import type { PointGroup } from "signature_pad";
-import { type Bounds, getDistance, getEnclosingBounds, type Point } from "../geometry";
+import {
+  type Bounds,
+  getDistance,
+  getEnclosingBounds,
+  type Point,
+} from "../geometry";
 
 /** As a fraction of the pad's width: 18 px on a typical phone. */
 const MIN_STROKE_EXTENT = 0.05;
@@ -9,9 +14,15 @@ export function getStrokeBounds(strokes: PointGroup[]): Bounds {
 }
 
 /** Whether any stroke is more than a dot or the wobble of a resting finger. */
-export function hasVisibleLine(strokes: PointGroup[], padWidth: number): boolean {
+export function hasVisibleLine(
+  strokes: PointGroup[],
+  padWidth: number,
+): boolean {
   return strokes.some(({ points: [start, ...others] }) =>
-    others.some((point) => start && getDistance(start, point) >= padWidth * MIN_STROKE_EXTENT),
+    others.some(
+      (point) =>
+        start && getDistance(start, point) >= padWidth * MIN_STROKE_EXTENT,
+    ),
   );
 }
 
@@ -19,7 +30,11 @@ export function hasVisibleLine(strokes: PointGroup[], padWidth: number): boolean
  * Scales `strokes` with `origin` moved to (0, 0). Time is scaled too, because
  * signature_pad derives the line width from the velocity.
  */
-export function scaleStrokes(strokes: PointGroup[], scale: number, origin: Point = { x: 0, y: 0 }): PointGroup[] {
+export function scaleStrokes(
+  strokes: PointGroup[],
+  scale: number,
+  origin: Point = { x: 0, y: 0 },
+): PointGroup[] {
   return strokes.map((stroke) => ({
     ...stroke,
     minWidth: stroke.minWidth * scale,

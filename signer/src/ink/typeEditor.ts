@@ -8,8 +8,16 @@ const FONT_FAMILIES = ['"Dancing Script", cursive', "Caveat, cursive"] as const;
 const FONT_SIZE = 160;
 const MAX_TEXT_WIDTH = 1800;
 const INPUTS = {
-  signature: { label: "Your full name", maxlength: 120, autocapitalize: "words" },
-  initials: { label: "Your initials", maxlength: 8, autocapitalize: "characters" },
+  signature: {
+    label: "Your full name",
+    maxlength: 120,
+    autocapitalize: "words",
+  },
+  initials: {
+    label: "Your initials",
+    maxlength: 8,
+    autocapitalize: "characters",
+  },
 };
 
 export class TypeEditor implements InkEditor {
@@ -40,8 +48,14 @@ export class TypeEditor implements InkEditor {
       createElement("label", { class: "input-label" }, label, this.input),
       createElement(
         "div",
-        { class: "ink-styles", role: "radiogroup", "aria-label": "Handwriting style" },
-        ...FONT_FAMILIES.map((family, index) => this.createStyleOption(family, index)),
+        {
+          class: "ink-styles",
+          role: "radiogroup",
+          "aria-label": "Handwriting style",
+        },
+        ...FONT_FAMILIES.map((family, index) =>
+          this.createStyleOption(family, index),
+        ),
       ),
     );
   }
@@ -54,7 +68,9 @@ export class TypeEditor implements InkEditor {
   async renderCanvas(): Promise<HTMLCanvasElement> {
     const text = this.input.value.trim();
     // Offline, the canvas falls back to the same system font as the preview.
-    await document.fonts.load(`${FONT_SIZE}px ${this.fontFamily}`, text).catch(() => []);
+    await document.fonts
+      .load(`${FONT_SIZE}px ${this.fontFamily}`, text)
+      .catch(() => []);
     return renderText(text, this.fontFamily);
   }
 
@@ -67,7 +83,11 @@ export class TypeEditor implements InkEditor {
     const select = (): void => {
       this.fontFamily = fontFamily;
     };
-    const { element, input } = createOption({ className: "option ink-style", radioName: "style" }, select, preview);
+    const { element, input } = createOption(
+      { className: "option ink-style", radioName: "style" },
+      select,
+      preview,
+    );
     input.checked = fontFamily === this.fontFamily;
     input.setAttribute("aria-label", `Style ${index + 1}`);
     return element;
@@ -79,14 +99,16 @@ function renderText(text: string, fontFamily: string): HTMLCanvasElement {
   const canvas = createElement("canvas");
   const context = getCanvasContext(canvas);
   context.font = `${FONT_SIZE}px ${fontFamily}`;
-  const fontSize = FONT_SIZE * Math.min(1, MAX_TEXT_WIDTH / context.measureText(text).width);
+  const fontSize =
+    FONT_SIZE * Math.min(1, MAX_TEXT_WIDTH / context.measureText(text).width);
   const font = `${fontSize}px ${fontFamily}`;
   context.font = font;
   const metrics = context.measureText(text);
   const margin = fontSize / 10;
   const x = margin + metrics.actualBoundingBoxLeft;
   const y = margin + metrics.actualBoundingBoxAscent;
-  canvas.width = x + Math.max(metrics.width, metrics.actualBoundingBoxRight) + margin;
+  canvas.width =
+    x + Math.max(metrics.width, metrics.actualBoundingBoxRight) + margin;
   canvas.height = y + metrics.actualBoundingBoxDescent + margin;
   // Resizing a canvas resets its context.
   context.font = font;

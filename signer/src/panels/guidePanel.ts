@@ -13,11 +13,19 @@ import {
 import { createElement, setText } from "../ui/dom";
 import { createStepControl, type StepControl } from "./stepControls";
 
-const CONNECTION_ERROR = "That didn’t go through, but nothing is lost. Check your connection and tap Finish again.";
+const CONNECTION_ERROR =
+  "That didn’t go through, but nothing is lost. Check your connection and tap Finish again.";
 
-const WORDING: Record<StepKind, { title: string; action: string; done: string }> = {
+const WORDING: Record<
+  StepKind,
+  { title: string; action: string; done: string }
+> = {
   signature: { title: "Your signature", action: "Sign here", done: "Signed" },
-  initials: { title: "Your initials", action: "Initial here", done: "Initialed" },
+  initials: {
+    title: "Your initials",
+    action: "Initial here",
+    done: "Initialed",
+  },
   checkbox: { title: "Checkbox", action: "Check box", done: "Checked" },
   text: { title: "Fill this in", action: "Type here", done: "Next" },
   choice: { title: "Choose one", action: "Next", done: "Next" },
@@ -30,13 +38,28 @@ export class GuidePanel {
   readonly element: HTMLElement;
   private readonly title = createElement("h2");
   private readonly counter = createElement("p", { class: "caption counter" });
-  private readonly status = createElement("p", { class: "caption guide-status", id: "guide-status" });
-  private readonly progressBar = createElement("div", { class: "progress-bar" });
+  private readonly status = createElement("p", {
+    class: "caption guide-status",
+    id: "guide-status",
+  });
+  private readonly progressBar = createElement("div", {
+    class: "progress-bar",
+  });
   private readonly controlSlot = createElement("div");
   private readonly error = createErrorMessage();
-  private readonly backButton = createIconButton("chevron-left", "Previous field", () => this.goBack());
-  private readonly mainButton = createButton({ label: "", variant: "primary" }, () => this.getMainAction().run());
-  private readonly finishButton = createButton({ label: "Finish", variant: "primary" }, () => this.finish());
+  private readonly backButton = createIconButton(
+    "chevron-left",
+    "Previous field",
+    () => this.goBack(),
+  );
+  private readonly mainButton = createButton(
+    { label: "", variant: "primary" },
+    () => this.getMainAction().run(),
+  );
+  private readonly finishButton = createButton(
+    { label: "Finish", variant: "primary" },
+    () => this.finish(),
+  );
   private control: (StepControl & { step: Step | undefined }) | undefined;
   private isSubmitting = false;
 
@@ -49,11 +72,23 @@ export class GuidePanel {
     this.element = createElement(
       "section",
       { class: "panel guide", "aria-label": "Signing guide" },
-      createElement("div", { class: "guide-header", role: "status" }, this.title, this.counter, this.status),
+      createElement(
+        "div",
+        { class: "guide-header", role: "status" },
+        this.title,
+        this.counter,
+        this.status,
+      ),
       this.progressBar,
       this.controlSlot,
       this.error.element,
-      createElement("div", { class: "guide-actions" }, this.backButton, this.mainButton, this.finishButton),
+      createElement(
+        "div",
+        { class: "guide-actions" },
+        this.backButton,
+        this.mainButton,
+        this.finishButton,
+      ),
     );
   }
 
@@ -64,26 +99,44 @@ export class GuidePanel {
     this.updateHeader(step);
     this.updateControl(step);
     this.updateButtons();
-    if (hadFocus && !this.element.contains(document.activeElement)) this.focus();
+    if (hadFocus && !this.element.contains(document.activeElement))
+      this.focus();
   }
 
   /** Moves the focus to the text input if the step has one, and otherwise to the main button. */
   focus(): void {
-    (this.controlSlot.querySelector<HTMLElement>(".text-input") ?? this.mainButton).focus();
+    (
+      this.controlSlot.querySelector<HTMLElement>(".text-input") ??
+      this.mainButton
+    ).focus();
   }
 
   private updateHeader(step: Step | undefined): void {
     const { form } = this.guide;
     const { steps, progress } = form;
     const optionalSuffix = step?.isRequired ? "" : " (optional)";
-    setText(this.title, step ? WORDING[step.kind].title + optionalSuffix : "Ready to finish");
-    setText(this.counter, step ? `${progress.stepIndex + 1} of ${steps.length}` : "");
+    setText(
+      this.title,
+      step ? WORDING[step.kind].title + optionalSuffix : "Ready to finish",
+    );
+    setText(
+      this.counter,
+      step ? `${progress.stepIndex + 1} of ${steps.length}` : "",
+    );
     const missing = describeSteps(form.getMissingSteps());
-    setText(this.status, missing ? `${missing} left` : "Nothing is final until you tap Finish.");
+    setText(
+      this.status,
+      missing ? `${missing} left` : "Nothing is final until you tap Finish.",
+    );
     const doneCount = steps.filter(
-      (other, index) => form.isStepFilled(other) || (!other.isRequired && index < progress.stepIndex),
+      (other, index) =>
+        form.isStepFilled(other) ||
+        (!other.isRequired && index < progress.stepIndex),
     ).length;
-    this.progressBar.style.setProperty("--progress", String(doneCount / steps.length));
+    this.progressBar.style.setProperty(
+      "--progress",
+      String(doneCount / steps.length),
+    );
   }
 
   private updateControl(step: Step | undefined): void {
@@ -96,30 +149,49 @@ export class GuidePanel {
 
   private updateButtons(): void {
     const { form } = this.guide;
-    this.backButton.setAttribute("aria-disabled", String(form.progress.stepIndex === 0));
+    this.backButton.setAttribute(
+      "aria-disabled",
+      String(form.progress.stepIndex === 0),
+    );
     updateButton(this.mainButton, this.getMainAction());
     if (this.isSubmitting) {
       showButtonBusy(this.finishButton, "Finish");
     } else {
-      updateButton(this.finishButton, { label: "Finish", variant: "primary", isDisabled: form.getMissingSteps().length > 0 });
+      updateButton(this.finishButton, {
+        label: "Finish",
+        variant: "primary",
+        isDisabled: form.getMissingSteps().length > 0,
+      });
     }
   }
 
   private getMainAction(): MainAction {
     const { guide } = this;
     const step = guide.form.getCurrentStep();
-    if (!step) return { label: "Review", variant: "secondary", run: this.onReview };
+    if (!step)
+      return { label: "Review", variant: "secondary", run: this.onReview };
 
     const { action, done } = WORDING[step.kind];
-    const next: MainAction = { label: "Next", variant: "primary", run: () => guide.goToNextStep() };
+    const next: MainAction = {
+      label: "Next",
+      variant: "primary",
+      run: () => guide.goToNextStep(),
+    };
     if (guide.isAdvancing) return { ...next, label: done, icon: "check" };
     if (guide.form.isStepFilled(step)) return next;
     // Tapping through the guide must never agree to something optional.
-    if (!step.isRequired) return { ...next, label: "Skip", variant: "secondary" };
+    if (!step.isRequired)
+      return { ...next, label: "Skip", variant: "secondary" };
     if (step.kind === "choice") return { ...next, isDisabled: true };
-    if (step.kind === "text") return { label: action, variant: "primary", run: () => this.focus() };
+    if (step.kind === "text")
+      return { label: action, variant: "primary", run: () => this.focus() };
     const icon = step.kind === "checkbox" ? "check" : "pen-line";
-    return { label: action, variant: "primary", icon, run: () => guide.fillVisibleField(step.fields[0]) };
+    return {
+      label: action,
+      variant: "primary",
+      icon,
+      run: () => guide.fillVisibleField(step.fields[0]),
+    };
   }
 
   private goBack(): void {
@@ -132,7 +204,9 @@ export class GuidePanel {
     try {
       await this.store.update(submitFields(this.guide.form.createSubmission()));
     } catch (error) {
-      this.error.show(error instanceof RefusalError ? error.message : CONNECTION_ERROR);
+      this.error.show(
+        error instanceof RefusalError ? error.message : CONNECTION_ERROR,
+      );
     }
     this.setSubmitting(false);
   }

@@ -12,7 +12,10 @@ const INK_KINDS: InkKind[] = ["signature", "initials"];
 export type StepControl = { element: HTMLElement; update(): void };
 
 /** An undefined `step` is the summary. */
-export function createStepControl(guide: Guide, step: Step | undefined): StepControl {
+export function createStepControl(
+  guide: Guide,
+  step: Step | undefined,
+): StepControl {
   if (!step) return createSummaryControl(guide);
   const [field] = step.fields;
   switch (step.kind) {
@@ -30,9 +33,19 @@ export function createStepControl(guide: Guide, step: Step | undefined): StepCon
 }
 
 /** Shows the adopted ink. Before there is one, offers the other method for filling `field`. */
-function createInkControl(guide: Guide, kind: InkKind, field?: Field): StepControl {
-  const element = createElement("div", { class: "tile" }, ...(field ? createInkPrompt(guide, kind, field) : []));
-  const changeButton = createButton({ label: "Change", variant: "text" }, () => guide.chooseInk(kind));
+function createInkControl(
+  guide: Guide,
+  kind: InkKind,
+  field?: Field,
+): StepControl {
+  const element = createElement(
+    "div",
+    { class: "tile" },
+    ...(field ? createInkPrompt(guide, kind, field) : []),
+  );
+  const changeButton = createButton({ label: "Change", variant: "text" }, () =>
+    guide.chooseInk(kind),
+  );
   changeButton.setAttribute("aria-label", `Change ${kind}`);
   const preview = createElement("div", { class: "ink-preview" });
   let displayedInk: Ink | undefined;
@@ -51,37 +64,60 @@ function createInkControl(guide: Guide, kind: InkKind, field?: Field): StepContr
 function createInkPrompt(guide: Guide, kind: InkKind, field: Field): Child[] {
   const isDrawn = guide.getDefaultMethod(kind) === "drawn";
   return [
-    createElement("p", { class: "caption" }, `You’ll ${isDrawn ? "draw" : "type"} your ${kind} just once.`),
-    createButton({ label: isDrawn ? "Type instead" : "Draw instead", variant: "text" }, () =>
-      guide.fillField(field, isDrawn ? "typed" : "drawn"),
+    createElement(
+      "p",
+      { class: "caption" },
+      `You’ll ${isDrawn ? "draw" : "type"} your ${kind} just once.`,
+    ),
+    createButton(
+      { label: isDrawn ? "Type instead" : "Draw instead", variant: "text" },
+      () => guide.fillField(field, isDrawn ? "typed" : "drawn"),
     ),
   ];
 }
 
 function createSummaryControl(guide: Guide): StepControl {
-  const controls = INK_KINDS.filter((kind) => guide.form.progress.inks[kind]).map((kind) => createInkControl(guide, kind));
+  const controls = INK_KINDS.filter(
+    (kind) => guide.form.progress.inks[kind],
+  ).map((kind) => createInkControl(guide, kind));
   return combineControls({ class: "summary-inks" }, controls);
 }
 
-function createChoiceControl(guide: Guide, fields: Step["fields"]): StepControl {
+function createChoiceControl(
+  guide: Guide,
+  fields: Step["fields"],
+): StepControl {
   const spansPages = fields.some(({ page }) => page !== fields[0].page);
   const controls = fields.map((field, index) => {
     const label = `Option ${index + 1}${spansPages ? `, page ${field.page}` : ""}`;
     const control = createToggleControl(guide, field, label);
-    control.element.addEventListener("change", () => guide.viewer.revealFields([field, ...fields]));
+    control.element.addEventListener("change", () =>
+      guide.viewer.revealFields([field, ...fields]),
+    );
     return control;
   });
-  return combineControls({ class: "choice-options", role: "radiogroup", "aria-label": "Options" }, controls);
+  return combineControls(
+    { class: "choice-options", role: "radiogroup", "aria-label": "Options" },
+    controls,
+  );
 }
 
-function createToggleControl(guide: Guide, field: Field, label: string): StepControl {
+function createToggleControl(
+  guide: Guide,
+  field: Field,
+  label: string,
+): StepControl {
   const update = (): void => {
     input.checked = guide.form.isFilled(field);
   };
   const { element, input } = createOption(
-    { className: "option", radioName: field.choiceGroup === null ? undefined : "choice" },
+    {
+      className: "option",
+      radioName: field.choiceGroup === null ? undefined : "choice",
+    },
     // The field stays empty if the signer closes the adopt sheet.
-    (isChecked) => (isChecked ? guide.fillField(field).then(update) : guide.clearField(field)),
+    (isChecked) =>
+      isChecked ? guide.fillField(field).then(update) : guide.clearField(field),
     label,
   );
   return { element, update };
@@ -107,9 +143,16 @@ function createTextControl(guide: Guide, field: Field): StepControl {
   return { element, update() {} };
 }
 
-function combineControls(attributes: Record<string, string>, controls: StepControl[]): StepControl {
+function combineControls(
+  attributes: Record<string, string>,
+  controls: StepControl[],
+): StepControl {
   return {
-    element: createElement("div", attributes, ...controls.map(({ element }) => element)),
+    element: createElement(
+      "div",
+      attributes,
+      ...controls.map(({ element }) => element),
+    ),
     update() {
       for (const control of controls) control.update();
     },

@@ -16,12 +16,22 @@ type TopBarState = {
 };
 
 /** Adds the title and the controls to the server-rendered bar, and returns its update function. */
-export function mountTopBar({ title, pageCount, onToggleZoom, onOpenMenu }: TopBarOptions): (state: TopBarState) => void {
+export function mountTopBar({
+  title,
+  pageCount,
+  onToggleZoom,
+  onOpenMenu,
+}: TopBarOptions): (state: TopBarState) => void {
   const bar = getElement("top-bar");
   const position = createElement("p", { class: "caption" });
   const zoomButton = createIconButton("zoom-in", "Zoom in", onToggleZoom);
   bar.append(
-    createElement("div", { class: "top-bar-title" }, createElement("h1", { dir: "auto" }, title), position),
+    createElement(
+      "div",
+      { class: "top-bar-title" },
+      createElement("h1", { dir: "auto" }, title),
+      position,
+    ),
     zoomButton,
     createIconButton("ellipsis", "Options", onOpenMenu),
   );

@@ -3,7 +3,12 @@ import { downloadUrl } from "../api";
 import type { SessionStore } from "../sessionStore";
 import { openDeclineSheet } from "../sheets/declineSheet";
 import { openDisclosureSheet } from "../sheets/disclosureSheet";
-import { createBanner, createButton, createErrorMessage, createOption } from "../ui/components";
+import {
+  createBanner,
+  createButton,
+  createErrorMessage,
+  createOption,
+} from "../ui/components";
 import { createElement } from "../ui/dom";
 import { createPerson } from "../ui/people";
 import { formatCount } from "../ui/text";
@@ -14,7 +19,11 @@ export type WelcomePanel = {
   requireConsent(): boolean;
 };
 
-export function createWelcomePanel(store: SessionStore, stepCount: number, onStart: () => void): WelcomePanel {
+export function createWelcomePanel(
+  store: SessionStore,
+  stepCount: number,
+  onStart: () => void,
+): WelcomePanel {
   const { sender, isInPerson } = store.session;
   const error = createErrorMessage();
   const consent = createOption(
@@ -40,25 +49,46 @@ export function createWelcomePanel(store: SessionStore, stepCount: number, onSta
       "div",
       { class: "consent" },
       consent.element,
-      createButton({ label: "What this means", variant: "text" }, () => openDisclosureSheet(sender)),
+      createButton({ label: "What this means", variant: "text" }, () =>
+        openDisclosureSheet(sender),
+      ),
     ),
-    createButton({ label: "Review and sign", variant: "primary" }, () => requireConsent() && onStart()),
+    createButton(
+      { label: "Review and sign", variant: "primary" },
+      () => requireConsent() && onStart(),
+    ),
     createElement(
       "div",
       { class: "welcome-links" },
-      !isInPerson && createElement("a", { class: "button button-text", href: downloadUrl, download: "" }, "Download PDF"),
-      createButton({ label: "I can’t sign this", variant: "quiet" }, () => openDeclineSheet(store)),
+      !isInPerson &&
+        createElement(
+          "a",
+          { class: "button button-text", href: downloadUrl, download: "" },
+          "Download PDF",
+        ),
+      createButton({ label: "I can’t sign this", variant: "quiet" }, () =>
+        openDeclineSheet(store),
+      ),
     ),
   );
   return { element, requireConsent };
 }
 
-function createIntroduction({ sender, signer, title, pages, signByText }: SignerSession, stepCount: number): HTMLElement {
-  const senderDetails = [sender.brokerage, sender.phone].filter(Boolean).join(" · ");
+function createIntroduction(
+  { sender, signer, title, pages, signByText }: SignerSession,
+  stepCount: number,
+): HTMLElement {
+  const senderDetails = [sender.brokerage, sender.phone]
+    .filter(Boolean)
+    .join(" · ");
   return createElement(
     "div",
     { class: "welcome-introduction stack" },
-    createPerson(sender.name, `${sender.name} sent you this`, senderDetails || sender.email),
+    createPerson(
+      sender.name,
+      `${sender.name} sent you this`,
+      senderDetails || sender.email,
+    ),
     createElement(
       "div",
       {},
@@ -69,7 +99,11 @@ function createIntroduction({ sender, signer, title, pages, signByText }: Signer
         "Signing as ",
         createElement("strong", { dir: "auto" }, signer.name),
         " · ",
-        createElement("span", {}, `${formatCount(stepCount, "place")}, ${formatCount(pages.length, "page")}`),
+        createElement(
+          "span",
+          {},
+          `${formatCount(stepCount, "place")}, ${formatCount(pages.length, "page")}`,
+        ),
       ),
     ),
     signByText && createBanner("warning", "clock", `Sign by ${signByText}`),

@@ -1,7 +1,18 @@
 import { DrawEditor } from "../ink/drawEditor";
-import { encodeInk, type Ink, type InkEditor, type InkKind, type InkMethod } from "../ink/ink";
+import {
+  encodeInk,
+  type Ink,
+  type InkEditor,
+  type InkKind,
+  type InkMethod,
+} from "../ink/ink";
 import { TypeEditor } from "../ink/typeEditor";
-import { createButton, createErrorMessage, createOption, showButtonBusy } from "../ui/components";
+import {
+  createButton,
+  createErrorMessage,
+  createOption,
+  showButtonBusy,
+} from "../ui/components";
 import { createElement } from "../ui/dom";
 import { openSheet } from "./sheet";
 
@@ -9,7 +20,10 @@ const METHOD_LABELS: [InkMethod, string][] = [
   ["drawn", "Draw"],
   ["typed", "Type"],
 ];
-const ADOPT_LABELS = { signature: "Adopt and sign", initials: "Adopt and initial" };
+const ADOPT_LABELS = {
+  signature: "Adopt and sign",
+  initials: "Adopt and initial",
+};
 
 type AdoptOptions = {
   kind: InkKind;
@@ -30,7 +44,11 @@ export function openAdoptSheet(options: AdoptOptions): Promise<Ink | null> {
     drawn: new DrawEditor(kind, clearError),
     typed: new TypeEditor(kind, signerName, clearError),
   };
-  const editorSlot = createElement("form", { class: "adopt-editor" }, editors[method].element);
+  const editorSlot = createElement(
+    "form",
+    { class: "adopt-editor" },
+    editors[method].element,
+  );
   const methodSwitch = createMethodSwitch(method, (selectedMethod) => {
     method = selectedMethod;
     editorSlot.replaceChildren(editors[method].element);
@@ -38,7 +56,9 @@ export function openAdoptSheet(options: AdoptOptions): Promise<Ink | null> {
   });
 
   const label = isReplacement ? `Use new ${kind}` : ADOPT_LABELS[kind];
-  const adoptButton = createButton({ label, variant: "primary" }, () => adopt(method));
+  const adoptButton = createButton({ label, variant: "primary" }, () =>
+    adopt(method),
+  );
   async function adopt(adoptedMethod: InkMethod): Promise<void> {
     const editor = editors[adoptedMethod];
     const problem = editor.findProblem();
@@ -65,7 +85,9 @@ export function openAdoptSheet(options: AdoptOptions): Promise<Ink | null> {
       adoptButton,
     ),
   );
-  return new Promise((resolve) => dialog.addEventListener("close", () => resolve(ink)));
+  return new Promise((resolve) =>
+    dialog.addEventListener("close", () => resolve(ink)),
+  );
 }
 
 function describeAdoption({ kind, isReplacement }: AdoptOptions): string {
@@ -74,11 +96,22 @@ function describeAdoption({ kind, isReplacement }: AdoptOptions): string {
     : `This counts as your ${kind}, just like ink. It goes only where you tap.`;
 }
 
-function createMethodSwitch(initialMethod: InkMethod, onChange: (method: InkMethod) => void): HTMLElement {
+function createMethodSwitch(
+  initialMethod: InkMethod,
+  onChange: (method: InkMethod) => void,
+): HTMLElement {
   const options = METHOD_LABELS.map(([method, label]) => {
-    const { element, input } = createOption({ className: "pill", radioName: "method" }, () => onChange(method), label);
+    const { element, input } = createOption(
+      { className: "pill", radioName: "method" },
+      () => onChange(method),
+      label,
+    );
     input.checked = method === initialMethod;
     return element;
   });
-  return createElement("div", { class: "pills", role: "radiogroup", "aria-label": "Draw or type" }, ...options);
+  return createElement(
+    "div",
+    { class: "pills", role: "radiogroup", "aria-label": "Draw or type" },
+    ...options,
+  );
 }

@@ -7,11 +7,23 @@ import { openDeclineSheet } from "./declineSheet";
 import { openDisclosureSheet } from "./disclosureSheet";
 import { openSheet } from "./sheet";
 
-export function openMenuSheet(store: SessionStore, onReadFromStart: () => void): void {
+export function openMenuSheet(
+  store: SessionStore,
+  onReadFromStart: () => void,
+): void {
   const { sender, isInPerson } = store.session;
 
-  function createItem(icon: IconName, label: string, onSelect: () => void): HTMLElement {
-    const item = createElement("button", { type: "button", class: "menu-item" }, createIcon(icon), label);
+  function createItem(
+    icon: IconName,
+    label: string,
+    onSelect: () => void,
+  ): HTMLElement {
+    const item = createElement(
+      "button",
+      { type: "button", class: "menu-item" },
+      createIcon(icon),
+      label,
+    );
     item.addEventListener("click", () => {
       dialog.close();
       onSelect();
@@ -26,9 +38,18 @@ export function openMenuSheet(store: SessionStore, onReadFromStart: () => void):
       {},
       createItem("book-open", "Read from the start", onReadFromStart),
       !isInPerson &&
-        createElement("a", { class: "menu-item", href: downloadUrl, download: "" }, createIcon("download"), "Download PDF"),
-      createItem("info", "About signing electronically", () => openDisclosureSheet(sender)),
-      createItem("circle-x", "I can’t sign this", () => openDeclineSheet(store)),
+        createElement(
+          "a",
+          { class: "menu-item", href: downloadUrl, download: "" },
+          createIcon("download"),
+          "Download PDF",
+        ),
+      createItem("info", "About signing electronically", () =>
+        openDisclosureSheet(sender),
+      ),
+      createItem("circle-x", "I can’t sign this", () =>
+        openDeclineSheet(store),
+      ),
     ),
     createElement("h3", { class: "section-label" }, "Questions?"),
     createContact(sender),

@@ -43,7 +43,10 @@ export class Guide {
     this.cancelAdvance();
     // A choice stays on screen, so that the signer can check it before moving on.
     if (field.choiceGroup === null) {
-      this.advanceTimer = window.setTimeout(() => this.goToNextStep(), ADVANCE_DELAY_MS);
+      this.advanceTimer = window.setTimeout(
+        () => this.goToNextStep(),
+        ADVANCE_DELAY_MS,
+      );
     }
     this.form.fillField(field);
   }
@@ -64,10 +67,14 @@ export class Guide {
     this.goToStep(this.form.getStepIndex(field));
     if (field.type === "text") return;
     if (!this.form.isFilled(field)) void this.fillField(field);
-    else if (field.type === "checkbox" && field.choiceGroup === null) this.clearField(field);
+    else if (field.type === "checkbox" && field.choiceGroup === null)
+      this.clearField(field);
   }
 
-  async chooseInk(kind: InkKind, method = this.getDefaultMethod(kind)): Promise<void> {
+  async chooseInk(
+    kind: InkKind,
+    method = this.getDefaultMethod(kind),
+  ): Promise<void> {
     const ink = await openAdoptSheet({
       kind,
       method,

@@ -27,8 +27,14 @@ export function loadProgress(session: SignerSession): Progress | null {
 }
 
 export function saveProgress(session: SignerSession, progress: Progress): void {
-  const stored: StoredProgress = { ...progress, values: [...progress.values], savedAt: Date.now() };
-  accessStorage(session, (storage, key) => storage.setItem(key, JSON.stringify(stored)));
+  const stored: StoredProgress = {
+    ...progress,
+    values: [...progress.values],
+    savedAt: Date.now(),
+  };
+  accessStorage(session, (storage, key) =>
+    storage.setItem(key, JSON.stringify(stored)),
+  );
 }
 
 export function clearProgress(session: SignerSession): void {
@@ -45,7 +51,10 @@ function accessStorage<Result>(
 ): Result | null {
   if (isInPerson) return null;
   try {
-    return operation(localStorage, `${KEY_PREFIX}${signer.id}.${disclosureVersion}.${signer.name}`);
+    return operation(
+      localStorage,
+      `${KEY_PREFIX}${signer.id}.${disclosureVersion}.${signer.name}`,
+    );
   } catch {
     return null;
   }
@@ -59,6 +68,7 @@ function readEntry(storage: Storage, key: string): StoredProgress | null {
 function removeExpiredEntries(storage: Storage): void {
   for (const key of Object.keys(storage)) {
     const entry = key.startsWith(KEY_PREFIX) && readEntry(storage, key);
-    if (entry && Date.now() - entry.savedAt > MAX_AGE_MS) storage.removeItem(key);
+    if (entry && Date.now() - entry.savedAt > MAX_AGE_MS)
+      storage.removeItem(key);
   }
 }

@@ -18,7 +18,11 @@ export class SigningForm {
   ) {
     this.steps = createSteps(fields);
     this.hasConsented = savedProgress !== null;
-    this.progress = savedProgress ?? { stepIndex: 0, inks: {}, values: new Map() };
+    this.progress = savedProgress ?? {
+      stepIndex: 0,
+      inks: {},
+      values: new Map(),
+    };
     this.steps.forEach((step, index) => {
       for (const { id } of step.fields) this.stepIndexes.set(id, index);
     });
@@ -39,11 +43,15 @@ export class SigningForm {
   }
 
   getNextStepIndex(): number {
-    return findNextStepIndex(this.steps, this.progress.stepIndex, (step) => this.isStepFilled(step));
+    return findNextStepIndex(this.steps, this.progress.stepIndex, (step) =>
+      this.isStepFilled(step),
+    );
   }
 
   getMissingSteps(): Step[] {
-    return this.steps.filter((step) => step.isRequired && !this.isStepFilled(step));
+    return this.steps.filter(
+      (step) => step.isRequired && !this.isStepFilled(step),
+    );
   }
 
   getText(field: Field): string {
@@ -95,7 +103,10 @@ export class SigningForm {
   createSubmission(): Submission {
     const fields = this.fields
       .filter((field) => this.isFilled(field))
-      .map((field) => ({ id: field.id, text: this.getText(field) || undefined }));
+      .map((field) => ({
+        id: field.id,
+        text: this.getText(field) || undefined,
+      }));
     return { consent: this.hasConsented, ...this.progress.inks, fields };
   }
 

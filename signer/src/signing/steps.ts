@@ -30,7 +30,11 @@ export function createSteps(fields: Field[]): Step[] {
     } else if (choices.has(choiceGroup)) {
       choices.get(choiceGroup)?.fields.push(field);
     } else {
-      const choice: Step = { kind: "choice", fields: [field], isRequired: true };
+      const choice: Step = {
+        kind: "choice",
+        fields: [field],
+        isRequired: true,
+      };
       choices.set(choiceGroup, choice);
       steps.push(choice);
     }
@@ -47,7 +51,9 @@ export function findNextStepIndex(
   currentIndex: number,
   isFilled: (step: Step) => boolean,
 ): number {
-  const ahead = steps.findIndex((step, index) => index > currentIndex && !isFilled(step));
+  const ahead = steps.findIndex(
+    (step, index) => index > currentIndex && !isFilled(step),
+  );
   if (ahead >= 0) return ahead;
   const behind = steps.findIndex((step) => step.isRequired && !isFilled(step));
   return behind >= 0 ? behind : steps.length;

@@ -130,10 +130,19 @@ export function createHero(
   return createElement(
     "div",
     { class: "hero" },
-    createElement("span", { class: `hero-badge tone-${tone}` }, createIcon(icon)),
+    createElement(
+      "span",
+      { class: `hero-badge tone-${tone}` },
+      createIcon(icon),
+    ),
     createElement("h1", { tabindex: -1 }, heading),
     createElement("p", { class: "muted" }, explanation),
-    createElement("p", { class: "document-tile" }, createIcon("file-text"), createElement("bdi", {}, documentName)),
+    createElement(
+      "p",
+      { class: "document-tile" },
+      createIcon("file-text"),
+      createElement("bdi", {}, documentName),
+    ),
   );
 }
 

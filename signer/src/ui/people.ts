@@ -11,7 +11,11 @@ export function createPerson(
   return createElement(
     "div",
     { class: "person" },
-    createElement("span", { class: "avatar", "aria-hidden": "true" }, getInitials(name)),
+    createElement(
+      "span",
+      { class: "avatar", "aria-hidden": "true" },
+      getInitials(name),
+    ),
     createElement(
       "div",
       {},
@@ -21,13 +25,19 @@ export function createPerson(
   );
 }
 
-export function createContact({ name, brokerage, phone, email }: Sender): HTMLElement {
+export function createContact({
+  name,
+  brokerage,
+  phone,
+  email,
+}: Sender): HTMLElement {
   const address = email.split("@").map(encodeURIComponent).join("@");
   return createElement(
     "div",
     { class: "stack" },
     createPerson(name, name, brokerage),
-    phone && createContactLink("phone", `tel:${getDialableNumber(phone)}`, phone),
+    phone &&
+      createContactLink("phone", `tel:${getDialableNumber(phone)}`, phone),
     createContactLink("mail", `mailto:${address}`, email),
   );
 }
@@ -38,6 +48,15 @@ function getDialableNumber(phone: string): string {
   return number.replace(/[^\d+]/g, "");
 }
 
-function createContactLink(icon: IconName, href: string, text: string): HTMLElement {
-  return createElement("a", { class: "contact-link", href }, createIcon(icon), text);
+function createContactLink(
+  icon: IconName,
+  href: string,
+  text: string,
+): HTMLElement {
+  return createElement(
+    "a",
+    { class: "contact-link", href },
+    createIcon(icon),
+    text,
+  );
 }

@@ -8,7 +8,11 @@ export function getInitials(name: string): string {
   return (first + (others.at(-1) ?? "")).toUpperCase();
 }
 
-export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+export function formatCount(
+  count: number,
+  singular: string,
+  plural = `${singular}s`,
+): string {
   return `${count} ${count === 1 ? singular : plural}`;
 }
 

@@ -8,8 +8,14 @@ export function trackVisualViewport(): void {
   const { style } = document.documentElement;
   const update = (): void => {
     const isMagnified = viewport.scale > 1.01;
-    style.setProperty("--viewport-top", isMagnified ? null : `${viewport.offsetTop}px`);
-    style.setProperty("--viewport-height", isMagnified ? null : `${viewport.height}px`);
+    style.setProperty(
+      "--viewport-top",
+      isMagnified ? null : `${viewport.offsetTop}px`,
+    );
+    style.setProperty(
+      "--viewport-height",
+      isMagnified ? null : `${viewport.height}px`,
+    );
   };
   viewport.addEventListener("resize", update);
   viewport.addEventListener("scroll", update);

@@ -32,7 +32,10 @@ export class Camera {
   /** Adapts to the size of `viewport`, keeping the same line at its top. */
   fitToViewport(): void {
     const { paddingLeft, paddingRight } = getComputedStyle(this.viewport);
-    const available = this.viewport.clientWidth - parseFloat(paddingLeft) - parseFloat(paddingRight);
+    const available =
+      this.viewport.clientWidth -
+      parseFloat(paddingLeft) -
+      parseFloat(paddingRight);
     const fitWidth = Math.min(available, MAX_FIT_WIDTH);
     if (fitWidth === this.fitWidth) return;
     const pageWidth = this.isZoomedIn ? this.pageWidth : fitWidth;
@@ -43,13 +46,19 @@ export class Camera {
   /** Converts fractions of the viewport's size to client coordinates. */
   getClientPoint(xFraction: number, yFraction: number): Point {
     const { left, top } = this.viewport.getBoundingClientRect();
-    return { x: left + this.viewport.clientWidth * xFraction, y: top + this.viewport.clientHeight * yFraction };
+    return {
+      x: left + this.viewport.clientWidth * xFraction,
+      y: top + this.viewport.clientHeight * yFraction,
+    };
   }
 
   /** Converts client coordinates to a position in the content. */
   getPosition(clientPoint: Point): Point {
     const { left, top, width, height } = this.content.getBoundingClientRect();
-    return { x: (clientPoint.x - left) / width, y: (clientPoint.y - top) / height };
+    return {
+      x: (clientPoint.x - left) / width,
+      y: (clientPoint.y - top) / height,
+    };
   }
 
   zoomAround(clientPoint: Point, pageWidth: number): void {
@@ -61,24 +70,43 @@ export class Camera {
     this.pageWidth = this.limitWidth(pageWidth);
     this.content.style.setProperty("--page-width", `${this.pageWidth}px`);
     const { left, top, width, height } = this.content.getBoundingClientRect();
-    this.viewport.scrollBy(left + position.x * width - clientPoint.x, top + position.y * height - clientPoint.y);
+    this.viewport.scrollBy(
+      left + position.x * width - clientPoint.x,
+      top + position.y * height - clientPoint.y,
+    );
     this.onZoom();
   }
 
   /** Like `setView`, with an animation. */
   moveTo(position: Point, clientPoint: Point, pageWidth: number): void {
     this.stopMoving();
-    const start = { ...this.getPosition(clientPoint), pageWidth: this.pageWidth, time: performance.now() };
-    const distance = (Math.abs(position.y - start.y) * this.content.offsetHeight) / this.pageWidth;
-    if (distance > MAX_ANIMATED_DISTANCE || matchMedia("(prefers-reduced-motion: reduce)").matches) {
+    const start = {
+      ...this.getPosition(clientPoint),
+      pageWidth: this.pageWidth,
+      time: performance.now(),
+    };
+    const distance =
+      (Math.abs(position.y - start.y) * this.content.offsetHeight) /
+      this.pageWidth;
+    if (
+      distance > MAX_ANIMATED_DISTANCE ||
+      matchMedia("(prefers-reduced-motion: reduce)").matches
+    ) {
       this.setView(position, clientPoint, pageWidth);
       return;
     }
     const drawFrame = (): void => {
-      const progress = Math.min(1, (performance.now() - start.time) / MOVE_DURATION_MS);
-      const interpolate = (from: number, to: number): number => to + (from - to) * (1 - progress) ** 3;
+      const progress = Math.min(
+        1,
+        (performance.now() - start.time) / MOVE_DURATION_MS,
+      );
+      const interpolate = (from: number, to: number): number =>
+        to + (from - to) * (1 - progress) ** 3;
       this.setView(
-        { x: interpolate(start.x, position.x), y: interpolate(start.y, position.y) },
+        {
+          x: interpolate(start.x, position.x),
+          y: interpolate(start.y, position.y),
+        },
         clientPoint,
         interpolate(start.pageWidth, this.limitWidth(pageWidth)),
       );

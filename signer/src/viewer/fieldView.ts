@@ -36,10 +36,23 @@ export class FieldView {
     const { type, x, y, w, h, required } = field;
     this.stepIndex = form.getStepIndex(field);
     const step = form.steps[this.stepIndex];
-    this.optionNumber = step?.kind === "choice" ? step.fields.indexOf(field) + 1 : 0;
-    this.element = createElement(type === "date" ? "div" : "button", { class: `field field-${type}` }, this.box);
-    this.element.classList.toggle("is-optional", !(step?.isRequired ?? required));
-    const geometry = { x: x + w / 2, y: y + h / 2, width: w, height: (h * page.height) / page.width };
+    this.optionNumber =
+      step?.kind === "choice" ? step.fields.indexOf(field) + 1 : 0;
+    this.element = createElement(
+      type === "date" ? "div" : "button",
+      { class: `field field-${type}` },
+      this.box,
+    );
+    this.element.classList.toggle(
+      "is-optional",
+      !(step?.isRequired ?? required),
+    );
+    const geometry = {
+      x: x + w / 2,
+      y: y + h / 2,
+      width: w,
+      height: (h * page.height) / page.width,
+    };
     for (const [name, value] of Object.entries(geometry)) {
       this.element.style.setProperty(`--${name}`, String(value));
     }
@@ -47,14 +60,19 @@ export class FieldView {
 
   /** `dateText` is empty until the server has formatted it for the signer. */
   update(dateText: string): void {
-    const isCurrent = this.form.hasConsented && this.form.progress.stepIndex === this.stepIndex;
+    const isCurrent =
+      this.form.hasConsented && this.form.progress.stepIndex === this.stepIndex;
     this.element.classList.toggle("is-current", isCurrent);
     const value = this.field.type === "date" ? dateText : this.getValue();
     if (value === this.renderedValue) return;
     this.renderedValue = value;
     this.element.classList.toggle("is-filled", Boolean(value));
-    setChildren(this.box, value ? this.renderValue(value) : this.renderPrompt());
-    if (this.field.type !== "date") this.element.setAttribute("aria-label", this.describe(value));
+    setChildren(
+      this.box,
+      value ? this.renderValue(value) : this.renderPrompt(),
+    );
+    if (this.field.type !== "date")
+      this.element.setAttribute("aria-label", this.describe(value));
   }
 
   private getValue(): Ink | string | boolean {
@@ -66,12 +84,18 @@ export class FieldView {
 
   private renderValue(value: Ink | string | true): Child {
     if (value === true) return createIcon("check");
-    return typeof value === "string" ? this.renderText(value) : createInkImage(value, "");
+    return typeof value === "string"
+      ? this.renderText(value)
+      : createInkImage(value, "");
   }
 
   private renderPrompt(): Child {
-    if (this.optionNumber > 0) return this.renderText(String(this.optionNumber));
-    return this.field.type !== "checkbox" && this.renderText(LABELS[this.field.type].empty);
+    if (this.optionNumber > 0)
+      return this.renderText(String(this.optionNumber));
+    return (
+      this.field.type !== "checkbox" &&
+      this.renderText(LABELS[this.field.type].empty)
+    );
   }
 
   /** Estimates the font size at which `text` fits the box, on one line or wrapped. */
@@ -79,12 +103,21 @@ export class FieldView {
     const width = this.field.w * this.page.width;
     const height = this.field.h * this.page.height;
     const textWidthEm = text.length * AVERAGE_GLYPH_WIDTH_EM;
-    const singleLineSize = Math.min(width / textWidthEm, height / LINE_HEIGHT_EM);
+    const singleLineSize = Math.min(
+      width / textWidthEm,
+      height / LINE_HEIGHT_EM,
+    );
     const wrappedSize = Math.min(
-      Math.sqrt((width * height * WRAPPED_TEXT_DENSITY) / (textWidthEm * LINE_HEIGHT_EM)),
+      Math.sqrt(
+        (width * height * WRAPPED_TEXT_DENSITY) /
+          (textWidthEm * LINE_HEIGHT_EM),
+      ),
       height / (2 * LINE_HEIGHT_EM),
     );
-    const size = Math.min(MAX_FONT_SIZE_PT, Math.max(singleLineSize, text.includes(" ") ? wrappedSize : 0));
+    const size = Math.min(
+      MAX_FONT_SIZE_PT,
+      Math.max(singleLineSize, text.includes(" ") ? wrappedSize : 0),
+    );
     this.box.style.setProperty("--font-size", String(size / this.page.width));
     return createElement("bdi", {}, text);
   }

@@ -1,4 +1,10 @@
-import { type Bounds, getCenter, getDistance, getDistanceToBounds, type Point } from "../geometry";
+import {
+  type Bounds,
+  getCenter,
+  getDistance,
+  getDistanceToBounds,
+  type Point,
+} from "../geometry";
 
 export type HitTarget = {
   /** The field as it is drawn. */
@@ -8,12 +14,16 @@ export type HitTarget = {
 };
 
 /** Returns the targets whose hit area contains `point`, starting with the one whose box is nearest. */
-export function findTargetsAt<Target extends HitTarget>(point: Point, targets: Target[]): Target[] {
+export function findTargetsAt<Target extends HitTarget>(
+  point: Point,
+  targets: Target[],
+): Target[] {
   return targets
     .filter(({ hitArea }) => getDistanceToBounds(point, hitArea) === 0)
     .sort(
       (a, b) =>
         getDistanceToBounds(point, a.box) - getDistanceToBounds(point, b.box) ||
-        getDistance(point, getCenter(a.box)) - getDistance(point, getCenter(b.box)),
+        getDistance(point, getCenter(a.box)) -
+          getDistance(point, getCenter(b.box)),
     );
 }

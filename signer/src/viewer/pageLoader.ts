@@ -29,17 +29,27 @@ export class PageLoader {
     const { top, bottom, height } = this.viewport.getBoundingClientRect();
     return this.pages.filter(({ element }) => {
       const page = element.getBoundingClientRect();
-      return page.bottom > top - margin * height && page.top < bottom + margin * height;
+      return (
+        page.bottom > top - margin * height &&
+        page.top < bottom + margin * height
+      );
     });
   }
 
   private async load(): Promise<void> {
     await Promise.all(this.findPages(0).map((page) => page.loadImage()));
-    await Promise.all([...this.findPages(1), this.upcomingPage].map((page) => page?.loadImage()));
-    const magnified = this.findPages(0).filter(
-      ({ element }) => element.offsetWidth * devicePixelRatio > MAX_STANDARD_IMAGE_WIDTH,
+    await Promise.all(
+      [...this.findPages(1), this.upcomingPage].map((page) =>
+        page?.loadImage(),
+      ),
     );
-    await Promise.all(magnified.map((view) => view.loadImage(view.page.zoomImageUrl)));
+    const magnified = this.findPages(0).filter(
+      ({ element }) =>
+        element.offsetWidth * devicePixelRatio > MAX_STANDARD_IMAGE_WIDTH,
+    );
+    await Promise.all(
+      magnified.map((view) => view.loadImage(view.page.zoomImageUrl)),
+    );
     for (const page of this.findPages(1)) await page.loadText();
   }
 }

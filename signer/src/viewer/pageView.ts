@@ -7,7 +7,11 @@ import { createElement, setChildren } from "../ui/dom";
 export class PageView {
   readonly element: HTMLElement;
   private readonly imageSlot = createElement("div", { class: "page-content" });
-  private readonly text = createElement("div", { class: "visually-hidden" }, "Loading the text of this page.");
+  private readonly text = createElement(
+    "div",
+    { class: "visually-hidden" },
+    "Loading the text of this page.",
+  );
   private readonly imageRequests = new Map<string, Promise<void>>();
   private displayedUrl: string | undefined;
   private textRevision: PageImage["revision"] | undefined;
@@ -20,14 +24,21 @@ export class PageView {
   ) {
     this.element = createElement(
       "div",
-      { class: "page", role: "group", "aria-label": `Page ${page.page} of ${pageCount}` },
+      {
+        class: "page",
+        role: "group",
+        "aria-label": `Page ${page.page} of ${pageCount}`,
+      },
       this.imageSlot,
       this.text,
     );
     this.element.style.aspectRatio = `${page.width} / ${page.height}`;
     if (initialImage) {
       this.imageSlot.append(initialImage);
-      this.imageRequests.set(page.imageUrl, this.displayImage(page.imageUrl, initialImage));
+      this.imageRequests.set(
+        page.imageUrl,
+        this.displayImage(page.imageUrl, initialImage),
+      );
     }
   }
 
@@ -35,8 +46,15 @@ export class PageView {
   loadImage(url = this.page.imageUrl): Promise<void> {
     let request = this.imageRequests.get(url);
     if (!request) {
-      if (!this.displayedUrl) setChildren(this.imageSlot, createElement("div", { class: "page-skeleton" }));
-      request = this.displayImage(url, createElement("img", { class: "page-image", src: url, alt: "" }));
+      if (!this.displayedUrl)
+        setChildren(
+          this.imageSlot,
+          createElement("div", { class: "page-skeleton" }),
+        );
+      request = this.displayImage(
+        url,
+        createElement("img", { class: "page-image", src: url, alt: "" }),
+      );
       this.imageRequests.set(url, request);
     }
     return request;
@@ -47,22 +65,35 @@ export class PageView {
     this.textRevision = this.page.revision;
     try {
       const { text } = await fetchPageText(this.page.page);
-      const lines = (text.trim() || "No text could be read from this page.").split(/\n+/);
-      setChildren(this.text, ...lines.map((line) => createElement("p", {}, line)));
+      const lines = (
+        text.trim() || "No text could be read from this page."
+      ).split(/\n+/);
+      setChildren(
+        this.text,
+        ...lines.map((line) => createElement("p", {}, line)),
+      );
     } catch {
       this.textRevision = undefined;
-      setChildren(this.text, "The text of this page didn’t load. Check your connection.");
+      setChildren(
+        this.text,
+        "The text of this page didn’t load. Check your connection.",
+      );
     }
   }
 
-  private async displayImage(url: string, image: HTMLImageElement): Promise<void> {
+  private async displayImage(
+    url: string,
+    image: HTMLImageElement,
+  ): Promise<void> {
     if (!(await waitForImage(image))) {
       this.imageRequests.delete(url);
       if (!this.displayedUrl) this.showFailure();
       return;
     }
     const { imageUrl, zoomImageUrl } = this.page;
-    const isBestImage = url === zoomImageUrl || (url === imageUrl && this.displayedUrl !== zoomImageUrl);
+    const isBestImage =
+      url === zoomImageUrl ||
+      (url === imageUrl && this.displayedUrl !== zoomImageUrl);
     if (!isBestImage) return;
     this.displayedUrl = url;
     if (!image.isConnected) setChildren(this.imageSlot, image);
@@ -74,8 +105,14 @@ export class PageView {
       createElement(
         "div",
         { class: "page-failure" },
-        createElement("p", { class: "muted" }, `Page ${this.page.page} didn’t load.`),
-        createButton({ label: "Try again", variant: "secondary" }, () => this.loadImage()),
+        createElement(
+          "p",
+          { class: "muted" },
+          `Page ${this.page.page} didn’t load.`,
+        ),
+        createButton({ label: "Try again", variant: "secondary" }, () =>
+          this.loadImage(),
+        ),
       ),
     );
   }

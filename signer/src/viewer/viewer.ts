@@ -1,5 +1,10 @@
 import type { Field, PageImage } from "@/api/generated/types.gen";
-import { clamp, getCenter, getDistanceToBounds, getEnclosingBounds } from "../geometry";
+import {
+  clamp,
+  getCenter,
+  getDistanceToBounds,
+  getEnclosingBounds,
+} from "../geometry";
 import type { SigningForm } from "../signing/signingForm";
 import { createElement } from "../ui/dom";
 import { Camera } from "./camera";
@@ -44,12 +49,25 @@ export class Viewer {
     private readonly form: SigningForm,
     private readonly events: ViewerEvents,
   ) {
-    this.pages = pages.map((page, index) => new PageView(page, pages.length, index === 0 ? firstImage : undefined));
+    this.pages = pages.map(
+      (page, index) =>
+        new PageView(page, pages.length, index === 0 ? firstImage : undefined),
+    );
     this.fieldViews = form.fields.map((field) => this.addField(field));
-    const content = createElement("div", { class: "pages" }, ...this.pages.map(({ element }) => element));
-    this.viewport = createElement("section", { class: "viewport", tabindex: 0, "aria-label": "Document" }, content);
+    const content = createElement(
+      "div",
+      { class: "pages" },
+      ...this.pages.map(({ element }) => element),
+    );
+    this.viewport = createElement(
+      "section",
+      { class: "viewport", tabindex: 0, "aria-label": "Document" },
+      content,
+    );
     this.element = createElement("div", { class: "viewer" }, this.viewport);
-    this.camera = new Camera(this.viewport, content, () => this.handleViewChange());
+    this.camera = new Camera(this.viewport, content, () =>
+      this.handleViewChange(),
+    );
     this.loader = new PageLoader(this.viewport, this.pages);
   }
 
@@ -64,7 +82,9 @@ export class Viewer {
     new ResizeObserver(() => this.handleResize()).observe(this.viewport);
     this.viewport.addEventListener("scroll", () => this.handleViewChange());
     for (const type of ["touchmove", "wheel", "mousedown", "keydown"]) {
-      this.viewport.addEventListener(type, () => this.releaseCamera(), { passive: true });
+      this.viewport.addEventListener(type, () => this.releaseCamera(), {
+        passive: true,
+      });
     }
     await this.getPage(1).loadImage();
     this.isFirstPageLoaded = true;
@@ -73,7 +93,9 @@ export class Viewer {
 
   updateFields(dateText: string): void {
     for (const view of this.fieldViews) view.update(dateText);
-    const nextField = this.form.steps[this.form.hasConsented ? this.form.getNextStepIndex() : 0]?.fields[0];
+    const nextField =
+      this.form.steps[this.form.hasConsented ? this.form.getNextStepIndex() : 0]
+        ?.fields[0];
     this.loader.upcomingPage = nextField && this.getPage(nextField.page);
   }
 
@@ -87,7 +109,10 @@ export class Viewer {
   getCurrentPageNumber(): number {
     const { scrollTop, clientHeight } = this.viewport;
     const y = scrollTop + Math.min(scrollTop, clientHeight / 2);
-    return Math.max(1, this.pages.filter(({ element }) => element.offsetTop <= y).length);
+    return Math.max(
+      1,
+      this.pages.filter(({ element }) => element.offsetTop <= y).length,
+    );
   }
 
   /** A field that the camera is still moving to counts as visible. */
@@ -95,7 +120,12 @@ export class Viewer {
     if (this.camera.isMoving) return this.revealedFields.includes(field);
     const viewport = this.viewport.getBoundingClientRect();
     return this.fieldViews.some(
-      (view) => view.field === field && getDistanceToBounds(getCenter(view.box.getBoundingClientRect()), viewport) === 0,
+      (view) =>
+        view.field === field &&
+        getDistanceToBounds(
+          getCenter(view.box.getBoundingClientRect()),
+          viewport,
+        ) === 0,
     );
   }
 
@@ -104,24 +134,35 @@ export class Viewer {
     this.revealedFields = fields;
     const pageNumber = fields[0]?.page ?? 1;
     const corners = this.fieldViews
-      .filter(({ field }) => field.page === pageNumber && fields.includes(field))
+      .filter(
+        ({ field }) => field.page === pageNumber && fields.includes(field),
+      )
       .map(({ box }) => box.getBoundingClientRect())
       .flatMap((box) => [box, { x: box.right, y: box.bottom }]);
     const bounds = getEnclosingBounds(corners);
     const maxScale = Math.min(
-      (this.viewport.clientWidth * MAX_FIELD_SHARE.width) / (bounds.right - bounds.left),
-      (this.viewport.clientHeight * MAX_FIELD_SHARE.height) / (bounds.bottom - bounds.top),
+      (this.viewport.clientWidth * MAX_FIELD_SHARE.width) /
+        (bounds.right - bounds.left),
+      (this.viewport.clientHeight * MAX_FIELD_SHARE.height) /
+        (bounds.bottom - bounds.top),
     );
     this.camera.moveTo(
       this.camera.getPosition(getCenter(bounds)),
       this.camera.getClientPoint(0.5, FIELD_POSITION),
-      Math.min(this.getReadableWidth(pageNumber), this.camera.pageWidth * maxScale),
+      Math.min(
+        this.getReadableWidth(pageNumber),
+        this.camera.pageWidth * maxScale,
+      ),
     );
   }
 
   showFirstPage(): void {
     this.releaseCamera();
-    this.camera.moveTo({ x: 0.5, y: 0 }, this.camera.getClientPoint(0.5, 0.5), 0);
+    this.camera.moveTo(
+      { x: 0.5, y: 0 },
+      this.camera.getClientPoint(0.5, 0.5),
+      0,
+    );
   }
 
   /** Switches between the whole page width and a readable size, at the start of the lines. */
@@ -129,8 +170,15 @@ export class Viewer {
     const { camera } = this;
     this.releaseCamera();
     const anchor = camera.getClientPoint(0.1, 0.5);
-    const zoomedWidth = Math.max(this.getReadableWidth(this.getCurrentPageNumber()), camera.pageWidth * MIN_ZOOM_STEP);
-    camera.moveTo(camera.getPosition(anchor), anchor, camera.isZoomedIn ? 0 : zoomedWidth);
+    const zoomedWidth = Math.max(
+      this.getReadableWidth(this.getCurrentPageNumber()),
+      camera.pageWidth * MIN_ZOOM_STEP,
+    );
+    camera.moveTo(
+      camera.getPosition(anchor),
+      anchor,
+      camera.isZoomedIn ? 0 : zoomedWidth,
+    );
   }
 
   private releaseCamera(): void {
@@ -140,13 +188,20 @@ export class Viewer {
 
   private getPage(pageNumber: number): PageView {
     const page = this.pages[pageNumber - 1];
-    if (!page) throw new RangeError(`pageNumber ${pageNumber} is outside 1..${this.pages.length}`);
+    if (!page)
+      throw new RangeError(
+        `pageNumber ${pageNumber} is outside 1..${this.pages.length}`,
+      );
     return page;
   }
 
   private getReadableWidth(pageNumber: number): number {
     const { width } = this.getPage(pageNumber).page;
-    return clamp(width * READABLE_PIXELS_PER_POINT, MIN_READABLE_WIDTH, MAX_READABLE_WIDTH);
+    return clamp(
+      width * READABLE_PIXELS_PER_POINT,
+      MIN_READABLE_WIDTH,
+      MAX_READABLE_WIDTH,
+    );
   }
 
   private addField(field: Field): FieldView {
@@ -154,7 +209,9 @@ export class Viewer {
     const view = new FieldView(field, pageView.page, this.form);
     pageView.element.append(view.element);
     if (field.type !== "date") {
-      view.element.addEventListener("click", (event) => this.handleFieldClick(field, event));
+      view.element.addEventListener("click", (event) =>
+        this.handleFieldClick(field, event),
+      );
     }
     return view;
   }
@@ -162,14 +219,20 @@ export class Viewer {
   private handleFieldClick(clickedField: Field, event: MouseEvent): void {
     const isFromKeyboard = event.detail === 0;
     const targets = this.fieldViews
-      .filter(({ field }) => field.page === clickedField.page && field.type !== "date")
+      .filter(
+        ({ field }) =>
+          field.page === clickedField.page && field.type !== "date",
+      )
       .map(({ field, box, element }) => ({
         field,
         box: box.getBoundingClientRect(),
         hitArea: element.getBoundingClientRect(),
       }));
-    const hits = isFromKeyboard ? [] : findTargetsAt({ x: event.clientX, y: event.clientY }, targets);
-    const isAmbiguous = hits.length > 1 && this.camera.pageWidth < MIN_PRECISE_WIDTH;
+    const hits = isFromKeyboard
+      ? []
+      : findTargetsAt({ x: event.clientX, y: event.clientY }, targets);
+    const isAmbiguous =
+      hits.length > 1 && this.camera.pageWidth < MIN_PRECISE_WIDTH;
     this.events.onFieldTap(hits[0]?.field ?? clickedField, isAmbiguous);
   }
 

@@ -9,7 +9,8 @@ type Pinch = { center: Point; distance: number };
 
 /** Zooms only the document, so that the panel keeps its size and position. */
 export function addZoomGestures(viewport: HTMLElement, camera: Camera): void {
-  let start: { position: Point; distance: number; pageWidth: number } | null = null;
+  let start: { position: Point; distance: number; pageWidth: number } | null =
+    null;
 
   function handleTouchStart(event: TouchEvent): void {
     const pinch = readPinch(event);
@@ -25,7 +26,11 @@ export function addZoomGestures(viewport: HTMLElement, camera: Camera): void {
     const pinch = readPinch(event);
     if (!pinch || !start) return;
     if (event.cancelable) event.preventDefault();
-    camera.setView(start.position, pinch.center, (start.pageWidth * pinch.distance) / start.distance);
+    camera.setView(
+      start.position,
+      pinch.center,
+      (start.pageWidth * pinch.distance) / start.distance,
+    );
   }
 
   // Browsers report a trackpad pinch as a wheel event with `ctrlKey`.
@@ -33,7 +38,10 @@ export function addZoomGestures(viewport: HTMLElement, camera: Camera): void {
     if (!event.ctrlKey) return;
     event.preventDefault();
     const delta = clamp(event.deltaY, -MAX_WHEEL_DELTA, MAX_WHEEL_DELTA);
-    camera.zoomAround({ x: event.clientX, y: event.clientY }, camera.pageWidth * Math.exp(-delta * WHEEL_ZOOM_RATE));
+    camera.zoomAround(
+      { x: event.clientX, y: event.clientY },
+      camera.pageWidth * Math.exp(-delta * WHEEL_ZOOM_RATE),
+    );
   }
 
   viewport.addEventListener("touchstart", handleTouchStart, { passive: false });
@@ -42,7 +50,10 @@ export function addZoomGestures(viewport: HTMLElement, camera: Camera): void {
 }
 
 function readPinch({ touches }: TouchEvent): Pinch | null {
-  const [first, second] = Array.from(touches, (touch) => ({ x: touch.clientX, y: touch.clientY }));
+  const [first, second] = Array.from(touches, (touch) => ({
+    x: touch.clientX,
+    y: touch.clientY,
+  }));
   if (!first || !second) return null;
   return {
     center: { x: (first.x + second.x) / 2, y: (first.y + second.y) / 2 },
