@@ -5,7 +5,9 @@ import { groupFields } from "./groupFields";
 import { getSignerKey } from "./signers";
 
 function getChoiceKey(field: DraftField): string | null {
-  return field.choiceGroup === null ? null : `${getSignerKey(field)} ${field.choiceGroup}`;
+  return field.choiceGroup === null
+    ? null
+    : `${getSignerKey(field)} ${field.choiceGroup}`;
 }
 
 export function isChoiceType(type: FieldType): boolean {
@@ -23,7 +25,10 @@ export function canFormChoice(fields: DraftField[]): boolean {
 }
 
 /** Returns `ids` together with the other options of their choices. */
-export function expandToChoices(fields: DraftField[], ids: string[]): Set<string> {
+export function expandToChoices(
+  fields: DraftField[],
+  ids: string[],
+): Set<string> {
   const expandedIds = new Set(ids);
   for (const options of groupFields(fields, getChoiceKey).values()) {
     if (!options.some((option) => expandedIds.has(option.id))) continue;
@@ -33,7 +38,9 @@ export function expandToChoices(fields: DraftField[], ids: string[]): Set<string
 }
 
 /** Makes the last option of a choice optional, so that nobody is forced to pick it. */
-export function dissolveSingleOptionChoices(fields: DraftField[]): DraftField[] {
+export function dissolveSingleOptionChoices(
+  fields: DraftField[],
+): DraftField[] {
   const choices = groupFields(fields, getChoiceKey);
   return fields.map((field) => {
     const key = getChoiceKey(field);

@@ -14,7 +14,9 @@ const MIN_CONFIDENCE = 0.5;
 
 export function createDraft({ fields, markups }: FieldList): Draft {
   return {
-    fields: fields.map(({ partyId: _partyId, value: _value, ...field }) => field),
+    fields: fields.map(
+      ({ partyId: _partyId, value: _value, ...field }) => field,
+    ),
     markups,
   };
 }
@@ -59,15 +61,23 @@ export function countBoxes(draft: Draft): number {
 
 /** Lists the markups and enabled fields in reading order. */
 export function listVisibleBoxes(draft: Draft): Box[] {
-  return [...draft.markups, ...draft.fields.filter((field) => field.enabled)].sort(
-    compareReadingOrder,
-  );
+  return [
+    ...draft.markups,
+    ...draft.fields.filter((field) => field.enabled),
+  ].sort(compareReadingOrder);
 }
 
 /** Finds the field to review after `current` in reading order, wrapping around. */
-export function findNextFieldToReview(draft: Draft, current?: Box): DraftField | undefined {
+export function findNextFieldToReview(
+  draft: Draft,
+  current?: Box,
+): DraftField | undefined {
   const fields = draft.fields
     .filter((field) => needsReview(field) && field.id !== current?.id)
     .sort(compareReadingOrder);
-  return fields.find((field) => current && compareReadingOrder(field, current) > 0) ?? fields[0];
+  return (
+    fields.find(
+      (field) => current && compareReadingOrder(field, current) > 0,
+    ) ?? fields[0]
+  );
 }

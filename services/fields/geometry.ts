@@ -82,8 +82,16 @@ export function resizeRect(
     MIN_BOX_SIZE.h / rect.h,
     Math.min(maxW / rect.w, maxH / rect.h),
   );
-  const w = clamp(isAspectLocked ? rect.w * scale : draggedW, MIN_BOX_SIZE.w, maxW);
-  const h = clamp(isAspectLocked ? rect.h * scale : draggedH, MIN_BOX_SIZE.h, maxH);
+  const w = clamp(
+    isAspectLocked ? rect.w * scale : draggedW,
+    MIN_BOX_SIZE.w,
+    maxW,
+  );
+  const h = clamp(
+    isAspectLocked ? rect.h * scale : draggedH,
+    MIN_BOX_SIZE.h,
+    maxH,
+  );
   return {
     x: corner.x ? fixedX : fixedX - w,
     y: corner.y ? fixedY : fixedY - h,
@@ -111,7 +119,9 @@ export function getBoundingRect(rects: Rect[]): Rect {
 }
 
 export function doRectsOverlap(a: Rect, b: Rect): boolean {
-  return a.x < b.x + b.w && b.x < a.x + a.w && a.y < b.y + b.h && b.y < a.y + a.h;
+  return (
+    a.x < b.x + b.w && b.x < a.x + a.w && a.y < b.y + b.h && b.y < a.y + a.h
+  );
 }
 
 /** Returns the closest position in the column of `rect` that is not occupied. */

@@ -26,5 +26,7 @@ export function recordChange<State>(
 
 export function undoChange<State>(history: History<State>): History<State> {
   const present = history.past.at(-1);
-  return present === undefined ? history : { past: history.past.slice(0, -1), present };
+  return present === undefined
+    ? history
+    : { past: history.past.slice(0, -1), present };
 }

@@ -42,7 +42,8 @@ export function findDragTarget(
 ): DragTarget | null {
   "worklet";
   const corner = CORNERS.find(
-    (candidate) => getDistanceToRect(point, getHandleHitArea(rect, candidate)) === 0,
+    (candidate) =>
+      getDistanceToRect(point, getHandleHitArea(rect, candidate)) === 0,
   );
   if (hasHandles && corner) return corner;
   return isNearRect(point, rect) ? "body" : null;
@@ -60,7 +61,14 @@ export function findTouchedItem<Item>(
     .map(({ item, rect }) => ({
       item,
       edgeDistance: getDistanceToRect(point, rect),
-      centerDistance: getDistanceToRect(point, { ...getCenter(rect), w: 0, h: 0 }),
+      centerDistance: getDistanceToRect(point, {
+        ...getCenter(rect),
+        w: 0,
+        h: 0,
+      }),
     }))
-    .sort((a, b) => a.edgeDistance - b.edgeDistance || a.centerDistance - b.centerDistance)[0]?.item;
+    .sort(
+      (a, b) =>
+        a.edgeDistance - b.edgeDistance || a.centerDistance - b.centerDistance,
+    )[0]?.item;
 }

@@ -36,7 +36,8 @@ export function layOutText(text: string | null, size: Size): TextLayout {
     fontSize,
     lines: splitLines(text).map((line, index) => ({
       text: line,
-      baseline: top + ((index + 0.5) * LINE_HEIGHT + BASELINE_OFFSET) * fontSize,
+      baseline:
+        top + ((index + 0.5) * LINE_HEIGHT + BASELINE_OFFSET) * fontSize,
     })),
   };
 }
@@ -51,13 +52,20 @@ export function normalizeText(input: string): string {
 }
 
 /** Resizes the box around the new text, shrinking the font only to fit the page. */
-export function replaceText(markup: Markup, input: string, page: PageSize): Markup {
+export function replaceText(
+  markup: Markup,
+  input: string,
+  page: PageSize,
+): Markup {
   const text = normalizeText(input);
   const { fontSize } = layOutText(markup.text, {
     w: markup.w * page.width,
     h: markup.h * page.height,
   });
-  const maxFontSize = layOutText(text, { w: page.width, h: page.height }).fontSize;
+  const maxFontSize = layOutText(text, {
+    w: page.width,
+    h: page.height,
+  }).fontSize;
   const size = measureText(text, Math.min(fontSize, maxFontSize));
   const rect = constrainToPage({
     ...markup,

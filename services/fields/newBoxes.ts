@@ -1,6 +1,11 @@
 import type { FieldType, Markup, MarkupType } from "@/api/generated/types.gen";
 import { type DraftField, generateId } from "./draft";
-import { constrainToPage, type PageRect, pickRect, type Size } from "./geometry";
+import {
+  constrainToPage,
+  type PageRect,
+  pickRect,
+  type Size,
+} from "./geometry";
 import { measureText, type PageSize } from "./markupText";
 import { type Assignment, pickAssignment } from "./signers";
 
@@ -23,7 +28,10 @@ const MARKUP_SIZES: Record<MarkupType, Size> = {
 };
 
 function convertToFractions(size: Size, page: PageSize): Size {
-  return { w: Math.min(size.w / page.width, 1), h: Math.min(size.h / page.height, 1) };
+  return {
+    w: Math.min(size.w / page.width, 1),
+    h: Math.min(size.h / page.height, 1),
+  };
 }
 
 export function getDefaultFieldSize(type: FieldType, page: PageSize): Size {
@@ -34,7 +42,11 @@ export function getDefaultMarkupSize(type: MarkupType, page: PageSize): Size {
   return convertToFractions(MARKUP_SIZES[type], page);
 }
 
-export function createField(type: FieldType, signer: Assignment, rect: PageRect): DraftField {
+export function createField(
+  type: FieldType,
+  signer: Assignment,
+  rect: PageRect,
+): DraftField {
   return {
     id: generateId(),
     type,
@@ -53,7 +65,13 @@ export function createField(type: FieldType, signer: Assignment, rect: PageRect)
 }
 
 export function createMarkup(type: MarkupType, rect: PageRect): Markup {
-  return { id: generateId(), type, page: rect.page, ...pickRect(rect), text: null };
+  return {
+    id: generateId(),
+    type,
+    page: rect.page,
+    ...pickRect(rect),
+    text: null,
+  };
 }
 
 /** Creates an empty text markup just above `strike`, as one would write on paper. */

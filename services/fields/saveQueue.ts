@@ -1,6 +1,5 @@
 export type SaveState =
-  | { status: "saved" | "saving" }
-  | { status: "failed"; error: unknown };
+  { status: "saved" | "saving" } | { status: "failed"; error: unknown };
 
 export type SaveQueueOptions<Value> = {
   save: (value: Value) => Promise<unknown>;
@@ -32,7 +31,8 @@ export class SaveQueue<Value> {
 
   enqueue(value: Value): void {
     this.pending = { value };
-    if (this.failureCount === 0) this.options.onStateChange({ status: "saving" });
+    if (this.failureCount === 0)
+      this.options.onStateChange({ status: "saving" });
     void this.flush();
   }
 
@@ -71,7 +71,10 @@ export class SaveQueue<Value> {
   }
 
   private scheduleRetry(): void {
-    const delayMs = Math.min(FIRST_RETRY_DELAY_MS * 2 ** this.failureCount, MAX_RETRY_DELAY_MS);
+    const delayMs = Math.min(
+      FIRST_RETRY_DELAY_MS * 2 ** this.failureCount,
+      MAX_RETRY_DELAY_MS,
+    );
     this.retryTimer = setTimeout(() => void this.flush(), delayMs);
   }
 }

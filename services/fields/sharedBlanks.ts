@@ -2,10 +2,15 @@
 // fields with one `sharedGroup`, side by side, and the blank is their union.
 import type { Rect } from "@/api/generated/types.gen";
 import { type DraftField, generateId } from "./draft";
-import { getEnabledSectionNames } from "./participation";
 import { constrainToPage, getBoundingRect } from "./geometry";
 import { type FieldGroup, groupFields } from "./groupFields";
-import { isSameSigner, listEnabledSigners, pickAssignment, type Signer } from "./signers";
+import { getEnabledSectionNames } from "./participation";
+import {
+  isSameSigner,
+  listEnabledSigners,
+  pickAssignment,
+  type Signer,
+} from "./signers";
 
 /** The gap between two parts, as a fraction of a part's width. */
 const GAP_RATIO = 0.05;
@@ -13,7 +18,11 @@ const TOLERANCE = 1e-6;
 
 function getPartRect(blank: Rect, index: number, count: number): Rect {
   const w = blank.w / (count + (count - 1) * GAP_RATIO);
-  return constrainToPage({ ...blank, x: blank.x + index * w * (1 + GAP_RATIO), w });
+  return constrainToPage({
+    ...blank,
+    x: blank.x + index * w * (1 + GAP_RATIO),
+    w,
+  });
 }
 
 /** Ignores rounding error, so that dividing twice changes nothing. */
@@ -29,7 +38,8 @@ function divideBlank(parts: FieldGroup, signers: Signer[]): DraftField[] {
   const blank = getBoundingRect(parts);
   const owners = signers.filter(
     ({ role, roleLabel }) =>
-      role === template.role && (role !== "other" || roleLabel === template.roleLabel),
+      role === template.role &&
+      (role !== "other" || roleLabel === template.roleLabel),
   );
   const addedParts = owners
     .filter((owner) => !parts.some((part) => isSameSigner(part, owner)))
@@ -39,13 +49,17 @@ function divideBlank(parts: FieldGroup, signers: Signer[]): DraftField[] {
       id: generateId(),
       enabled: true,
     }));
-  const allParts = [...parts, ...addedParts].sort((a, b) => (a.roleIndex ?? 1) - (b.roleIndex ?? 1));
+  const allParts = [...parts, ...addedParts].sort(
+    (a, b) => (a.roleIndex ?? 1) - (b.roleIndex ?? 1),
+  );
   const enabledParts = allParts.filter((part) => part.enabled);
   // A disabled part spans the blank, which keeps its signer's chip and the union.
   return allParts.map((part) =>
     positionPart(
       part,
-      part.enabled ? getPartRect(blank, enabledParts.indexOf(part), enabledParts.length) : blank,
+      part.enabled
+        ? getPartRect(blank, enabledParts.indexOf(part), enabledParts.length)
+        : blank,
     ),
   );
 }
@@ -56,7 +70,8 @@ export function divideSharedBlanks(fields: DraftField[]): DraftField[] {
   const sectionNames = getEnabledSectionNames(fields);
   const groups = groupFields(fields, (field) => field.sharedGroup);
   return fields.flatMap((field) => {
-    const parts = field.sharedGroup === null ? undefined : groups.get(field.sharedGroup);
+    const parts =
+      field.sharedGroup === null ? undefined : groups.get(field.sharedGroup);
     if (!parts) return field;
     if (parts[0] !== field) return [];
     return divideBlank(parts, sectionNames.has(field.section) ? signers : []);
@@ -67,17 +82,30 @@ export function divideSharedBlanks(fields: DraftField[]): DraftField[] {
  * Turns the blanks that contain `ids` into ordinary fields, so that the next
  * division does not revert an edit to one part.
  */
-export function dissolveSharedBlanks(fields: DraftField[], ids: Set<string>): DraftField[] {
-  const groups = new Set(fields.filter((field) => ids.has(field.id)).map((field) => field.sharedGroup));
+export function dissolveSharedBlanks(
+  fields: DraftField[],
+  ids: Set<string>,
+): DraftField[] {
+  const groups = new Set(
+    fields
+      .filter((field) => ids.has(field.id))
+      .map((field) => field.sharedGroup),
+  );
   return fields.flatMap((field) => {
-    if (field.sharedGroup === null || !groups.has(field.sharedGroup)) return field;
+    if (field.sharedGroup === null || !groups.has(field.sharedGroup))
+      return field;
     return field.enabled ? { ...field, sharedGroup: null } : [];
   });
 }
 
 /** Lists all parts of the blank if `id` is its only enabled one, else nothing. */
-export function listUndividedParts(fields: DraftField[], id: string): DraftField[] {
+export function listUndividedParts(
+  fields: DraftField[],
+  id: string,
+): DraftField[] {
   const sharedGroup = fields.find((field) => field.id === id)?.sharedGroup;
-  const parts = fields.filter((field) => sharedGroup && field.sharedGroup === sharedGroup);
+  const parts = fields.filter(
+    (field) => sharedGroup && field.sharedGroup === sharedGroup,
+  );
   return parts.some((part) => part.enabled && part.id !== id) ? [] : parts;
 }

@@ -10,12 +10,24 @@ export type Signer = SignerRole & {
 
 export type Assignment = Pick<DraftField, "role" | "roleIndex" | "roleLabel">;
 
-export const UNASSIGNED: Assignment = { role: null, roleIndex: null, roleLabel: null };
-const FIRST_BUYER: SignerRole = { role: "buyer", roleIndex: 1, roleLabel: null };
+export const UNASSIGNED: Assignment = {
+  role: null,
+  roleIndex: null,
+  roleLabel: null,
+};
+const FIRST_BUYER: SignerRole = {
+  role: "buyer",
+  roleIndex: 1,
+  roleLabel: null,
+};
 const ROLE_ORDER = { buyer: 0, seller: 1, other: 2 };
 const OTHER_ROLE_LABELS = ["Agent", "Witness", "Spouse", null];
 
-export function pickAssignment({ role, roleIndex, roleLabel }: Assignment): Assignment {
+export function pickAssignment({
+  role,
+  roleIndex,
+  roleLabel,
+}: Assignment): Assignment {
   return { role, roleIndex, roleLabel };
 }
 
@@ -27,23 +39,36 @@ export function isSameSigner(a: Assignment, b: Assignment): boolean {
   return getSignerKey(a) === getSignerKey(b);
 }
 
-export function getSignerRole({ role, roleIndex, roleLabel }: Assignment): SignerRole | null {
+export function getSignerRole({
+  role,
+  roleIndex,
+  roleLabel,
+}: Assignment): SignerRole | null {
   return role === null ? null : { role, roleIndex: roleIndex ?? 1, roleLabel };
 }
 
 function formatUniqueLabel(role: SignerRole, roles: SignerRole[]): string {
   const label = formatRole(role);
   const duplicates = roles.filter((other) => formatRole(other) === label);
-  return duplicates.length > 1 ? `${label} ${duplicates.indexOf(role) + 1}` : label;
+  return duplicates.length > 1
+    ? `${label} ${duplicates.indexOf(role) + 1}`
+    : label;
 }
 
 /** Lists everyone who has a field. A signer is enabled if any of those is. */
 export function listSigners(fields: DraftField[]): Signer[] {
-  const enabledKeys = new Set(fields.filter((field) => field.enabled).map(getSignerKey));
-  const rolesByKey = new Map(fields.map((field) => [getSignerKey(field), getSignerRole(field)]));
+  const enabledKeys = new Set(
+    fields.filter((field) => field.enabled).map(getSignerKey),
+  );
+  const rolesByKey = new Map(
+    fields.map((field) => [getSignerKey(field), getSignerRole(field)]),
+  );
   const roles = [...rolesByKey.values()]
     .filter((role) => role !== null)
-    .sort((a, b) => ROLE_ORDER[a.role] - ROLE_ORDER[b.role] || a.roleIndex - b.roleIndex);
+    .sort(
+      (a, b) =>
+        ROLE_ORDER[a.role] - ROLE_ORDER[b.role] || a.roleIndex - b.roleIndex,
+    );
   return roles.map((role) => ({
     ...role,
     key: getSignerKey(role),
@@ -58,9 +83,13 @@ export function listEnabledSigners(fields: DraftField[]): Signer[] {
 
 /** Lists who can be added: the first unused index of each role. */
 export function listAddableSigners(signers: Signer[]): SignerRole[] {
-  function createRole(role: SignerRole["role"], roleLabel: string | null): SignerRole {
+  function createRole(
+    role: SignerRole["role"],
+    roleLabel: string | null,
+  ): SignerRole {
     const added = { role, roleIndex: 1, roleLabel };
-    while (signers.some((signer) => isSameSigner(signer, added))) added.roleIndex += 1;
+    while (signers.some((signer) => isSameSigner(signer, added)))
+      added.roleIndex += 1;
     return added;
   }
   return [
@@ -71,8 +100,13 @@ export function listAddableSigners(signers: Signer[]): SignerRole[] {
 }
 
 /** Chooses the signer of a new field: `preferred` if enabled, else the first who is. */
-export function chooseDefaultSigner(fields: DraftField[], preferred?: Assignment): Assignment {
+export function chooseDefaultSigner(
+  fields: DraftField[],
+  preferred?: Assignment,
+): Assignment {
   const signers = listEnabledSigners(fields);
-  const match = signers.find((signer) => preferred && isSameSigner(signer, preferred));
+  const match = signers.find(
+    (signer) => preferred && isSameSigner(signer, preferred),
+  );
   return pickAssignment(match ?? signers[0] ?? FIRST_BUYER);
 }

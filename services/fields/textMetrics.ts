@@ -17,7 +17,15 @@ const ASCII_ADVANCES = [
 
 /** What phone keyboards substitute while typing, and currency signs. */
 const SYMBOL_ADVANCES: Record<string, number> = {
-  "‘": 534, "’": 534, "“": 902, "”": 902, "–": 1024, "—": 2048, "…": 1770, "€": 1365, "£": 1251,
+  "‘": 534,
+  "’": 534,
+  "“": 902,
+  "”": 902,
+  "–": 1024,
+  "—": 2048,
+  "…": 1770,
+  "€": 1365,
+  "£": 1251,
 };
 
 const AVERAGE_ADVANCE = 1300;
@@ -39,6 +47,11 @@ function getAdvance(character: string): number {
 
 /** Returns the width of one line in em, without kerning. */
 export function measureLine(line: string): number {
-  const characters = [...line.normalize("NFD").replace(COMBINING_MARKS, "").normalize("NFC")];
-  return characters.reduce((sum, character) => sum + getAdvance(character), 0) / UNITS_PER_EM;
+  const characters = [
+    ...line.normalize("NFD").replace(COMBINING_MARKS, "").normalize("NFC"),
+  ];
+  return (
+    characters.reduce((sum, character) => sum + getAdvance(character), 0) /
+    UNITS_PER_EM
+  );
 }

@@ -20,7 +20,10 @@ export const READING_ZOOM = 2.5;
 const FOCUS_FILL_RATIO = 0.75;
 const PAGE_TOP_MARGIN = 6;
 
-export function getPanLimits({ layout, viewport }: Scene, zoom: number): { x: Interval; y: Interval } {
+export function getPanLimits(
+  { layout, viewport }: Scene,
+  zoom: number,
+): { x: Interval; y: Interval } {
   "worklet";
   const overflowY = Math.max(layout.height * zoom - viewport.h, 0);
   return {
@@ -41,7 +44,10 @@ export function constrainCamera(camera: Camera, scene: Scene): Camera {
 
 export function convertToContent(point: Point, camera: Camera): Point {
   "worklet";
-  return { x: (point.x - camera.x) / camera.zoom, y: (point.y - camera.y) / camera.zoom };
+  return {
+    x: (point.x - camera.x) / camera.zoom,
+    y: (point.y - camera.y) / camera.zoom,
+  };
 }
 
 export function convertToScreen(rect: Rect, camera: Camera): Rect {
@@ -54,14 +60,27 @@ export function convertToScreen(rect: Rect, camera: Camera): Rect {
   };
 }
 
-function alignPoints(content: Point, screen: Point, requestedZoom: number, scene: Scene): Camera {
+function alignPoints(
+  content: Point,
+  screen: Point,
+  requestedZoom: number,
+  scene: Scene,
+): Camera {
   "worklet";
   const zoom = clamp(requestedZoom, MIN_ZOOM, MAX_ZOOM);
-  return constrainCamera({ x: screen.x - content.x * zoom, y: screen.y - content.y * zoom, zoom }, scene);
+  return constrainCamera(
+    { x: screen.x - content.x * zoom, y: screen.y - content.y * zoom, zoom },
+    scene,
+  );
 }
 
 /** Changes the zoom, keeping the content under the screen point `focus` still. */
-export function zoomCamera(camera: Camera, focus: Point, zoom: number, scene: Scene): Camera {
+export function zoomCamera(
+  camera: Camera,
+  focus: Point,
+  zoom: number,
+  scene: Scene,
+): Camera {
   "worklet";
   return alignPoints(convertToContent(focus, camera), focus, zoom, scene);
 }
@@ -69,17 +88,28 @@ export function zoomCamera(camera: Camera, focus: Point, zoom: number, scene: Sc
 /** Centres the content `rect` in the viewport, as close to `maxZoom` as it fits. */
 export function focusOnRect(rect: Rect, maxZoom: number, scene: Scene): Camera {
   const { viewport } = scene;
-  const fitZoom = FOCUS_FILL_RATIO * Math.min(viewport.w / rect.w, viewport.h / rect.h);
-  return alignPoints(getCenter(rect), getCenter(viewport), Math.min(fitZoom, maxZoom), scene);
+  const fitZoom =
+    FOCUS_FILL_RATIO * Math.min(viewport.w / rect.w, viewport.h / rect.h);
+  return alignPoints(
+    getCenter(rect),
+    getCenter(viewport),
+    Math.min(fitZoom, maxZoom),
+    scene,
+  );
 }
 
 export function focusOnPage(page: number, scene: Scene): Camera {
-  const y = scene.viewport.y + PAGE_TOP_MARGIN - getPageFrame(scene.layout, page).y;
+  const y =
+    scene.viewport.y + PAGE_TOP_MARGIN - getPageFrame(scene.layout, page).y;
   return constrainCamera({ x: 0, y, zoom: MIN_ZOOM }, scene);
 }
 
 /** Returns the part of `page` that is inside the viewport, in screen points. */
-export function getVisiblePageRect(page: number, camera: Camera, { layout, viewport }: Scene): Rect {
+export function getVisiblePageRect(
+  page: number,
+  camera: Camera,
+  { layout, viewport }: Scene,
+): Rect {
   "worklet";
   const frame = convertToScreen(getPageFrame(layout, page), camera);
   const top = Math.max(frame.y, viewport.y);
@@ -95,9 +125,18 @@ export function getVisiblePages(camera: Camera, scene: Scene): PageRange {
   const first = findPageAt(layout, top);
   const last = findPageAt(layout, top + viewport.h / camera.zoom);
   const limits = getPanLimits(scene, camera.zoom).y;
-  if (limits[0] < limits[1] && camera.y <= limits[0] + 1) return { first, last, current: last };
+  if (limits[0] < limits[1] && camera.y <= limits[0] + 1)
+    return { first, last, current: last };
 
-  const maxHeight = Math.min(getPageFrame(layout, first).h * camera.zoom, viewport.h);
-  const isFirstCurrent = getVisiblePageRect(first, camera, scene).h >= maxHeight / 2;
-  return { first, last, current: isFirstCurrent ? first : Math.min(first + 1, last) };
+  const maxHeight = Math.min(
+    getPageFrame(layout, first).h * camera.zoom,
+    viewport.h,
+  );
+  const isFirstCurrent =
+    getVisiblePageRect(first, camera, scene).h >= maxHeight / 2;
+  return {
+    first,
+    last,
+    current: isFirstCurrent ? first : Math.min(first + 1, last),
+  };
 }

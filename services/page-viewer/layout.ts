@@ -8,7 +8,10 @@ export type PageLayout = { frames: Rect[]; width: number; height: number };
 const SIDE_MARGIN = 16;
 const PAGE_GAP = 12;
 
-export function layOutPages(pages: Pick<PageImage, "width" | "height">[], width: number): PageLayout {
+export function layOutPages(
+  pages: Pick<PageImage, "width" | "height">[],
+  width: number,
+): PageLayout {
   const w = width - 2 * SIDE_MARGIN;
   const frames: Rect[] = [];
   let y = PAGE_GAP / 2;
@@ -23,7 +26,8 @@ export function layOutPages(pages: Pick<PageImage, "width" | "height">[], width:
 export function getPageFrame(layout: PageLayout, page: number): Rect {
   "worklet";
   const frame = layout.frames[page - 1];
-  if (!frame) throw new RangeError(`page ${page} is outside 1..${layout.frames.length}`);
+  if (!frame)
+    throw new RangeError(`page ${page} is outside 1..${layout.frames.length}`);
   return frame;
 }
 
@@ -52,5 +56,9 @@ export function getContentRect(layout: PageLayout, rect: PageRect): Rect {
 export function getPagePoint(layout: PageLayout, point: Point): PagePoint {
   const page = findPageAt(layout, point.y);
   const frame = getPageFrame(layout, page);
-  return { page, x: (point.x - frame.x) / frame.w, y: (point.y - frame.y) / frame.h };
+  return {
+    page,
+    x: (point.x - frame.x) / frame.w,
+    y: (point.y - frame.y) / frame.h,
+  };
 }

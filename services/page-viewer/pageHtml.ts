@@ -1,14 +1,24 @@
 import type { PageImage } from "@/api/generated/types.gen";
 
 /** What the page posts: the small image shows, the large one shows, or one failed. */
-export const PAGE_MESSAGES = { preview: "preview", loaded: "loaded", failed: "failed" } as const;
+export const PAGE_MESSAGES = {
+  preview: "preview",
+  loaded: "loaded",
+  failed: "failed",
+} as const;
 
 function escapeAttribute(value: string): string {
-  return value.replace(/[&"<>]/g, (character) => `&#${character.charCodeAt(0)};`);
+  return value.replace(
+    /[&"<>]/g,
+    (character) => `&#${character.charCodeAt(0)};`,
+  );
 }
 
 /** Builds a page that fills its view with the small image, then covers it with the large one. */
-export function buildPageHtml({ imageUrl, zoomImageUrl }: Pick<PageImage, "imageUrl" | "zoomImageUrl">): string {
+export function buildPageHtml({
+  imageUrl,
+  zoomImageUrl,
+}: Pick<PageImage, "imageUrl" | "zoomImageUrl">): string {
   return `<!doctype html>
 <html lang="en">
 <head>

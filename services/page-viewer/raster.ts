@@ -25,7 +25,11 @@ export function getPageRasterScale(size: Size, pixelRatio: number): number {
   );
 }
 
-export function getBoxRasterScale(size: Size, zoom: number, pixelRatio: number): number {
+export function getBoxRasterScale(
+  size: Size,
+  zoom: number,
+  pixelRatio: number,
+): number {
   "worklet";
   return Math.min(
     zoom,
