@@ -1,10 +1,5 @@
-import {
-  BUYER_1,
-  BUYER_2,
-  buildDraft,
-  buildPageImage,
-  SELLER_1,
-} from "@/tests/builders/fields";
+import { buildPageImage } from "@/tests/builders";
+import { BUYER_1, BUYER_2, buildDraft, SELLER_1 } from "@/tests/draftBuilders";
 import { canFormChoice, expandToChoices } from "./choices";
 import {
   assignFields,

@@ -1,4 +1,4 @@
-import { buildDraft, buildMarkup } from "@/tests/builders/fields";
+import { buildDraft, buildMarkup } from "@/tests/draftBuilders";
 import {
   findNextFieldToReview,
   needsReview,

@@ -1,4 +1,5 @@
-import { buildDraft, buildPageImage, SELLER_1 } from "@/tests/builders/fields";
+import { buildPageImage } from "@/tests/builders";
+import { buildDraft, SELLER_1 } from "@/tests/draftBuilders";
 import { isUncertain } from "./draft";
 import { assignFields, changeFieldType, setBoxRect } from "./edits";
 import { pickRect } from "./geometry";

@@ -2,7 +2,7 @@ import {
   checkProperty,
   generateDelta,
   generateRect,
-} from "@/tests/builders/randomGeometry";
+} from "@/tests/randomGeometry";
 import {
   BOTTOM_RIGHT,
   CORNERS,

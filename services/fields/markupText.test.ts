@@ -1,4 +1,5 @@
-import { buildMarkup, buildPageImage } from "@/tests/builders/fields";
+import { buildPageImage } from "@/tests/builders";
+import { buildMarkup } from "@/tests/draftBuilders";
 import { layOutText, normalizeText, replaceText } from "./markupText";
 import { getDefaultMarkupSize } from "./newBoxes";
 import { measureLine } from "./textMetrics";

@@ -1,9 +1,4 @@
-import {
-  BUYER_1,
-  BUYER_2,
-  buildDraft,
-  SELLER_1,
-} from "@/tests/builders/fields";
+import { BUYER_1, BUYER_2, buildDraft, SELLER_1 } from "@/tests/draftBuilders";
 import {
   listSections,
   setSectionEnabled,

@@ -1,10 +1,5 @@
-import {
-  BUYER_1,
-  BUYER_2,
-  buildField,
-  buildPageImage,
-  buildPageImages,
-} from "@/tests/builders/fields";
+import { buildField, buildPageImage } from "@/tests/builders";
+import { BUYER_1, BUYER_2, buildPageImages } from "@/tests/draftBuilders";
 import { doRectsOverlap } from "./geometry";
 import { createPageCopies } from "./repeatField";
 
@@ -45,7 +40,7 @@ test("a copy keeps its printed size on a landscape page", () => {
   const [copy] = createPageCopies(
     field,
     [field],
-    [landscape, buildPageImage(2)],
+    [landscape, buildPageImage({ page: 2 })],
   );
   expect(copy.w * 792).toBeCloseTo(field.w * 612);
   expect(copy.h * 612).toBeCloseTo(field.h * 792);

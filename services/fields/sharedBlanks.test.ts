@@ -1,11 +1,6 @@
-import {
-  BUYER_1,
-  BUYER_2,
-  buildDraft,
-  buildField,
-  SELLER_1,
-} from "@/tests/builders/fields";
-import { checkProperty } from "@/tests/builders/randomGeometry";
+import { buildField } from "@/tests/builders";
+import { BUYER_1, BUYER_2, buildDraft, SELLER_1 } from "@/tests/draftBuilders";
+import { checkProperty } from "@/tests/randomGeometry";
 import {
   addBoxes,
   assignFields,

@@ -4,7 +4,7 @@ import {
   buildDraft,
   SELLER_1,
   WITNESS,
-} from "@/tests/builders/fields";
+} from "@/tests/draftBuilders";
 import {
   chooseDefaultSigner,
   listAddableSigners,

@@ -1,5 +1,5 @@
-import { buildPageImages } from "@/tests/builders/fields";
-import { checkProperty, generateRect } from "@/tests/builders/randomGeometry";
+import { buildPageImages } from "@/tests/draftBuilders";
+import { checkProperty, generateRect } from "@/tests/randomGeometry";
 import {
   constrainCamera,
   convertToContent,

@@ -1,11 +1,7 @@
 import type { PageImage } from "@/api/generated/types.gen";
 
-/** What the page posts: the small image shows, the large one shows, or one failed. */
-export const PAGE_MESSAGES = {
-  preview: "preview",
-  loaded: "loaded",
-  failed: "failed",
-} as const;
+/** What the page posts when its first image shows, and when either image fails. */
+export const PAGE_MESSAGES = { visible: "visible", failed: "failed" } as const;
 
 function escapeAttribute(value: string): string {
   return value.replace(
@@ -40,9 +36,9 @@ const showImage = (id) => new Promise((resolve, reject) => {
   image.src = image.dataset.src;
 });
 showImage("small")
-  .then(() => postStatus("${PAGE_MESSAGES.preview}"))
+  .then(() => postStatus("${PAGE_MESSAGES.visible}"))
   .then(() => showImage("large"))
-  .then(() => postStatus("${PAGE_MESSAGES.loaded}"), () => postStatus("${PAGE_MESSAGES.failed}"));
+  .catch(() => postStatus("${PAGE_MESSAGES.failed}"));
 </script>
 </body>
 </html>`;

@@ -1,4 +1,4 @@
-import { checkProperty } from "@/tests/builders/randomGeometry";
+import { checkProperty } from "@/tests/randomGeometry";
 import {
   getBoxRasterScale,
   getPageRasterScale,

@@ -1,0 +1,39 @@
+import { requestJson } from "@/api/client";
+import type {
+  FieldInput,
+  FieldList,
+  FreeSpaceRequest,
+  FreeSpaceResponse,
+  MarkupInput,
+} from "@/api/generated/types.gen";
+import { zFieldList, zFreeSpaceResponse } from "@/api/generated/zod.gen";
+
+export type FieldChanges = { fields: FieldInput[]; markups?: MarkupInput[] };
+
+export function getFields(
+  documentId: string,
+  signal: AbortSignal,
+): Promise<FieldList> {
+  return requestJson(zFieldList, `/documents/${documentId}/fields`, { signal });
+}
+
+export function replaceFields(
+  documentId: string,
+  json: FieldChanges,
+): Promise<FieldList> {
+  return requestJson(zFieldList, `/documents/${documentId}/fields`, {
+    method: "put",
+    json,
+  });
+}
+
+export function findFreeSpace(
+  documentId: string,
+  json: FreeSpaceRequest,
+): Promise<FreeSpaceResponse> {
+  return requestJson(
+    zFreeSpaceResponse,
+    `/documents/${documentId}/free-space`,
+    { method: "post", json },
+  );
+}

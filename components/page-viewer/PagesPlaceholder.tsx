@@ -1,0 +1,34 @@
+import type { UseQueryResult } from "@tanstack/react-query";
+import type { ReactElement } from "react";
+import { View } from "react-native";
+import ErrorState from "@/components/common/ErrorState";
+import { shadows } from "@/constants/theme";
+import PageSkeleton from "./PageSkeleton";
+
+export type PagesPlaceholderProps = { query: UseQueryResult };
+
+/** The loading, offline and error states of a viewer whose pages are not known yet. */
+export default function PagesPlaceholder({
+  query,
+}: PagesPlaceholderProps): ReactElement {
+  if (query.isError || query.isPaused) {
+    return (
+      <ErrorState
+        title="Couldn’t load the pages"
+        error={query.error}
+        onRetry={query.refetch}
+      />
+    );
+  }
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Loading the pages"
+      className="mx-4 mt-1.5 aspect-[17/22] bg-card"
+      style={shadows.card}
+    >
+      <PageSkeleton />
+    </View>
+  );
+}
