@@ -51,7 +51,7 @@ test("dividing again changes nothing", () => {
 
 test("after any sequence of chips, each enabled buyer has one part and the parts tile the blank", () => {
   let draft = normalizeDraft(
-    addBoxes(buildSharedDraft(), [buildField(BUYER_3)]),
+    addBoxes(buildSharedDraft(), [buildField({ id: "third", ...BUYER_3 })]),
   );
   checkProperty((random) => {
     const signer = [BUYER_1, BUYER_2, BUYER_3][Math.floor(random(0, 3))];
@@ -98,7 +98,7 @@ test("moving one part leaves the other where it was", () => {
   const [first, second] = listParts(draft);
   const parts = listParts(setBoxRect(draft, first, { ...first, y: 0.5 }));
   expect(parts).toMatchObject([
-    { y: 0.5, h: blank.h },
+    { x: first.x, y: 0.5 },
     { x: second.x, y: blank.y },
   ]);
 });
