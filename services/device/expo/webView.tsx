@@ -21,7 +21,7 @@ export function ExpoWebView({
   const isInteractive = "url" in source;
 
   return (
-    <WebView
+    <WebView<object>
       aria-label={title}
       source={isInteractive ? { uri: source.url } : source}
       incognito
