@@ -1,0 +1,16 @@
+import path from "node:path";
+import type { Page } from "@playwright/test";
+import { ROOT_DIRECTORY } from "./binaries";
+
+/** Writes `screenshots/<name>.png`. */
+export async function saveScreenshot(
+  page: Page,
+  name: string,
+  { fullPage = false } = {},
+): Promise<void> {
+  await page.screenshot({
+    path: path.join(ROOT_DIRECTORY, "screenshots", `${name}.png`),
+    animations: "disabled",
+    fullPage,
+  });
+}
