@@ -11,7 +11,7 @@ use utoipa_axum::routes;
 use crate::context::AppContext;
 use crate::error::{ApiError, ApiResult, ErrorBody};
 use crate::middleware::apply_middleware;
-use crate::{account, auth, downloads, drafts, sealing, sending, signing, tracking};
+use crate::{account, auth, downloads, drafts, sealing, sending, signing, tracking, web};
 
 /// Operations need a session unless they declare `security(())`.
 #[derive(utoipa::OpenApi)]
@@ -55,6 +55,7 @@ fn create_api_router() -> OpenApiRouter<AppContext> {
         .merge(signing::create_router())
         .merge(sealing::create_router())
         .merge(downloads::create_router())
+        .merge(web::create_router())
 }
 
 fn add_error_responses(document: &mut OpenApi) {

@@ -1,1 +1,13 @@
-//! Development server with a mail catcher, a push recorder and demo data.
+//! Stand-ins for the server's external services, shared by the dev server and the API tests.
+
+mod clock;
+mod journal;
+mod mail_catcher;
+mod memory_database;
+mod push_recorder;
+
+pub use clock::{AdjustableClock, wake_worker};
+pub use journal::Journal;
+pub use mail_catcher::{CaughtAttachment, CaughtEmail, MailCatcher};
+pub use memory_database::MemoryDatabase;
+pub use push_recorder::{PushRecorder, RecordedPush};

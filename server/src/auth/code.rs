@@ -8,7 +8,7 @@ use sqlx::SqliteConnection;
 use super::get_network_key;
 use super::session::{SignInMethod, create_session};
 use crate::context::AppContext;
-
+use crate::emails::render_code_email;
 use crate::error::{ApiError, ApiResult};
 use crate::jobs::{self, Job};
 use crate::mail::{MailError, OutgoingEmail, Recipient};
@@ -63,11 +63,7 @@ pub async fn send_sign_in_code(context: &AppContext, code_id: &str) -> anyhow::R
         to: Recipient { name: None, email },
         from_name: None,
         reply_to: None,
-        content: crate::mail::EmailContent {
-            subject: code.clone(),
-            html: code.clone(),
-            text: code,
-        },
+        content: render_code_email(&code),
         attachment: None,
     };
     match context.mailer.send(email).await {

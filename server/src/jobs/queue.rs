@@ -1,6 +1,6 @@
 use chrono::{DateTime, TimeDelta, Utc};
 use sqlx::types::Json;
-use sqlx::{SqliteConnection, SqlitePool};
+use sqlx::{SqliteConnection, SqliteExecutor, SqlitePool};
 
 use super::{Job, Lane};
 
@@ -52,7 +52,10 @@ async fn insert_job(
 }
 
 /// Returns the earliest jobs of `lane`, due or not, up to its concurrency limit.
-pub async fn list_upcoming_jobs(pool: &SqlitePool, lane: Lane) -> sqlx::Result<Vec<QueuedJob>> {
+pub async fn list_upcoming_jobs(
+    executor: impl SqliteExecutor<'_>,
+    lane: Lane,
+) -> sqlx::Result<Vec<QueuedJob>> {
     let limit = lane.get_concurrency_limit() as i64;
     sqlx::query_as!(
         QueuedJob,
@@ -62,7 +65,7 @@ pub async fn list_upcoming_jobs(pool: &SqlitePool, lane: Lane) -> sqlx::Result<V
         lane,
         limit
     )
-    .fetch_all(pool)
+    .fetch_all(executor)
     .await
 }
 

@@ -1,8 +1,12 @@
-//! Push notifications, delivered through a self-hosted gorush relay.
+//! Push notifications.
+
+mod relay;
 
 use async_trait::async_trait;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
+
+pub use relay::PushRelay;
 
 #[async_trait]
 pub trait PushGateway: Send + Sync {

@@ -1,0 +1,6 @@
+//! API tests: the real router on a loopback listener, with SQLite in a temporary directory.
+
+mod accounts;
+mod documents;
+mod operations;
+mod support;
