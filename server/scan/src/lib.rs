@@ -1,72 +1,79 @@
-//! Words and shapes of photographed and scanned pages.
+//! Words and shapes of photographed and scanned pages. `docs/scans.md` describes the stages.
 
 mod error;
+mod layout;
+mod lighting;
+mod page;
+mod raster;
+mod rectify;
+mod shapes;
 mod tesseract;
+mod text;
 
-use curbsign_pdf::content::{Bounds, PageContent, Word};
-use curbsign_pdf::{ParsedPdf, Rect};
+use std::sync::atomic::{AtomicUsize, Ordering};
+
+use curbsign_pdf::ParsedPdf;
+use curbsign_pdf::content::group_into_lines;
 use itertools::Itertools;
+use rayon::prelude::*;
 
 pub use error::ScanError;
+pub use page::ScannedPage;
+use page::{TextScope, read_page};
 use tesseract::Tesseract;
 pub use tesseract::check_tesseract;
 
-const RENDER_WIDTH_PX: u32 = 1700;
+/// Each worker holds one page's images and one Tesseract process, which bounds the memory.
+const MAX_WORKER_COUNT: usize = 4;
+/// Starting Tesseract costs about as much as a page, so fewer pages do not justify a worker.
+const MIN_PAGES_PER_WORKER: usize = 2;
 
-pub struct ScannedPage {
-    /// The upright, rectified page, in points.
-    pub content: PageContent,
-}
-
-impl ScannedPage {
-    /// Maps `bounds` from the coordinates of `content` to the page as uploaded.
-    pub fn map_to_page(&self, bounds: Bounds) -> Rect {
-        let size = self.content.size;
-        Rect {
-            x: bounds.left / size.width,
-            y: bounds.top / size.height,
-            w: (bounds.right - bounds.left) / size.width,
-            h: (bounds.bottom - bounds.top) / size.height,
-        }
-    }
-}
-
-/// Returns one `ScannedPage` for each of the 1-based `pages`, in the same order.
+/// Returns one `ScannedPage` for each of the 1-based `pages`, in the same order. Only the text near
+/// blanks is read.
 pub fn read_scanned_pages(pdf: &ParsedPdf, pages: &[u32]) -> Result<Vec<ScannedPage>, ScanError> {
-    pages.iter().map(|&page| read_page(pdf, page)).collect()
-}
-
-/// Returns all of the text of the 1-based `page`.
-pub fn read_page_text(pdf: &ParsedPdf, page: u32) -> Result<String, ScanError> {
-    let words = read_page(pdf, page)?.content.words;
-    Ok(words.into_iter().map(|word| word.text).join(" "))
-}
-
-fn read_page(pdf: &ParsedPdf, page: u32) -> Result<ScannedPage, ScanError> {
-    let size = pdf.get_page_size(page)?;
-    let image = pdf.render_gray(page, RENDER_WIDTH_PX)?;
-    let scale = size.width / f64::from(image.width());
-    let words = Tesseract::spawn()?
-        .recognize_words(&image)?
+    let max_worker_count = MAX_WORKER_COUNT.min(rayon::current_num_threads());
+    let worker_count = pages
+        .len()
+        .div_ceil(MIN_PAGES_PER_WORKER)
+        .min(max_worker_count);
+    let next_index = AtomicUsize::new(0);
+    let batches: Vec<Vec<(usize, ScannedPage)>> = (0..worker_count)
+        .into_par_iter()
+        .map(|_| run_worker(pdf, pages, &next_index))
+        .collect::<Result<_, _>>()?;
+    let results = batches
         .into_iter()
-        .map(|word| Word {
-            text: word.text,
-            bounds: Bounds {
-                left: word.bounds.left * scale,
-                top: word.bounds.top * scale,
-                right: word.bounds.right * scale,
-                bottom: word.bounds.bottom * scale,
-            },
-            baseline: word.bounds.bottom * scale,
-            font_size: (word.bounds.bottom - word.bounds.top) * scale,
-        })
-        .collect();
-    let shapes = Vec::new();
-    Ok(ScannedPage {
-        content: PageContent {
-            size,
-            words,
-            shapes,
-        },
-    })
+        .flatten()
+        .sorted_by_key(|(index, _)| *index);
+    Ok(results.map(|(_, page)| page).collect())
+}
+
+/// Returns all of the text of the 1-based `page`, one printed line per line.
+pub fn read_page_text(pdf: &ParsedPdf, page: u32) -> Result<String, ScanError> {
+    let page = read_page(pdf, page, TextScope::WholePage, &mut Tesseract::spawn()?)?;
+    let lines = group_into_lines(page.content.words);
+    Ok(lines
+        .iter()
+        .map(|line| line.iter().map(|word| &word.text).join(" "))
+        .join("\n"))
+}
+
+/// Reads the page at `next_index` until none is left. Returns each result with its index.
+fn run_worker(
+    pdf: &ParsedPdf,
+    pages: &[u32],
+    next_index: &AtomicUsize,
+) -> Result<Vec<(usize, ScannedPage)>, ScanError> {
+    let mut tesseract = Tesseract::spawn()?;
+    let mut results = Vec::new();
+    loop {
+        let index = next_index.fetch_add(1, Ordering::Relaxed);
+        let Some(&page) = pages.get(index) else {
+            return Ok(results);
+        };
+        results.push((
+            index,
+            read_page(pdf, page, TextScope::NearBlanks, &mut tesseract)?,
+        ));
+    }
 }

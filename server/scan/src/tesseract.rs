@@ -5,11 +5,11 @@ use std::io::{self, BufRead, BufReader, Read, Write};
 use std::path::Path;
 use std::process::{Child, ChildStdin, ChildStdout, Command, Stdio};
 
-use curbsign_pdf::content::Bounds;
 use image::{GrayImage, Luma};
 use tempfile::TempDir;
 
 use crate::ScanError;
+use crate::raster::{PixelBox, WHITE};
 
 const PROGRAM: &str = "tesseract";
 const LANGUAGE: &str = "eng";
@@ -41,7 +41,9 @@ fn check_program(program: &str) -> Result<(), ScanError> {
 pub struct RecognizedWord {
     pub text: String,
     /// In pixels of the recognized image.
-    pub bounds: Bounds,
+    pub bounds: PixelBox,
+    /// From 0 to 100.
+    pub confidence: f32,
 }
 
 /// Loads the language model once, which costs about as much as reading a page's captions.
@@ -55,13 +57,14 @@ pub struct Tesseract {
 impl Tesseract {
     pub fn spawn() -> Result<Self, ScanError> {
         let directory = TempDir::with_prefix("curbsign-ocr-")?;
-        let sentinel = GrayImage::from_pixel(SENTINEL_SIDE_PX, SENTINEL_SIDE_PX, Luma([u8::MAX]));
+        let sentinel = GrayImage::from_pixel(SENTINEL_SIDE_PX, SENTINEL_SIDE_PX, Luma([WHITE]));
         write_pgm(&directory.path().join(SENTINEL_FILE_NAME), &sentinel)?;
         let mut process = Command::new(PROGRAM)
             .args([
                 "stdin", "stdout", "-l", LANGUAGE, "--psm", "6", "--dpi", "300",
             ])
             .args(["-c", "stream_filelist=1", "-c", "tessedit_create_tsv=1"])
+            .args(["-c", "tessedit_do_invert=0"])
             .env("OMP_THREAD_LIMIT", "1")
             .current_dir(&directory)
             .stdin(Stdio::piped())
@@ -116,18 +119,24 @@ fn write_pgm(path: &Path, image: &GrayImage) -> io::Result<()> {
 
 fn parse_word_row(row: &str) -> Option<RecognizedWord> {
     let columns: Vec<&str> = row.split('\t').collect();
-    let [TSV_WORD_LEVEL, .., left, top, width, height, _, text] = columns[..] else {
+    let [
+        TSV_WORD_LEVEL,
+        ..,
+        left,
+        top,
+        width,
+        height,
+        confidence,
+        text,
+    ] = columns[..]
+    else {
         return None;
     };
-    let (left, top): (f64, f64) = (left.parse().ok()?, top.parse().ok()?);
-    let word = RecognizedWord {
+    let [left, top, width, height] =
+        [left, top, width, height].map(|value| value.parse::<i32>().ok());
+    Some(RecognizedWord {
         text: text.trim().to_owned(),
-        bounds: Bounds {
-            left,
-            top,
-            right: left + width.parse::<f64>().ok()?,
-            bottom: top + height.parse::<f64>().ok()?,
-        },
-    };
-    (!word.text.is_empty()).then_some(word)
+        bounds: PixelBox::new(left?..left? + width?, top?..top? + height?),
+        confidence: confidence.parse().ok()?,
+    })
 }

@@ -1,0 +1,58 @@
+//! Separates ink from uneven light, shadows and sensor noise.
+
+use image::GrayImage;
+
+use crate::raster::{
+    PixelBox, blur, close, combine_images, dilate, find_median, map_region, to_pixels,
+};
+
+/// Dark details up to twice this wide are ink. Wider ones are shading or shadow.
+const BACKGROUND_RADIUS: i32 = to_pixels(2.8);
+/// A prime, so that the samples do not line up with columns.
+const NOISE_SAMPLE_STEP: usize = 101;
+/// About 6%: a grey hairline in a 150 dpi photo is not much darker.
+pub const MIN_INK_DARKNESS: u8 = 14;
+/// The distance over which blur spreads a stroke.
+const BLUR_RADIUS: i32 = to_pixels(1.2);
+
+/// The ink of a rectified page. Stages erase what they recognize, so that only text remains.
+pub struct Ink {
+    /// 0 is the local paper colour and 255 is black.
+    pub darkness: GrayImage,
+    /// 1 where a stroke is, otherwise 0.
+    pub mask: GrayImage,
+}
+
+impl Ink {
+    /// Thresholds each stroke at half of its own darkness, which keeps grey captions and
+    /// hairlines without merging black letters.
+    pub fn from_darkness(darkness: GrayImage) -> Self {
+        let peaks = dilate(&darkness, BLUR_RADIUS);
+        let mask = combine_images(&darkness, &peaks, |value, peak| {
+            u8::from(value >= MIN_INK_DARKNESS.max(peak / 2 - peak / 16))
+        });
+        Self { darkness, mask }
+    }
+
+    pub fn erase_region(&mut self, region: PixelBox) {
+        map_region(&mut self.darkness, region, |_| 0);
+        map_region(&mut self.mask, region, |_| 0);
+    }
+}
+
+/// Returns `image` without its ink. Shaded boxes and shadows keep their edges.
+pub fn estimate_background(image: &GrayImage) -> GrayImage {
+    close(&blur(image), BACKGROUND_RADIUS)
+}
+
+/// Returns how much darker than `background` each pixel of `image` is, from 0 to 255.
+pub fn measure_darkness(image: &GrayImage, background: &GrayImage) -> GrayImage {
+    let differences = combine_images(background, image, u8::saturating_sub);
+    // Most pixels are bare paper, where the difference is noise.
+    let noise = find_median(differences.iter().copied().step_by(NOISE_SAMPLE_STEP));
+    let noise_margin = noise.saturating_add(noise / 2);
+    combine_images(&differences, background, |difference, paper| {
+        let signal = f32::from(difference.saturating_sub(noise_margin));
+        (255.0 * signal / f32::from(paper.max(1))) as u8
+    })
+}

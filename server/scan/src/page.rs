@@ -1,0 +1,146 @@
+//! The pipeline for one page.
+
+use curbsign_pdf::content::{Bounds, PageContent, group_into_lines};
+use curbsign_pdf::{PageSize, ParsedPdf, Rect};
+use image::GrayImage;
+
+use crate::ScanError;
+use crate::layout::{PageLayout, analyze_layout};
+use crate::raster::to_points;
+use crate::rectify::{PageMapping, RectifiedPage, rectify_page};
+use crate::shapes::invert_banners;
+use crate::tesseract::Tesseract;
+use crate::text::{
+    Recognition, Selection, measure_uprightness, recognize_phrases, select_text_near_blanks,
+};
+
+/// 150 dpi on a letter page, which is the resolution of a captured photo.
+const RENDER_SHORT_SIDE_PX: f64 = 1275.0;
+/// Above this magnitude, `measure_uprightness` is trusted even if the text is illegible.
+const MIN_CERTAIN_UPRIGHTNESS: f32 = 0.3;
+/// Tesseract's confidence is about 90 on upright text and about 40 on upside-down text.
+const MIN_UPRIGHT_CONFIDENCE: f32 = 65.0;
+
+pub struct ScannedPage {
+    /// The upright, rectified page, in points. A word with empty text is print that was not read.
+    pub content: PageContent,
+    /// `None` if the page has no print, and was therefore not rectified.
+    mapping: Option<PageMapping>,
+}
+
+impl ScannedPage {
+    /// Maps `bounds` from the coordinates of `content` to the page as uploaded.
+    pub fn map_to_page(&self, bounds: Bounds) -> Rect {
+        let size = self.content.size;
+        match &self.mapping {
+            Some(mapping) => mapping.map_bounds(bounds),
+            None => Rect {
+                x: bounds.left / size.width,
+                y: bounds.top / size.height,
+                w: bounds.width() / size.width,
+                h: bounds.height() / size.height,
+            },
+        }
+    }
+}
+
+#[derive(Clone, Copy)]
+pub enum TextScope {
+    NearBlanks,
+    WholePage,
+}
+
+pub fn read_page(
+    pdf: &ParsedPdf,
+    page_number: u32,
+    scope: TextScope,
+    tesseract: &mut Tesseract,
+) -> Result<ScannedPage, ScanError> {
+    let size = pdf.get_page_size(page_number)?;
+    let width_px = RENDER_SHORT_SIDE_PX * (size.width / size.height).max(1.0);
+    let Some(mut page) = rectify_page(&pdf.render_gray(page_number, width_px.round() as u32)?)
+    else {
+        let content = PageContent {
+            size,
+            words: Vec::new(),
+            shapes: Vec::new(),
+        };
+        return Ok(ScannedPage {
+            content,
+            mapping: None,
+        });
+    };
+    invert_banners(&mut page.image);
+    let content = read_upright(&mut page, scope, tesseract)?;
+    Ok(ScannedPage {
+        content,
+        mapping: Some(page.mapping),
+    })
+}
+
+/// Turns `page` upright by the shape of its text or, where that is inconclusive, by reading it
+/// both ways.
+fn read_upright(
+    page: &mut RectifiedPage,
+    scope: TextScope,
+    tesseract: &mut Tesseract,
+) -> Result<PageContent, ScanError> {
+    let mut layout = analyze_layout(&page.image);
+    let uprightness = measure_uprightness(&layout.phrases, &layout.text_darkness);
+    if uprightness < 0.0 {
+        page.rotate_half_turn();
+        layout = analyze_layout(&page.image);
+    }
+    let (content, confidence) = read_layout(layout, scope, tesseract)?;
+    if confidence >= MIN_UPRIGHT_CONFIDENCE || uprightness.abs() >= MIN_CERTAIN_UPRIGHTNESS {
+        return Ok(content);
+    }
+    page.rotate_half_turn();
+    let (rotated_content, rotated_confidence) =
+        read_layout(analyze_layout(&page.image), scope, tesseract)?;
+    if rotated_confidence > confidence {
+        return Ok(rotated_content);
+    }
+    page.rotate_half_turn();
+    Ok(content)
+}
+
+/// Returns the content and Tesseract's confidence in it.
+fn read_layout(
+    layout: PageLayout,
+    scope: TextScope,
+    tesseract: &mut Tesseract,
+) -> Result<(PageContent, f32), ScanError> {
+    let Selection { selected, skipped } = match scope {
+        TextScope::NearBlanks => select_text_near_blanks(&layout.phrases, &layout.shapes),
+        TextScope::WholePage => Selection {
+            selected: layout.phrases,
+            skipped: Vec::new(),
+        },
+    };
+    let Recognition {
+        mut words,
+        confidence,
+    } = recognize_phrases(tesseract, &selected, &layout.text_darkness)?;
+    for phrase in &skipped {
+        words.extend(
+            phrase
+                .words
+                .iter()
+                .map(|columns| phrase.create_word(String::new(), columns.clone())),
+        );
+    }
+    let content = PageContent {
+        size: measure_page(&layout.text_darkness),
+        words: group_into_lines(words).concat(),
+        shapes: layout.shapes.iter().map(|shape| shape.to_shape()).collect(),
+    };
+    Ok((content, confidence))
+}
+
+fn measure_page(image: &GrayImage) -> PageSize {
+    PageSize {
+        width: to_points(image.width() as i32),
+        height: to_points(image.height() as i32),
+    }
+}

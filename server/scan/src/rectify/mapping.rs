@@ -1,0 +1,169 @@
+//! The transform from the rectified page back to the page as uploaded.
+
+use curbsign_pdf::Rect;
+use curbsign_pdf::content::Bounds;
+use image::GrayImage;
+use imageproc::geometric_transformations::Projection;
+use itertools::Itertools;
+
+use super::Point;
+use super::curl::{Curl, SlopeSample};
+use super::direction::DirectionSample;
+use crate::raster::{PIXELS_PER_POINT, WHITE, sample_bicubic};
+
+/// A photo does not show the paper's size. Letter and legal are this wide, and A4 within 3%.
+const SHORT_SIDE_PX: f32 = 612.0 * PIXELS_PER_POINT;
+/// Bounds the size of the rectified image.
+const MAX_LONG_SIDE_PX: f32 = 2.0 * SHORT_SIDE_PX;
+/// A strip narrower than this holds no legible text.
+const MIN_SIDE_PX: f32 = 64.0;
+/// The warp evaluates the exact transform at this interval and interpolates in between.
+const WARP_SPAN_PX: usize = 64;
+/// The length of the vector that carries a direction through the projection.
+const DIRECTION_LENGTH_PX: f32 = 32.0;
+
+pub struct PageMapping {
+    /// The photo's position on the uploaded page.
+    frame: Rect,
+    photo_size: (u32, u32),
+    width: f32,
+    height: f32,
+    projection: Projection,
+    curl: Curl,
+    is_upside_down: bool,
+}
+
+impl PageMapping {
+    /// `corners` are in the photo's pixels, clockwise from the page's top left. Returns `None` if
+    /// they are degenerate.
+    pub(super) fn new(
+        frame: Rect,
+        photo_size: (u32, u32),
+        corners: [Point; 4],
+        directions: &[DirectionSample],
+    ) -> Option<Self> {
+        let (width, height) = compute_page_size(corners)?;
+        let page_corners = [(0.0, 0.0), (width, 0.0), (width, height), (0.0, height)];
+        let projection = Projection::from_control_points(page_corners, corners)?;
+        let slopes = directions
+            .iter()
+            .map(|direction| project_direction(direction, projection.invert(), (width, height)))
+            .collect_vec();
+        Some(Self {
+            frame,
+            photo_size,
+            width,
+            height,
+            projection,
+            curl: Curl::fit(&slopes),
+            is_upside_down: false,
+        })
+    }
+
+    /// Accounts for a rotation of the rectified image by 180 degrees.
+    pub(super) fn rotate_half_turn(&mut self) {
+        self.is_upside_down = !self.is_upside_down;
+    }
+
+    /// Maps the midpoints of the sides of `bounds`. Mapping its corners would make a wide box on a
+    /// skewed page tall enough to cover its neighbours.
+    pub fn map_bounds(&self, bounds: Bounds) -> Rect {
+        let Bounds {
+            left,
+            top,
+            right,
+            bottom,
+        } = bounds;
+        let (center_x, center_y) = (left.midpoint(right), top.midpoint(bottom));
+        let points = [
+            (left, center_y),
+            (center_x, top),
+            (right, center_y),
+            (center_x, bottom),
+        ]
+        .map(|point| self.map_to_fractions(point));
+        let (x, w) = measure_extent(points.map(|point| point.0));
+        let (y, h) = measure_extent(points.map(|point| point.1));
+        Rect { x, y, w, h }
+    }
+
+    pub(super) fn warp_photo(&self, photo: &GrayImage) -> GrayImage {
+        let mut page = GrayImage::new(self.width as u32, self.height as u32);
+        for (row_index, row) in page.chunks_exact_mut(self.width as usize).enumerate() {
+            let y = row_index as f32 + 0.5;
+            let mut start = self.map_to_photo((0.5, y));
+            for (span_index, span) in row.chunks_mut(WARP_SPAN_PX).enumerate() {
+                let end = self.map_to_photo((((span_index + 1) * WARP_SPAN_PX) as f32 + 0.5, y));
+                for (offset, value) in (0_u8..).zip(span) {
+                    let t = f32::from(offset) / WARP_SPAN_PX as f32;
+                    let (x, y) = (
+                        start.0 + t * (end.0 - start.0),
+                        start.1 + t * (end.1 - start.1),
+                    );
+                    *value = sample_bicubic(photo, x, y).unwrap_or(WHITE);
+                }
+                start = end;
+            }
+        }
+        page
+    }
+
+    fn map_to_fractions(&self, (x, y): (f64, f64)) -> (f64, f64) {
+        let (x, y) = self.map_to_photo((x as f32 * PIXELS_PER_POINT, y as f32 * PIXELS_PER_POINT));
+        (
+            self.frame.x + self.frame.w * f64::from(x) / f64::from(self.photo_size.0),
+            self.frame.y + self.frame.h * f64::from(y) / f64::from(self.photo_size.1),
+        )
+    }
+
+    fn map_to_photo(&self, (x, y): Point) -> Point {
+        let (x, y) = if self.is_upside_down {
+            (self.width - x, self.height - y)
+        } else {
+            (x, y)
+        };
+        let position = normalize_position((x, y), (self.width, self.height));
+        self.projection
+            * (
+                x,
+                y + self.curl.get_displacement(position) * self.width / 2.0,
+            )
+    }
+}
+
+fn compute_page_size(corners: [Point; 4]) -> Option<(f32, f32)> {
+    let [top, right, bottom, left] = std::array::from_fn(|index| {
+        let (start, end) = (corners[index], corners[(index + 1) % 4]);
+        (end.0 - start.0).hypot(end.1 - start.1)
+    });
+    let (width, height) = (top.midpoint(bottom), left.midpoint(right));
+    let scale = (SHORT_SIDE_PX / width.min(height)).min(MAX_LONG_SIDE_PX / width.max(height));
+    let (width, height) = ((width * scale).round(), (height * scale).round());
+    (width >= MIN_SIDE_PX && height >= MIN_SIDE_PX).then_some((width, height))
+}
+
+fn project_direction(
+    sample: &DirectionSample,
+    to_page: Projection,
+    size: (f32, f32),
+) -> SlopeSample {
+    let ((x, y), (sin, cos)) = (sample.position, sample.angle.sin_cos());
+    let start = to_page * (x, y);
+    let end = to_page * (x + cos * DIRECTION_LENGTH_PX, y + sin * DIRECTION_LENGTH_PX);
+    SlopeSample {
+        position: normalize_position(start, size),
+        slope: (end.1 - start.1) / (end.0 - start.0),
+        weight: sample.weight,
+    }
+}
+
+fn normalize_position((x, y): Point, (width, height): (f32, f32)) -> Point {
+    (2.0 * x / width - 1.0, 2.0 * y / height - 1.0)
+}
+
+/// Returns the start and the length of the range that `fractions` span, clamped to the page.
+fn measure_extent(fractions: [f64; 4]) -> (f64, f64) {
+    let fractions = fractions.map(|fraction| fraction.clamp(0.0, 1.0));
+    let start = fractions.into_iter().fold(1.0, f64::min);
+    (start, fractions.into_iter().fold(0.0, f64::max) - start)
+}

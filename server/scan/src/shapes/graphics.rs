@@ -1,0 +1,58 @@
+//! Separates handwriting, logos and seals from printed glyphs.
+
+use itertools::Itertools;
+
+use crate::lighting::Ink;
+use crate::raster::{Component, PixelBox, get_rows, to_pixels};
+
+const MAX_GLYPH_HEIGHT: i32 = to_pixels(26.0);
+/// A pen stroke is taller than body text and covers less of its bounds than a heading's letter.
+const MIN_HANDWRITING_SIDE: i32 = to_pixels(13.0);
+const MAX_HANDWRITING_FILL: f32 = 0.25;
+/// A seal, a bullet or a thick bar.
+const MIN_SOLID_WIDTH: i32 = to_pixels(8.0);
+const MIN_SOLID_HEIGHT: i32 = to_pixels(3.6);
+const MIN_SOLID_FILL: f32 = 0.74;
+/// Anything lighter is noise, paper texture or print that shows through from the back.
+const MIN_PEAK_DARKNESS: u8 = 40;
+
+/// Erases and returns the graphics. Also returns the bounds of the glyphs.
+pub fn extract_graphics(
+    ink: &mut Ink,
+    components: Vec<Component>,
+) -> (Vec<PixelBox>, Vec<PixelBox>) {
+    let (graphics, glyphs): (Vec<Component>, Vec<Component>) = components
+        .into_iter()
+        .filter(|component| is_dark(component, ink))
+        .partition(is_graphic);
+    for run in graphics.iter().flat_map(|graphic| &graphic.runs) {
+        ink.erase_region(run.to_box().expand(1));
+    }
+    let list_bounds = |components: &[Component]| {
+        components
+            .iter()
+            .map(|component| component.bounds)
+            .collect_vec()
+    };
+    (list_bounds(&graphics), list_bounds(&glyphs))
+}
+
+fn is_dark(component: &Component, ink: &Ink) -> bool {
+    let rows = component
+        .runs
+        .iter()
+        .flat_map(|run| get_rows(&ink.darkness, run.to_box()));
+    rows.flatten().any(|&value| value >= MIN_PEAK_DARKNESS)
+}
+
+fn is_graphic(component: &Component) -> bool {
+    let (width, height) = (component.bounds.width(), component.bounds.height());
+    let fill = component.measure_fill();
+    let is_handwriting = width.min(height) >= MIN_HANDWRITING_SIDE && fill <= MAX_HANDWRITING_FILL;
+    let has_counters = component.runs.len() as i32 > height + height / 4;
+    let is_solid = width >= MIN_SOLID_WIDTH
+        && height >= MIN_SOLID_HEIGHT
+        && fill >= MIN_SOLID_FILL
+        && !has_counters;
+    height > MAX_GLYPH_HEIGHT || is_handwriting || is_solid
+}

@@ -1,0 +1,70 @@
+//! Finds the shapes of a rectified page and erases them, which leaves the text.
+
+mod banners;
+mod graphics;
+mod leaders;
+mod outlines;
+mod shading;
+mod strokes;
+
+use curbsign_pdf::content::{Shape, ShapeKind};
+use image::GrayImage;
+
+use crate::lighting::Ink;
+use crate::raster::{Connectivity, PixelBox, find_runs, group_runs};
+pub use banners::invert_banners;
+
+#[derive(Clone, Copy)]
+pub struct PixelShape {
+    pub kind: ShapeKind,
+    pub bounds: PixelBox,
+}
+
+impl PixelShape {
+    fn new(kind: ShapeKind, bounds: PixelBox) -> Self {
+        Self { kind, bounds }
+    }
+
+    /// Like extracted rules, converted rules have no thickness.
+    pub fn to_shape(self) -> Shape {
+        let mut bounds = self.bounds.to_bounds();
+        let (center_x, center_y) = (bounds.center_x(), bounds.center_y());
+        match self.kind {
+            ShapeKind::HorizontalRule => (bounds.top, bounds.bottom) = (center_y, center_y),
+            ShapeKind::VerticalRule => (bounds.left, bounds.right) = (center_x, center_x),
+            _ => {}
+        }
+        Shape {
+            kind: self.kind,
+            bounds,
+        }
+    }
+}
+
+/// Returns the shapes, and the bounds of the glyphs that remain in `ink`.
+pub fn extract_shapes(ink: &mut Ink, background: &GrayImage) -> (Vec<PixelShape>, Vec<PixelBox>) {
+    // Ovals come first, because their flat arcs would pass for rules.
+    let (mut shapes, rectangles) = outlines::extract_outlines(ink);
+    let strokes = strokes::extract_strokes(ink);
+    let (boxes, strokes) = outlines::extract_boxes(ink, &rectangles, strokes);
+    let components = group_runs(
+        &find_runs(&ink.mask, |value| value > 0),
+        Connectivity::Eight,
+    );
+    let (rules, components) = leaders::extract_rules(ink, strokes.horizontal, components);
+    let (graphics, glyphs) = graphics::extract_graphics(ink, components);
+    for (kind, boxes) in [
+        (ShapeKind::Box, boxes),
+        (ShapeKind::HorizontalRule, rules),
+        (ShapeKind::VerticalRule, strokes.vertical),
+        (ShapeKind::Graphic, graphics),
+    ] {
+        shapes.extend(
+            boxes
+                .into_iter()
+                .map(|bounds| PixelShape::new(kind, bounds)),
+        );
+    }
+    shapes.extend(shading::find_shaded_boxes(background, &rectangles));
+    (shapes, glyphs)
+}

@@ -1,0 +1,12 @@
+//! Finds the printed text of a rectified page and recognizes the part that detection needs.
+
+mod montage;
+mod orientation;
+mod phrases;
+mod recognition;
+mod selection;
+
+pub use orientation::measure_uprightness;
+pub use phrases::{Phrase, find_phrases};
+pub use recognition::{Recognition, recognize_phrases};
+pub use selection::{Selection, select_text_near_blanks};
