@@ -1,6 +1,7 @@
 import { NavigationContainer } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import type { ReactElement } from "react";
+import CaptureProvider from "@/components/capture/CaptureProvider";
 import { useSession } from "@/hooks/useSession";
 import CaptureScreen from "@/screens/CaptureScreen";
 import DocumentDetailScreen from "@/screens/DocumentDetailScreen";
@@ -30,7 +31,13 @@ export default function RootNavigator({
       theme={navigationTheme}
       onReady={onReady}
     >
-      {state.status === "signedIn" ? <SignedInStack /> : <SignedOutStack />}
+      {state.status === "signedIn" ? (
+        <CaptureProvider>
+          <SignedInStack />
+        </CaptureProvider>
+      ) : (
+        <SignedOutStack />
+      )}
     </NavigationContainer>
   );
 }

@@ -4,6 +4,7 @@ import Files from "lucide-react-native/icons/files";
 import type { ReactElement } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors } from "@/constants/theme";
+import { useIncomingShare } from "@/hooks/new-document/useIncomingShare";
 import AccountScreen from "@/screens/AccountScreen";
 import DocumentsScreen from "@/screens/DocumentsScreen";
 import type { TabParamList } from "./routes";
@@ -14,6 +15,7 @@ const TAB_ICONS = { Documents: Files, Account: CircleUserRound };
 
 export default function TabNavigator(): ReactElement {
   const insets = useSafeAreaInsets();
+  useIncomingShare();
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({

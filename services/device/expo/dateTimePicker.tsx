@@ -3,8 +3,8 @@ import NativeDateTimePicker, {
 } from "@react-native-community/datetimepicker";
 import { format } from "date-fns/format";
 import type { ReactElement } from "react";
-import { Platform, Pressable, Text } from "react-native";
-import { colors } from "@/constants/theme";
+import { Platform, Pressable, StyleSheet, Text } from "react-native";
+import { colors, fontFamilies } from "@/constants/theme";
 import type { DateTimePickerProps } from "../dateTimePicker";
 
 const VALUE_FORMATS = { date: "EEE, MMM d", time: "h:mm a" };
@@ -39,10 +39,22 @@ export function ExpoDateTimePicker({
     <Pressable
       role="button"
       aria-label={`${label}: ${valueText}`}
-      className="min-h-12 justify-center rounded-xl bg-screen px-4 active:opacity-70"
+      android_ripple={{ color: colors.border }}
+      style={styles.button}
       onPress={() => DateTimePickerAndroid.open(pickerProps)}
     >
-      <Text className="font-medium text-base text-text">{valueText}</Text>
+      <Text style={styles.value}>{valueText}</Text>
     </Pressable>
   );
 }
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: 48,
+    justifyContent: "center",
+    paddingHorizontal: 16,
+    borderRadius: 12,
+    backgroundColor: colors.screen,
+  },
+  value: { fontFamily: fontFamilies.medium, fontSize: 16, color: colors.text },
+});

@@ -1,0 +1,22 @@
+import { useQueryClient } from "@tanstack/react-query";
+import { type PartiesUpdate, saveParties } from "@/api/endpoints/parties";
+import type { Document } from "@/api/generated/types.gen";
+import { queryKeys } from "@/constants/queryKeys";
+
+/** Not a mutation, because the caller's `SaveQueue` owns ordering, retries and state. */
+export function useSaveParties(
+  documentId: string,
+): (update: PartiesUpdate) => Promise<void> {
+  const queryClient = useQueryClient();
+  const queryKey = queryKeys.document(documentId);
+
+  return async (update) => {
+    const partyList = await saveParties(documentId, update);
+    // A fetch that began before the save would restore the old parties.
+    await queryClient.cancelQueries({ queryKey });
+    queryClient.setQueryData<Document>(
+      queryKey,
+      (document) => document && { ...document, ...partyList },
+    );
+  };
+}
