@@ -3,18 +3,17 @@
 use hayro::hayro_interpret::InterpreterSettings;
 use hayro::hayro_syntax::Pdf;
 use hayro::hayro_syntax::page::Page;
-use hayro::vello_cpu::Pixmap;
+use hayro::hayro_interpret::util::TransformExt;
+use hayro::kurbo::{Affine, Size};
+use hayro::vello_cpu::{Pixmap, RasterizerSettings, RenderContext, Resources, TargetInit};
 use hayro::vello_cpu::color::palette::css::WHITE;
-use hayro::{PixmapSettings, RenderCache, RenderSettings};
+use hayro::{RenderCache, RenderSettings};
 use image::GrayImage;
 
 use crate::{PageSize, PdfError};
 
 /// Bounds the memory that a render of a very tall or very wide page needs.
 const MAX_RENDER_SIDE_PX: f64 = 6000.0;
-
-/// hayro truncates the scaled size, so the scale aims just past the intended pixel count.
-const TRUNCATION_MARGIN_PX: f64 = 0.01;
 
 pub struct ParsedPdf {
     pdf: Pdf,
@@ -42,7 +41,7 @@ impl ParsedPdf {
     /// Renders `page` as displayed. The image is `width_px` wide unless a side would exceed
     /// `MAX_RENDER_SIDE_PX`, in which case it is scaled down with the same aspect ratio.
     pub fn render_gray(&self, page: u32, width_px: u32) -> Result<GrayImage, PdfError> {
-        let pixmap = self.render_pixmap(page, width_px)?;
+        let pixmap = self.render_pixmap(page, width_px, None)?;
         let mut image = GrayImage::new(pixmap.width().into(), pixmap.height().into());
         for (luma, pixel) in image.iter_mut().zip(pixmap.data()) {
             // ITU-R BT.601 weights in 256ths.
@@ -61,24 +60,45 @@ impl ParsedPdf {
             })
     }
 
-    /// Renders `page` on white, so every pixel is opaque.
-    pub(crate) fn render_pixmap(&self, page: u32, width_px: u32) -> Result<Pixmap, PdfError> {
-        let size = self.get_page_size(page)?;
-        let scale = (f64::from(width_px) / size.width)
-            .min(MAX_RENDER_SIDE_PX / size.width.max(size.height));
-        let compute_axis_scale = |length: f64| -> f32 {
-            (((length * scale).round().max(1.0) + TRUNCATION_MARGIN_PX) / length) as f32
+    /// Renders `page` on white, and above it the only page of `overlay`, which has the same size.
+    pub(crate) fn render_pixmap(
+        &self,
+        page: u32,
+        width_px: u32,
+        overlay: Option<&Self>,
+    ) -> Result<Pixmap, PdfError> {
+        let size = Size::from(self.get_page_size(page)?);
+        let scale = (f64::from(width_px) / size.width).min(MAX_RENDER_SIDE_PX / size.max_side());
+        let size_px = (size * scale).round().max(Size::new(1.0, 1.0));
+        let mut context = RenderContext::new(size_px.width as u16, size_px.height as u16);
+        paint_page(self.get_page(page)?, &mut context);
+        if let Some(overlay) = overlay {
+            paint_page(overlay.get_page(1)?, &mut context);
+        }
+        context.flush();
+        let mut pixmap = Pixmap::new(context.width(), context.height());
+        let settings = RasterizerSettings {
+            target_init: TargetInit::Clear(WHITE),
+            ..RasterizerSettings::default()
         };
-        Ok(hayro::render(
-            self.get_page(page)?,
-            &RenderCache::new(),
-            &InterpreterSettings::default(),
-            &RenderSettings::default(),
-            &PixmapSettings {
-                x_scale: compute_axis_scale(size.width),
-                y_scale: compute_axis_scale(size.height),
-                bg_color: WHITE,
-            },
-        ))
+        context.render_with(&mut pixmap, &mut Resources::default(), settings);
+        Ok(pixmap)
     }
+}
+
+/// Paints `page` so that it fills `context`.
+fn paint_page<'a>(page: &'a Page<'a>, context: &mut RenderContext) {
+    let (width, height) = page.render_dimensions();
+    let scale = Affine::scale_non_uniform(
+        f64::from(context.width()) / f64::from(width),
+        f64::from(context.height()) / f64::from(height),
+    );
+    hayro::render_into(
+        page,
+        &RenderCache::new(),
+        &InterpreterSettings::default(),
+        &RenderSettings::default(),
+        context,
+        scale * page.initial_transform(true).to_kurbo(),
+    );
 }

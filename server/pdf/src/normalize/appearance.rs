@@ -1,0 +1,102 @@
+//! The appearance streams that an upload stores for its annotations.
+
+use hayro::kurbo::{Affine, Rect};
+use lopdf::content::{Content, Operation};
+use lopdf::{Object, Stream};
+
+use super::node::{Node, has_area};
+use crate::objects::convert_to_form;
+
+pub(super) struct Appearance<'a> {
+    node: Node<'a>,
+    stream: &'a Stream,
+    bounds: Rect,
+}
+
+impl<'a> Appearance<'a> {
+    /// Returns the normal appearance of `annotation`, or the one for `state` if it has several.
+    pub(super) fn find(annotation: Node<'a>, state: Option<&[u8]>) -> Option<Self> {
+        let object = match annotation.get_node("AP")?.get("N")? {
+            Object::Dictionary(states) => annotation.resolve_object(states.get(state?).ok()?)?,
+            stream => stream,
+        };
+        let node = annotation.resolve_node(object)?;
+        let bounds = match node.get("BBox") {
+            Some(_) => node.get_rect("BBox")?,
+            None => annotation.get_rect("Rect")?.size().to_rect(),
+        };
+        let appearance = Self { node, stream: object.as_stream().ok()?, bounds };
+        has_area(&appearance.get_transformed_bounds()).then_some(appearance)
+    }
+
+    /// Returns `/BBox` after `/Matrix`: the area that viewers stretch over the annotation.
+    pub(super) fn get_transformed_bounds(&self) -> Rect {
+        let matrix = self.node.get_numbers("Matrix").and_then(|numbers| numbers.try_into().ok());
+        matrix.map_or(Affine::IDENTITY, Affine::new).transform_rect_bbox(self.bounds)
+    }
+
+    /// Adds the entries that viewers supply for an appearance but not for a Form XObject.
+    pub(super) fn to_form(&self) -> Stream {
+        let own_resources = self.node.get_node("Resources");
+        let resources = own_resources.or_else(|| self.find_default_resources());
+        let mut resources = resources.map(|node| node.dictionary.clone()).unwrap_or_default();
+        if let Some(fonts) = self.find_fonts() {
+            resources.set("Font", fonts.dictionary.clone());
+        }
+        convert_to_form(self.stream.clone(), self.bounds, resources.into())
+    }
+
+    /// Whether the stream draws something that can be a value, in a font that it can use. Form
+    /// fillers leave appearances that are empty, name a missing font or have font size 0.
+    pub(super) fn can_show_text(&self) -> bool {
+        let operations = self.parse_operations();
+        let has_unusable_font = operations
+            .iter()
+            .any(|operation| operation.operator == "Tf" && !self.is_font_usable(operation));
+        // Nested forms, images and curves can all be text.
+        let has_artwork = operations
+            .iter()
+            .any(|operation| matches!(operation.operator.as_str(), "Do" | "BI" | "c"));
+        !has_unusable_font && (has_artwork || !collect_strings(&operations).trim().is_empty())
+    }
+
+    /// Returns the strings that the stream shows, read as ASCII.
+    pub(super) fn read_shown_text(&self) -> String {
+        collect_strings(&self.parse_operations())
+    }
+
+    fn parse_operations(&self) -> Vec<Operation> {
+        let content = self.stream.get_plain_content().and_then(|bytes| Content::decode(&bytes));
+        content.map(|content| content.operations).unwrap_or_default()
+    }
+
+    fn is_font_usable(&self, set_font: &Operation) -> bool {
+        let [Object::Name(name), size] = set_font.operands.as_slice() else {
+            return false;
+        };
+        size.as_float_f64().is_ok_and(|size| size != 0.0)
+            && self.find_fonts().is_some_and(|fonts| fonts.dictionary.has(name))
+    }
+
+    fn find_fonts(&self) -> Option<Node<'a>> {
+        let own_fonts = self.node.get_node("Resources").and_then(|resources| resources.get_node("Font"));
+        own_fonts.or_else(|| self.find_default_resources()?.get_node("Font"))
+    }
+
+    fn find_default_resources(&self) -> Option<Node<'a>> {
+        self.node.get_acro_form()?.get_node("DR")
+    }
+}
+
+fn collect_strings(operations: &[Operation]) -> String {
+    operations
+        .iter()
+        .filter(|operation| matches!(operation.operator.as_str(), "Tj" | "TJ" | "'" | "\""))
+        .flat_map(|operation| &operation.operands)
+        .flat_map(|operand| match operand {
+            Object::Array(items) => items.as_slice(),
+            other => std::slice::from_ref(other),
+        })
+        .filter_map(|item| Some(String::from_utf8_lossy(item.as_str().ok()?)))
+        .collect()
+}

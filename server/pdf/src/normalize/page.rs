@@ -1,0 +1,167 @@
+//! Reads everything visible on one page of an upload.
+
+use std::io::{self, ErrorKind};
+
+use flate2::read::DeflateDecoder;
+use hayro::kurbo::{Affine, Rect};
+use lopdf::{Dictionary, Document, Object, ObjectId, Stream};
+
+use super::Refusal;
+use super::annotation::{FlattenedAnnotation, flatten_annotation, list_visible_annotations};
+use super::field::Field;
+use super::layers::Layers;
+use super::node::Node;
+use crate::drawing::flip_vertically;
+use crate::objects::{convert_to_form, create_rect_array, create_stream};
+use crate::{PageSize, Widget};
+
+/// What readers assume for a page without a usable `/MediaBox`.
+const LETTER_MEDIA_BOX: Rect = Rect::new(0.0, 0.0, 612.0, 792.0);
+const MIN_PAGE_SIDE: f64 = 1.0;
+const ZLIB_HEADER_LENGTH: usize = 2;
+
+/// The attributes, besides the boxes and the rotation, that affect how a page looks.
+const KEPT_PAGE_KEYS: [&str; 2] = ["Group", "UserUnit"];
+
+/// A page whose objects still refer into the upload.
+pub(super) struct SourcePage {
+    pub frame: PageFrame,
+    pub attributes: Dictionary,
+    /// The page's content as a Form XObject, which contains any unbalanced `q` or `Q`.
+    pub content: Stream,
+    pub annotations: Vec<FlattenedAnnotation>,
+    pub widgets: Vec<Widget>,
+}
+
+/// How a page's user space is cropped and rotated for display.
+#[derive(Clone, Copy)]
+pub(super) struct PageFrame {
+    pub media_box: Rect,
+    pub crop_box: Rect,
+    /// Clockwise degrees: 0, 90, 180 or 270.
+    pub rotation: i64,
+}
+
+impl PageFrame {
+    fn read(page: Node<'_>) -> Self {
+        let is_usable = |rect: &Rect| -> bool { rect.size().min_side() >= MIN_PAGE_SIDE };
+        let media_box = page.get_inherited("MediaBox", Node::get_rect);
+        let media_box = media_box.filter(is_usable).unwrap_or(LETTER_MEDIA_BOX);
+        let crop_box = page.get_inherited("CropBox", Node::get_rect);
+        let crop_box = crop_box.map(|rect| rect.intersect(media_box)).filter(is_usable);
+        let rotation = page.get_inherited("Rotate", Node::get_integer);
+        Self {
+            media_box,
+            crop_box: crop_box.unwrap_or(media_box),
+            rotation: rotation.filter(|degrees| degrees % 90 == 0).unwrap_or(0).rem_euclid(360),
+        }
+    }
+
+    pub(super) fn get_displayed_size(self) -> PageSize {
+        let displayed = rotate_counterclockwise(-self.rotation).transform_rect_bbox(self.crop_box);
+        PageSize { width: displayed.width(), height: displayed.height() }
+    }
+
+    /// Maps user space to the displayed page, measured from its bottom left corner.
+    pub(super) fn get_display_transform(self) -> Affine {
+        let rotation = rotate_counterclockwise(-self.rotation);
+        rotation.then_translate(-rotation.transform_rect_bbox(self.crop_box).origin().to_vec2())
+    }
+
+    /// Returns the visible part of the user-space rectangle `rect` in fractions of the page.
+    pub(super) fn convert_to_fractions(self, rect: Rect) -> crate::Rect {
+        let size = self.get_displayed_size();
+        let transform = flip_vertically(size.height) * self.get_display_transform();
+        crate::Rect::from_points(transform.transform_rect_bbox(rect.intersect(self.crop_box)), size)
+    }
+}
+
+/// Returns an exact rotation in y-up coordinates. Only multiples of 90 `degrees` rotate.
+pub(super) fn rotate_counterclockwise(degrees: i64) -> Affine {
+    let (sine, cosine) = match degrees.rem_euclid(360) {
+        90 => (1.0, 0.0),
+        180 => (0.0, -1.0),
+        270 => (-1.0, 0.0),
+        _ => (0.0, 1.0),
+    };
+    Affine::new([cosine, sine, -sine, cosine, 0.0, 0.0])
+}
+
+pub(super) fn read_page(
+    source: &Document,
+    page_id: ObjectId,
+    page_number: u32,
+    layers: &Layers,
+) -> Result<SourcePage, Refusal> {
+    let object = source.objects.get(&page_id);
+    let page = object.and_then(|object| Node::new(source, object)).ok_or(Refusal::Damaged)?;
+    let frame = PageFrame::read(page);
+    let resources_owner = page.list_ancestors().find(|node| node.get_node("Resources").is_some());
+    let resources = resources_owner.and_then(|node| node.get_raw("Resources").cloned());
+    let resources = resources.unwrap_or_else(|| Dictionary::new().into());
+    let content = join_content_streams(page).ok_or(Refusal::Damaged)?;
+    let mut annotations = Vec::new();
+    let mut widgets = Vec::new();
+    for annotation in list_visible_annotations(page, layers) {
+        annotations.extend(flatten_annotation(annotation, frame)?);
+        widgets.extend(Field::new(annotation).and_then(|field| field.to_widget(page_number, frame)));
+    }
+    Ok(SourcePage {
+        frame,
+        attributes: copy_attributes(page, frame),
+        content: convert_to_form(content, frame.media_box, resources),
+        annotations,
+        widgets,
+    })
+}
+
+fn copy_attributes(page: Node<'_>, frame: PageFrame) -> Dictionary {
+    let mut attributes = copy_entries(page, &KEPT_PAGE_KEYS);
+    attributes.set("MediaBox", create_rect_array(frame.media_box));
+    attributes.set("CropBox", create_rect_array(frame.crop_box));
+    attributes.set("Rotate", frame.rotation);
+    attributes
+}
+
+fn copy_entries(node: Node<'_>, keys: &[&str]) -> Dictionary {
+    keys.iter().filter_map(|&key| Some((key, node.get(key)?.clone()))).collect()
+}
+
+/// Returns `None` if a part of the content is missing or corrupt.
+fn join_content_streams(page: Node<'_>) -> Option<Stream> {
+    let parts: Vec<&Object> = match page.get("Contents") {
+        Some(Object::Array(parts)) => parts.iter().collect(),
+        _ => Vec::from_iter(page.get_raw("Contents")),
+    };
+    let mut streams: Vec<Stream> = parts
+        .into_iter()
+        .filter(|part| !part.is_null())
+        .map(|part| copy_content_stream(page, part))
+        .collect::<Option<_>>()?;
+    if streams.len() == 1 {
+        return streams.pop();
+    }
+    let mut content = Vec::new();
+    for stream in streams {
+        content.extend(stream.get_plain_content().ok()?);
+        content.push(b'\n');
+    }
+    create_stream(Dictionary::new(), &content).ok()
+}
+
+/// Keeps only the encoding entries: others, such as `/Matrix`, would take effect in a form.
+fn copy_content_stream<'a>(page: Node<'a>, part: &'a Object) -> Option<Stream> {
+    let content = page.resolve_object(part)?.as_stream().ok()?.content.clone();
+    let encoding = copy_entries(page.resolve_node(part)?, &["Filter", "DecodeParms"]);
+    Some(Stream::new(encoding, content)).filter(|stream| !has_corrupt_deflate_data(stream))
+}
+
+/// PDF libraries return the bytes before a corrupt block as if they were the whole stream. A wrong
+/// checksum or a missing end marker is common in intact files, so neither counts.
+fn has_corrupt_deflate_data(stream: &Stream) -> bool {
+    let is_deflated = stream.filters().is_ok_and(|filters| filters.starts_with(&[b"FlateDecode"]));
+    let blocks = stream.content.get(ZLIB_HEADER_LENGTH..).unwrap_or_default();
+    is_deflated
+        && io::copy(&mut DeflateDecoder::new(blocks), &mut io::sink())
+            .is_err_and(|error| error.kind() != ErrorKind::UnexpectedEof)
+}

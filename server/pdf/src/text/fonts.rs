@@ -1,0 +1,184 @@
+//! Font selection and shaping. One engine serves the process, so that its caches stay warm.
+
+use std::collections::HashMap;
+use std::sync::{Arc, LazyLock, Mutex, MutexGuard, PoisonError};
+
+use itertools::Itertools;
+use parley::fontique::{Blob, FamilyId, GenericFamily};
+use parley::{
+    FontContext, FontData, FontFeatures, FontWeight, Layout, LayoutContext, OverflowWrap,
+    StyleProperty,
+};
+use unicode_normalization::UnicodeNormalization;
+
+/// Text is shaped once at this size and then scaled.
+pub(super) const SHAPING_FONT_SIZE: f32 = 100.0;
+
+/// In order of preference.
+static BUNDLED_FONTS: [&[u8]; 10] = [
+    include_bytes!("../../assets/fonts/Inter-Regular.ttf"),
+    include_bytes!("../../assets/fonts/Inter-SemiBold.ttf"),
+    include_bytes!("../../assets/fonts/NotoSansArabic-Regular.ttf"),
+    include_bytes!("../../assets/fonts/NotoSansBengali-Regular.ttf"),
+    include_bytes!("../../assets/fonts/NotoSansDevanagari-Regular.ttf"),
+    include_bytes!("../../assets/fonts/NotoSansGujarati-Regular.ttf"),
+    include_bytes!("../../assets/fonts/NotoSansGurmukhi-Regular.ttf"),
+    include_bytes!("../../assets/fonts/NotoSansHebrew-Regular.ttf"),
+    include_bytes!("../../assets/fonts/NotoSansTamil-Regular.ttf"),
+    include_bytes!("../../assets/fonts/NotoSansThai-Regular.ttf"),
+];
+
+const SYSTEM_FONT_DIRECTORIES: [&str; 3] =
+    ["/usr/share/fonts", "/usr/local/share/fonts", "/Library/Fonts"];
+
+/// In order of preference. Only Noto is used, because its licence allows embedding.
+const SYSTEM_FAMILY_PREFIXES: [&str; 4] =
+    ["Noto Color Emoji", "Noto Sans CJK SC", "Noto Sans", "Noto"];
+
+/// Inter's contextual alternates would draw "3x4" with a multiplication sign and "->" as an arrow.
+const FONT_FEATURES: &str = "'calt' 0";
+
+static ENGINE: LazyLock<Mutex<Engine>> = LazyLock::new(|| Mutex::new(Engine::new()));
+
+/// Returns the text as it will be drawn, and its layout at `SHAPING_FONT_SIZE`.
+pub(super) fn shape_text(text: &str, weight: FontWeight) -> (String, Layout<()>) {
+    let engine = &mut *lock_engine();
+    let text = engine.prepare_text(text);
+    let mut builder = engine.layouts.ranged_builder(&mut engine.fonts, &text, 1.0, false);
+    builder.push_default(GenericFamily::SansSerif);
+    builder.push_default(StyleProperty::FontSize(SHAPING_FONT_SIZE));
+    builder.push_default(StyleProperty::FontWeight(weight));
+    builder.push_default(StyleProperty::OverflowWrap(OverflowWrap::BreakWord));
+    builder.push_default(StyleProperty::FontFeatures(FontFeatures::from(FONT_FEATURES)));
+    let layout = builder.build(&text);
+    (text, layout)
+}
+
+pub(crate) fn get_embeddable_font(font: &FontData) -> Option<krilla::text::Font> {
+    let mut engine = lock_engine();
+    let entry = engine.embeddable_fonts.entry((font.data.id(), font.index));
+    let embeddable = entry.or_insert_with(|| {
+        let (data, _) = font.data.clone().into_raw_parts();
+        krilla::text::Font::new(data.into(), font.index)
+    });
+    embeddable.clone()
+}
+
+fn lock_engine() -> MutexGuard<'static, Engine> {
+    ENGINE.lock().unwrap_or_else(PoisonError::into_inner)
+}
+
+struct Engine {
+    fonts: FontContext,
+    layouts: LayoutContext<()>,
+    /// The bundled families, then each system family that some text has needed.
+    active_families: Vec<FamilyId>,
+    /// `None` until a character is missing, because scanning the directories is slow.
+    system_families: Option<Vec<FamilyId>>,
+    coverage: HashMap<char, bool>,
+    /// Keyed by blob id and face index.
+    embeddable_fonts: HashMap<(u64, u32), Option<krilla::text::Font>>,
+}
+
+impl Engine {
+    fn new() -> Self {
+        let mut engine = Self {
+            fonts: FontContext::new(),
+            layouts: LayoutContext::new(),
+            active_families: Vec::new(),
+            system_families: None,
+            coverage: HashMap::new(),
+            embeddable_fonts: HashMap::new(),
+        };
+        for data in BUNDLED_FONTS {
+            let blob = Blob::new(Arc::new(data));
+            for (family, _) in engine.fonts.collection.register_fonts(blob, None) {
+                engine.activate_family(family);
+            }
+        }
+        engine
+    }
+
+    /// Normalizes `text`, and writes a character that no font has as its code point.
+    fn prepare_text(&mut self, text: &str) -> String {
+        let mut prepared = String::with_capacity(text.len());
+        for character in text.replace("\r\n", "\n").nfc() {
+            match character {
+                '\n' | '\r' | '\u{2028}' | '\u{2029}' => prepared.push('\n'),
+                '\t' => prepared.push(' '),
+                _ if character.is_control() => {}
+                _ if self.can_draw(character) => prepared.push(character),
+                _ => prepared += &format!("[U+{:04X}]", u32::from(character)),
+            }
+        }
+        prepared
+    }
+
+    fn can_draw(&mut self, character: char) -> bool {
+        if character.is_ascii() || is_invisible(character) {
+            return true;
+        }
+        if let Some(&is_covered) = self.coverage.get(&character) {
+            return is_covered;
+        }
+        let family = self.find_family(self.active_families.clone(), character).or_else(|| {
+            let system_families = self.list_system_families();
+            self.find_family(system_families, character)
+        });
+        if let Some(family) = family {
+            self.activate_family(family);
+        }
+        self.coverage.insert(character, family.is_some());
+        family.is_some()
+    }
+
+    fn find_family(&mut self, families: Vec<FamilyId>, character: char) -> Option<FamilyId> {
+        families.into_iter().find(|&family| self.find_glyph(family, character).is_some())
+    }
+
+    fn find_glyph(&mut self, family: FamilyId, character: char) -> Option<u32> {
+        let family = self.fonts.collection.family(family)?;
+        let font = family.default_font()?;
+        let data = font.load(Some(&mut self.fonts.source_cache))?;
+        let glyph_id = font.charmap_index().charmap(data.as_ref())?.map(character)?;
+        (glyph_id != 0).then_some(glyph_id)
+    }
+
+    fn activate_family(&mut self, family: FamilyId) {
+        if !self.active_families.contains(&family) {
+            self.active_families.push(family);
+            let families = self.active_families.iter().copied();
+            self.fonts.collection.set_generic_families(GenericFamily::SansSerif, families);
+        }
+    }
+
+    fn list_system_families(&mut self) -> Vec<FamilyId> {
+        let collection = &mut self.fonts.collection;
+        let families = self.system_families.get_or_insert_with(|| {
+            collection.load_fonts_from_paths(SYSTEM_FONT_DIRECTORIES);
+            let names = collection.family_names().map(str::to_owned).sorted().collect_vec();
+            SYSTEM_FAMILY_PREFIXES
+                .iter()
+                .flat_map(|prefix| names.iter().filter(move |name| name.starts_with(prefix)))
+                .filter_map(|name| collection.family_id(name))
+                .unique()
+                .collect()
+        });
+        families.clone()
+    }
+}
+
+/// Joiners, direction marks, variation selectors and tags guide shaping and need no glyph.
+fn is_invisible(character: char) -> bool {
+    matches!(
+        character,
+        '\u{AD}'
+            | '\u{61C}'
+            | '\u{200B}'..='\u{200F}'
+            | '\u{202A}'..='\u{202E}'
+            | '\u{2060}'..='\u{206F}'
+            | '\u{FE00}'..='\u{FE0F}'
+            | '\u{FEFF}'
+            | '\u{E0000}'..='\u{E0FFF}'
+    )
+}
