@@ -63,7 +63,10 @@ impl ParsedPdf {
             candidates.penalize_overlap(bounds);
             boxes.push(bounds);
         }
-        Ok(boxes.into_iter().map(|bounds| Rect::from_points(bounds, grid.size)).collect())
+        Ok(boxes
+            .into_iter()
+            .map(|bounds| Rect::from_points(bounds, grid.size))
+            .collect())
     }
 }
 
@@ -77,7 +80,8 @@ struct InkGrid {
 impl InkGrid {
     fn new(render: &GrayImage) -> Self {
         let (width, height) = (render.width() as usize, render.height() as usize);
-        let (column_count, row_count) = (width.div_ceil(CELL_SIDE_PX), height.div_ceil(CELL_SIDE_PX));
+        let (column_count, row_count) =
+            (width.div_ceil(CELL_SIDE_PX), height.div_ceil(CELL_SIDE_PX));
         let mut sums = vec![vec![0; column_count + 1]; row_count + 1];
         for row in 0..row_count {
             let mut row_sum = 0;
@@ -111,7 +115,11 @@ fn has_ink(render: &GrayImage, column: usize, row: usize) -> bool {
     let left = column * CELL_SIDE_PX;
     let right = (left + CELL_SIDE_PX + 1).min(width);
     let (mut darkest, mut lightest) = (u8::MAX, u8::MIN);
-    for line in render.chunks(width).skip(row * CELL_SIDE_PX).take(CELL_SIDE_PX + 1) {
+    for line in render
+        .chunks(width)
+        .skip(row * CELL_SIDE_PX)
+        .take(CELL_SIDE_PX + 1)
+    {
         for &luma in &line[left..right] {
             darkest = darkest.min(luma);
             lightest = lightest.max(luma);
@@ -132,20 +140,34 @@ impl Candidates {
         let printable = Size::from(grid.size).to_rect().inset(-PAGE_EDGE_CELLS);
         let slack = Size::from(grid.size) - box_size;
         let (column_count, row_count) = (slack.width as usize + 1, slack.height as usize + 1);
-        let mut candidates = Self { box_size, column_count, costs: Vec::new() };
+        let mut candidates = Self {
+            box_size,
+            column_count,
+            costs: Vec::new(),
+        };
         for index in 0..column_count * row_count {
             let bounds = candidates.get_bounds(index);
             let offset = bounds.center() - anchor.center();
-            let edge_cost = if printable.contains_rect(bounds) { 0.0 } else { PAGE_EDGE_COST };
+            let edge_cost = if printable.contains_rect(bounds) {
+                0.0
+            } else {
+                PAGE_EDGE_COST
+            };
             // Measuring from the anchor's right edge prefers the side on which reading continues.
-            let distance_cost = (bounds.x0 - anchor.x1).abs() + offset.y.abs() * VERTICAL_DISTANCE_COST;
-            candidates.costs.push(distance_cost + edge_cost + grid.compute_ink_cost(bounds));
+            let distance_cost =
+                (bounds.x0 - anchor.x1).abs() + offset.y.abs() * VERTICAL_DISTANCE_COST;
+            candidates
+                .costs
+                .push(distance_cost + edge_cost + grid.compute_ink_cost(bounds));
         }
         candidates
     }
 
     fn get_bounds(&self, index: usize) -> kurbo::Rect {
-        let origin = ((index % self.column_count) as f64, (index / self.column_count) as f64);
+        let origin = (
+            (index % self.column_count) as f64,
+            (index / self.column_count) as f64,
+        );
         kurbo::Rect::from_origin_size(origin, self.box_size)
     }
 
@@ -155,7 +177,11 @@ impl Candidates {
         let first_row = (obstacle.y0 - self.box_size.height).ceil() as usize;
         let rows = self.costs.chunks_mut(self.column_count);
         for row in rows.take(obstacle.y1.ceil() as usize).skip(first_row) {
-            for cost in row.iter_mut().take(obstacle.x1.ceil() as usize).skip(first_column) {
+            for cost in row
+                .iter_mut()
+                .take(obstacle.x1.ceil() as usize)
+                .skip(first_column)
+            {
                 *cost += ANY_OVERLAP_COST;
             }
         }
@@ -168,6 +194,10 @@ impl Candidates {
             let distance = sibling.map_or(0.0, |sibling| sibling.origin().distance(origin));
             cost + distance * SIBLING_DISTANCE_COST
         });
-        self.get_bounds(total_costs.position_min_by(f64::total_cmp).unwrap_or_default())
+        self.get_bounds(
+            total_costs
+                .position_min_by(f64::total_cmp)
+                .unwrap_or_default(),
+        )
     }
 }

@@ -134,7 +134,12 @@ fn limit_size(strokes: GrayImage) -> GrayImage {
         return strokes;
     }
     let scale_side = |side: f64| -> u32 { (side * scale).round().max(1.0) as u32 };
-    imageops::resize(&strokes, scale_side(width), scale_side(height), FilterType::Triangle)
+    imageops::resize(
+        &strokes,
+        scale_side(width),
+        scale_side(height),
+        FilterType::Triangle,
+    )
 }
 
 /// Makes the darkest stroke fully opaque, whatever colour it was drawn in.

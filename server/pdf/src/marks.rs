@@ -35,7 +35,10 @@ pub struct Mark<Image = InkImage> {
 #[derive(Clone, Debug, PartialEq, Serialize, Deserialize)]
 pub enum MarkContent<Image = InkImage> {
     /// A signature, which has a caption, or initials.
-    Ink { image: Image, caption: Option<String> },
+    Ink {
+        image: Image,
+        caption: Option<String>,
+    },
     FieldText(String),
     Check,
     Strike,
@@ -45,13 +48,20 @@ pub enum MarkContent<Image = InkImage> {
 impl<Image> Mark<Image> {
     pub fn map_image<Mapped>(self, convert: impl FnOnce(Image) -> Mapped) -> Mark<Mapped> {
         let content = match self.content {
-            MarkContent::Ink { image, caption } => MarkContent::Ink { image: convert(image), caption },
+            MarkContent::Ink { image, caption } => MarkContent::Ink {
+                image: convert(image),
+                caption,
+            },
             MarkContent::FieldText(text) => MarkContent::FieldText(text),
             MarkContent::Check => MarkContent::Check,
             MarkContent::Strike => MarkContent::Strike,
             MarkContent::MarkupText(text) => MarkContent::MarkupText(text),
         };
-        Mark { page: self.page, rect: self.rect, content }
+        Mark {
+            page: self.page,
+            rect: self.rect,
+            content,
+        }
     }
 }
 
@@ -60,12 +70,21 @@ pub(crate) fn draw_mark(overlay: &mut Drawing, mark: &Mark) -> Result<(), PdfErr
     let Size { width, height } = overlay.size;
     let bounds = mark.rect.to_points(PageSize { width, height });
     match &mark.content {
-        MarkContent::Ink { image, caption: Some(caption) } => {
+        MarkContent::Ink {
+            image,
+            caption: Some(caption),
+        } => {
             draw_signature(overlay, image, caption, remove_side_padding(bounds))?;
         }
-        MarkContent::Ink { image, caption: None } => {
+        MarkContent::Ink {
+            image,
+            caption: None,
+        } => {
             let size = fit_ink(image, remove_side_padding(bounds).size())?;
-            let origin = (bounds.center().x - size.width / 2.0, bounds.y1 - size.height);
+            let origin = (
+                bounds.center().x - size.width / 2.0,
+                bounds.y1 - size.height,
+            );
             overlay.draw_ink(image, kurbo::Rect::from_origin_size(origin, size));
         }
         MarkContent::FieldText(text) => {
@@ -78,7 +97,11 @@ pub(crate) fn draw_mark(overlay: &mut Drawing, mark: &Mark) -> Result<(), PdfErr
         MarkContent::Strike => {
             let y = bounds.center().y;
             let stroke = Stroke::new(STRIKE_WIDTH).with_caps(Cap::Butt);
-            overlay.stroke_shape(Line::new((bounds.x0, y), (bounds.x1, y)), stroke, Color::INK);
+            overlay.stroke_shape(
+                Line::new((bounds.x0, y), (bounds.x1, y)),
+                stroke,
+                Color::INK,
+            );
         }
         MarkContent::MarkupText(text) => {
             overlay.draw_text_in_box(shrink_text(text, MARKUP_TEXT_STYLE, bounds.size()), bounds);
@@ -88,7 +111,10 @@ pub(crate) fn draw_mark(overlay: &mut Drawing, mark: &Mark) -> Result<(), PdfErr
 }
 
 fn remove_side_padding(bounds: kurbo::Rect) -> kurbo::Rect {
-    bounds.inflate(-MAX_SIDE_PADDING.min(bounds.width() * SIDE_PADDING_RATIO), 0.0)
+    bounds.inflate(
+        -MAX_SIDE_PADDING.min(bounds.width() * SIDE_PADDING_RATIO),
+        0.0,
+    )
 }
 
 /// Rests the ink on the bottom of `bounds`. The caption shares the box, so that it cannot cover
@@ -100,7 +126,10 @@ fn draw_signature(
     bounds: kurbo::Rect,
 ) -> Result<(), PdfError> {
     let strip_height = MAX_CAPTION_STRIP_HEIGHT.min(bounds.height() * CAPTION_STRIP_RATIO);
-    let size_beside = fit_ink(image, bounds.size() - Size::new(CAPTION_WIDTH + CAPTION_GAP, 0.0))?;
+    let size_beside = fit_ink(
+        image,
+        bounds.size() - Size::new(CAPTION_WIDTH + CAPTION_GAP, 0.0),
+    )?;
     let size_below = fit_ink(image, bounds.size() - Size::new(0.0, strip_height))?;
     let (ink_size, caption_bounds) = if size_beside.height >= size_below.height {
         let x0 = bounds.x0 + size_beside.width + CAPTION_GAP;

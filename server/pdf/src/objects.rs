@@ -35,7 +35,11 @@ pub(crate) fn convert_to_form(mut stream: Stream, bounds: Rect, resources: Objec
 }
 
 pub(crate) fn create_rect_array(rect: Rect) -> Object {
-    Object::Array([rect.x0, rect.y0, rect.x1, rect.y1].map(Object::Real).into())
+    Object::Array(
+        [rect.x0, rect.y0, rect.x1, rect.y1]
+            .map(Object::Real)
+            .into(),
+    )
 }
 
 /// Returns the operators that draw the XObject `name` under `transform`.

@@ -29,12 +29,19 @@ const QUANTIZATION_STEP: u8 = 17;
 
 impl ParsedPdf {
     /// Renders `page` as WebP, with those of `marks` that are on it.
-    pub fn render_webp(&self, page: u32, width_px: u32, marks: &[Mark]) -> Result<Vec<u8>, PdfError> {
+    pub fn render_webp(
+        &self,
+        page: u32,
+        width_px: u32,
+        marks: &[Mark],
+    ) -> Result<Vec<u8>, PdfError> {
         let mut overlay = Drawing::new(self.get_page_size(page)?);
         for mark in marks.iter().filter(|mark| mark.page == page) {
             draw_mark(&mut overlay, mark)?;
         }
-        let overlay_pdf = (!overlay.is_empty()).then(|| convert_to_pdf(overlay)).transpose()?;
+        let overlay_pdf = (!overlay.is_empty())
+            .then(|| convert_to_pdf(overlay))
+            .transpose()?;
         let pixmap = self.render_pixmap(page, width_px, overlay_pdf.as_ref())?;
         let area_ratio = (f64::from(width_px) / REFERENCE_WIDTH_PX).powi(2);
         let target_bytes = (REFERENCE_TARGET_BYTES * area_ratio) as usize;
@@ -53,7 +60,10 @@ fn convert_to_pdf(overlay: Drawing) -> Result<ParsedPdf, PdfError> {
     ParsedPdf::open(save_document(document, &page_ids, false)?)
 }
 
-fn encode_within_target(pixmap: &Pixmap, target_bytes: usize) -> Result<Vec<u8>, WebPEncodingError> {
+fn encode_within_target(
+    pixmap: &Pixmap,
+    target_bytes: usize,
+) -> Result<Vec<u8>, WebPEncodingError> {
     let (width, height) = (pixmap.width().into(), pixmap.height().into());
     let rgba = pixmap.data_as_u8_slice();
     if !is_photo(rgba) {
@@ -67,7 +77,9 @@ fn encode_within_target(pixmap: &Pixmap, target_bytes: usize) -> Result<Vec<u8>,
     let mut webp = Vec::new();
     for quality in LOSSY_QUALITIES {
         let config = create_config(false, quality, LOSSY_METHOD)?;
-        webp = Encoder::from_rgba(rgba, width, height).encode_advanced(&config)?.to_vec();
+        webp = Encoder::from_rgba(rgba, width, height)
+            .encode_advanced(&config)?
+            .to_vec();
         if webp.len() <= target_bytes {
             break;
         }
@@ -75,7 +87,11 @@ fn encode_within_target(pixmap: &Pixmap, target_bytes: usize) -> Result<Vec<u8>,
     Ok(webp)
 }
 
-fn create_config(is_lossless: bool, quality: f32, method: i32) -> Result<WebPConfig, WebPEncodingError> {
+fn create_config(
+    is_lossless: bool,
+    quality: f32,
+    method: i32,
+) -> Result<WebPConfig, WebPEncodingError> {
     let mut config =
         WebPConfig::new().map_err(|()| WebPEncodingError::VP8_ENC_ERROR_INVALID_CONFIGURATION)?;
     config.lossless = is_lossless.into();
@@ -86,7 +102,10 @@ fn create_config(is_lossless: bool, quality: f32, method: i32) -> Result<WebPCon
 
 fn is_photo(rgba: &[u8]) -> bool {
     let (pixels, _) = rgba.as_chunks();
-    let white_count = pixels.iter().filter(|&&pixel| u32::from_ne_bytes(pixel) == u32::MAX).count();
+    let white_count = pixels
+        .iter()
+        .filter(|&&pixel| u32::from_ne_bytes(pixel) == u32::MAX)
+        .count();
     (white_count as f64) < pixels.len() as f64 * MIN_VECTOR_WHITE_RATIO
 }
 

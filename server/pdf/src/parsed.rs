@@ -1,12 +1,12 @@
 //! A PDF opened for rendering and extraction.
 
 use hayro::hayro_interpret::InterpreterSettings;
+use hayro::hayro_interpret::util::TransformExt;
 use hayro::hayro_syntax::Pdf;
 use hayro::hayro_syntax::page::Page;
-use hayro::hayro_interpret::util::TransformExt;
 use hayro::kurbo::{Affine, Size};
-use hayro::vello_cpu::{Pixmap, RasterizerSettings, RenderContext, Resources, TargetInit};
 use hayro::vello_cpu::color::palette::css::WHITE;
+use hayro::vello_cpu::{Pixmap, RasterizerSettings, RenderContext, Resources, TargetInit};
 use hayro::{RenderCache, RenderSettings};
 use image::GrayImage;
 
@@ -97,7 +97,10 @@ fn paint_page<'a>(page: &'a Page<'a>, context: &mut RenderContext) {
         page,
         &RenderCache::new(),
         &InterpreterSettings::default(),
-        &RenderSettings::default(),
+        &RenderSettings {
+            force_image_interpolation: true,
+            ..RenderSettings::default()
+        },
         context,
         scale * page.initial_transform(true).to_kurbo(),
     );

@@ -18,7 +18,11 @@ pub fn stamp_pdf(pdf: &[u8], marks: &[Mark]) -> Result<Vec<u8>, PdfError> {
 
 /// Returns one drawing for each page of `update`, with that page's marks.
 pub(crate) fn draw_overlays(update: &Update, marks: &[Mark]) -> Result<Vec<Drawing>, PdfError> {
-    let mut overlays: Vec<Drawing> = update.pages.iter().map(|page| Drawing::new(page.size)).collect();
+    let mut overlays: Vec<Drawing> = update
+        .pages
+        .iter()
+        .map(|page| Drawing::new(page.size))
+        .collect();
     let page_count = overlays.len() as u32;
     for mark in marks {
         let page = mark.page;
@@ -48,7 +52,10 @@ pub(crate) fn apply_drawings(
 
     let changes = &mut update.changes;
     let mut page_ids: Vec<ObjectId> = update.pages.iter().map(|page| page.id).collect();
-    for (index, form) in convert_to_forms(&drawings, changes)?.into_iter().enumerate() {
+    for (index, form) in convert_to_forms(&drawings, changes)?
+        .into_iter()
+        .enumerate()
+    {
         match overlay_ids.get(index) {
             Some(&overlay_id) => changes.set_object(overlay_id, form),
             None => page_ids.push(add_form_page(changes, form, drawings[index].size)),

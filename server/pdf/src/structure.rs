@@ -54,7 +54,10 @@ pub(crate) fn create_catalog(has_layers: bool) -> Dictionary {
             "OFF" => vec![HIDDEN_LAYER_ID.into()],
             "Locked" => layers.clone(),
         };
-        catalog.set("OCProperties", dictionary! { "OCGs" => layers, "D" => configuration });
+        catalog.set(
+            "OCProperties",
+            dictionary! { "OCGs" => layers, "D" => configuration },
+        );
     }
     catalog
 }

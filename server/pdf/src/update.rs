@@ -8,7 +8,7 @@ use std::sync::Arc;
 
 use hayro::hayro_syntax::Pdf;
 use hayro::hayro_syntax::page::Page;
-use lopdf::{Dictionary, Document, ObjectId, Writer};
+use lopdf::{Document, ObjectId, Writer};
 
 use crate::structure::{CATALOG_ID, OVERLAY_NAME};
 use crate::{PageSize, PdfError};
@@ -85,7 +85,9 @@ fn create_changes(normalized_pdf: &[u8]) -> Option<Document> {
     let mut changes = Document::new();
     changes.max_id = read_trailer_number(normalized_pdf, b"/Size ")?.checked_sub(1)?;
     changes.trailer.set("Root", CATALOG_ID);
-    changes.trailer.set("Prev", read_trailer_number(normalized_pdf, b"startxref\n")?);
+    changes
+        .trailer
+        .set("Prev", read_trailer_number(normalized_pdf, b"startxref\n")?);
     Some(changes)
 }
 

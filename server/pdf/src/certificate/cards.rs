@@ -41,7 +41,12 @@ pub(super) fn wrap_paragraph(text: &str, style: TextStyle, width: f64) -> TextBl
 }
 
 /// Stacks `paragraphs` from the top of `row`, and makes the row tall enough for them.
-pub(super) fn add_column(row: &mut Drawing, left: f64, width: f64, paragraphs: &[(&str, TextStyle)]) {
+pub(super) fn add_column(
+    row: &mut Drawing,
+    left: f64,
+    width: f64,
+    paragraphs: &[(&str, TextStyle)],
+) {
     let mut bottom = 0.0;
     for &(text, style) in paragraphs.iter().filter(|(text, _)| !text.is_empty()) {
         bottom = row.draw_text(wrap_paragraph(text, style, width), (left, bottom));
@@ -55,15 +60,28 @@ pub(super) fn create_fact_row(facts: &[(impl AsRef<str>, impl AsRef<str>)]) -> D
     for (index, (label, value)) in facts.iter().enumerate() {
         let left = index as f64 * FACT_COLUMN_PITCH;
         let is_last = index + 1 == facts.len();
-        let width = if is_last { ROW_WIDTH - left } else { FACT_COLUMN_PITCH - COLUMN_GAP };
-        add_column(&mut row, left, width, &[(label.as_ref(), LABEL), (value.as_ref(), BODY)]);
+        let width = if is_last {
+            ROW_WIDTH - left
+        } else {
+            FACT_COLUMN_PITCH - COLUMN_GAP
+        };
+        add_column(
+            &mut row,
+            left,
+            width,
+            &[(label.as_ref(), LABEL), (value.as_ref(), BODY)],
+        );
     }
     row
 }
 
 /// Returns the body of each page.
 pub(super) fn paginate_cards(cards: Vec<Card>) -> Vec<Drawing> {
-    let mut flow = Flow { full_pages: Vec::new(), page: Drawing::new(PAGE_SIZE), top: BODY_TOP };
+    let mut flow = Flow {
+        full_pages: Vec::new(),
+        page: Drawing::new(PAGE_SIZE),
+        top: BODY_TOP,
+    };
     for card in cards {
         flow.add_card(card);
     }
@@ -106,7 +124,8 @@ impl Flow {
 
     fn add_section_label(&mut self, label: &str) {
         let block = wrap_paragraph(&label.to_uppercase(), SECTION_LABEL, CARD_WIDTH);
-        self.page.draw_text(block, (PAGE_MARGIN, self.top + SECTION_LABEL_TOP));
+        self.page
+            .draw_text(block, (PAGE_MARGIN, self.top + SECTION_LABEL_TOP));
         self.top += SECTION_LABEL_HEIGHT;
     }
 
@@ -122,15 +141,18 @@ impl Flow {
             content.append_drawing(row, offset);
         }
         let bottom = row_top - ROW_GAP + CARD_PADDING;
-        let outline = Rect::new(PAGE_MARGIN, self.top, PAGE_MARGIN + CARD_WIDTH, bottom).to_rounded_rect(CARD_RADIUS);
+        let outline = Rect::new(PAGE_MARGIN, self.top, PAGE_MARGIN + CARD_WIDTH, bottom)
+            .to_rounded_rect(CARD_RADIUS);
         self.page.fill_shape(outline, Color::WHITE);
-        self.page.stroke_shape(outline, Stroke::new(HAIRLINE_WIDTH), BORDER);
+        self.page
+            .stroke_shape(outline, Stroke::new(HAIRLINE_WIDTH), BORDER);
         self.page.append_drawing(content, Affine::IDENTITY);
         self.top = bottom + CARD_GAP;
     }
 
     fn start_page(&mut self) {
-        self.full_pages.push(std::mem::replace(&mut self.page, Drawing::new(PAGE_SIZE)));
+        self.full_pages
+            .push(std::mem::replace(&mut self.page, Drawing::new(PAGE_SIZE)));
         self.top = BODY_TOP;
     }
 }

@@ -20,10 +20,18 @@ pub(super) fn create_documents_card(certificate: &Certificate) -> Card {
             format_pages(certificate.markup_pages.iter().copied())
         );
         let mut row = create_row();
-        add_column(&mut row, 0.0, ROW_WIDTH, &[("Markups", STRONG), (&note, SECONDARY)]);
+        add_column(
+            &mut row,
+            0.0,
+            ROW_WIDTH,
+            &[("Markups", STRONG), (&note, SECONDARY)],
+        );
         rows.push(row);
     }
-    Card { section_label: Some("Files as uploaded"), rows }
+    Card {
+        section_label: Some("Files as uploaded"),
+        rows,
+    }
 }
 
 fn create_file_row(file: &CertificateFile) -> Drawing {
@@ -36,7 +44,12 @@ fn create_file_row(file: &CertificateFile) -> Drawing {
     let pages_left = ROW_WIDTH - PAGES_COLUMN_WIDTH;
     let mut row = create_row();
     add_column(&mut row, 0.0, pages_left - COLUMN_GAP, &paragraphs);
-    add_column(&mut row, pages_left, PAGES_COLUMN_WIDTH, &[(&pages, BODY.with_alignment(Alignment::Right))]);
+    add_column(
+        &mut row,
+        pages_left,
+        PAGES_COLUMN_WIDTH,
+        &[(&pages, BODY.with_alignment(Alignment::Right))],
+    );
     row
 }
 

@@ -21,22 +21,43 @@ const MARK_SIGN: Rect = Rect::new(22.5, 23.0, 52.5, 45.0);
 const MARK_SIGNATURE_PATH: &str = "M27 39C31.5 37 37 30.5 34.5 28.2C31 25.6 28.8 39.8 33.8 39.8\
     C36.6 39.8 37.4 34.6 39.5 34.6C41.2 34.6 40.3 38.8 42.6 38.8C44.2 38.8 46.1 37.1 48 35.3";
 
-pub(super) fn frame_page(body: Drawing, certificate: &Certificate, page_number: usize, page_count: usize) -> Drawing {
+pub(super) fn frame_page(
+    body: Drawing,
+    certificate: &Certificate,
+    page_number: usize,
+    page_count: usize,
+) -> Drawing {
     let heading = certificate.outcome.get_heading();
     let mut page = Drawing::new(PAGE_SIZE);
     page.fill_shape(PAGE_SIZE.to_rect(), SCREEN);
 
-    let mark_transform = Affine::scale(HEADER.height() / MARK_SIDE).then_translate(HEADER.origin().to_vec2());
+    let mark_transform =
+        Affine::scale(HEADER.height() / MARK_SIDE).then_translate(HEADER.origin().to_vec2());
     page.append_drawing(draw_brand_mark(), mark_transform);
     let x0 = HEADER.x0 + HEADER.height() + WORDMARK_GAP;
     draw_line(&mut page, "Curbsign", WORDMARK_STYLE, Rect { x0, ..HEADER });
-    draw_line(&mut page, heading, HEADING.with_alignment(Alignment::Right), HEADER);
+    draw_line(
+        &mut page,
+        heading,
+        HEADING.with_alignment(Alignment::Right),
+        HEADER,
+    );
 
     page.append_drawing(body, Affine::IDENTITY);
 
-    draw_line(&mut page, &format!("Document ID {}", certificate.document_id), LABEL, FOOTER);
+    draw_line(
+        &mut page,
+        &format!("Document ID {}", certificate.document_id),
+        LABEL,
+        FOOTER,
+    );
     let position = format!("{heading}, page {page_number} of {page_count}");
-    draw_line(&mut page, &position, LABEL.with_alignment(Alignment::Right), FOOTER);
+    draw_line(
+        &mut page,
+        &position,
+        LABEL.with_alignment(Alignment::Right),
+        FOOTER,
+    );
     page
 }
 

@@ -126,7 +126,11 @@ pub(crate) fn draw_watermark(overlay: &mut Drawing, outcome: Outcome) {
     );
     let (color, _) = theme::get_outcome_colors(outcome);
     let style = TextStyle::new(bounds.height, color.with_opacity(WATERMARK_OPACITY));
-    let block = shrink_text(&outcome.get_label().to_uppercase(), style.with_semibold(), bounds);
+    let block = shrink_text(
+        &outcome.get_label().to_uppercase(),
+        style.with_semibold(),
+        bounds,
+    );
     let mut watermark = Drawing::new(block.size);
     let origin = (block.size.to_vec2() / -2.0).to_point();
     watermark.draw_text(block, origin);

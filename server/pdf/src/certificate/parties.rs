@@ -3,7 +3,10 @@
 use hayro::kurbo::Rect;
 
 use super::CertificateParty;
-use super::cards::{Card, FACT_COLUMN_COUNT, FACT_COLUMN_PITCH, add_column, create_fact_row, create_row, wrap_paragraph};
+use super::cards::{
+    Card, FACT_COLUMN_COUNT, FACT_COLUMN_PITCH, add_column, create_fact_row, create_row,
+    wrap_paragraph,
+};
 use super::theme::{COLUMN_GAP, HEADING, ROW_WIDTH, SCREEN, SECONDARY, SECTION_LABEL, TILE_RADIUS};
 use crate::PdfError;
 use crate::drawing::{Drawing, fit_ink};
@@ -18,7 +21,10 @@ pub(super) fn create_party_cards(parties: &[CertificateParty]) -> Result<Vec<Car
     for party in parties {
         let mut rows = vec![create_identity_row(party)?];
         rows.extend(party.facts.chunks(FACT_COLUMN_COUNT).map(create_fact_row));
-        cards.push(Card { section_label: cards.is_empty().then_some("Parties"), rows });
+        cards.push(Card {
+            section_label: cards.is_empty().then_some("Parties"),
+            rows,
+        });
     }
     Ok(cards)
 }
@@ -26,7 +32,11 @@ pub(super) fn create_party_cards(parties: &[CertificateParty]) -> Result<Vec<Car
 fn create_identity_row(party: &CertificateParty) -> Result<Drawing, PdfError> {
     let mut row = create_row();
     row.size.height = SIGNATURE_TILE.height();
-    let paragraphs = [(party.role.as_str(), SECTION_LABEL), (&party.name, HEADING), (&party.email, SECONDARY)];
+    let paragraphs = [
+        (party.role.as_str(), SECTION_LABEL),
+        (&party.name, HEADING),
+        (&party.email, SECONDARY),
+    ];
     add_column(&mut row, 0.0, SIGNATURE_TILE.x0 - COLUMN_GAP, &paragraphs);
     row.fill_shape(SIGNATURE_TILE.to_rounded_rect(TILE_RADIUS), SCREEN);
     match &party.signature {

@@ -19,8 +19,14 @@ const ICON_STROKE_WIDTH: f64 = 2.4;
 
 pub(super) fn create_summary_card(certificate: &Certificate) -> Card {
     let sender = &certificate.sender;
-    let sender_name = [Some(&sender.name), sender.brokerage.as_ref()].into_iter().flatten().join("\n");
-    let sender_contact = [Some(&sender.email), sender.phone.as_ref()].into_iter().flatten().join("\n");
+    let sender_name = [Some(&sender.name), sender.brokerage.as_ref()]
+        .into_iter()
+        .flatten()
+        .join("\n");
+    let sender_contact = [Some(&sender.email), sender.phone.as_ref()]
+        .into_iter()
+        .flatten()
+        .join("\n");
     let pages = match certificate.page_count {
         1 => "1 page before this record".to_owned(),
         page_count => format!("{page_count} pages before this record"),
@@ -30,11 +36,17 @@ pub(super) fn create_summary_card(certificate: &Certificate) -> Card {
         rows: vec![
             create_title_row(certificate),
             create_fact_row(&[
-                (certificate.outcome.get_label(), format_time(certificate.ended_at)),
+                (
+                    certificate.outcome.get_label(),
+                    format_time(certificate.ended_at),
+                ),
                 ("Sent by", sender_name),
                 ("Sender’s contact", sender_contact),
             ]),
-            create_fact_row(&[("Length", &pages), ("Document ID", &certificate.document_id)]),
+            create_fact_row(&[
+                ("Length", &pages),
+                ("Document ID", &certificate.document_id),
+            ]),
         ],
     }
 }
@@ -82,7 +94,10 @@ fn create_title_row(certificate: &Certificate) -> Drawing {
 
     let mut text = create_row();
     let left = BADGE_SIDE + COLUMN_GAP;
-    let paragraphs = [(status, TextStyle { color, ..STRONG }), (&certificate.title, TITLE)];
+    let paragraphs = [
+        (status, TextStyle { color, ..STRONG }),
+        (&certificate.title, TITLE),
+    ];
     add_column(&mut text, left, ROW_WIDTH - left, &paragraphs);
     let height = text.size.height.max(BADGE_SIDE);
     let text_offset = Affine::translate((0.0, (height - text.size.height) / 2.0));
@@ -96,6 +111,11 @@ fn create_explanation_row(heading: &str, explanation: &str) -> Drawing {
     let left = heading_width + COLUMN_GAP;
     let mut row = create_row();
     add_column(&mut row, 0.0, heading_width, &[(heading, STRONG)]);
-    add_column(&mut row, left, ROW_WIDTH - left, &[(explanation, SECONDARY)]);
+    add_column(
+        &mut row,
+        left,
+        ROW_WIDTH - left,
+        &[(explanation, SECONDARY)],
+    );
     row
 }

@@ -13,10 +13,15 @@ pub(super) const MUTED: Color = Color::from_hex(0x63646b);
 pub(super) const ACCENT: Color = Color::from_hex(0xc71c4b);
 
 pub(super) const TITLE: TextStyle = TextStyle::new(17.0, TEXT).with_semibold();
-pub(super) const HEADING: TextStyle = TextStyle::new(11.5, TEXT).with_semibold().with_line_height(1.3);
+pub(super) const HEADING: TextStyle = TextStyle::new(11.5, TEXT)
+    .with_semibold()
+    .with_line_height(1.3);
 pub(super) const BODY: TextStyle = TextStyle::new(8.5, TEXT).with_line_height(1.35);
 pub(super) const STRONG: TextStyle = BODY.with_semibold();
-pub(super) const SECONDARY: TextStyle = TextStyle { color: MUTED, ..BODY };
+pub(super) const SECONDARY: TextStyle = TextStyle {
+    color: MUTED,
+    ..BODY
+};
 pub(super) const LABEL: TextStyle = TextStyle::new(7.5, MUTED).with_line_height(1.4);
 pub(super) const SECTION_LABEL: TextStyle = LABEL.with_semibold();
 

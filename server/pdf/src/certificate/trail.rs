@@ -3,7 +3,10 @@
 use hayro::kurbo::{Affine, Circle, Rect};
 
 use super::cards::{Card, add_column, create_row};
-use super::theme::{BODY, BORDER, COLUMN_GAP, LABEL, MUTED, ROW_GAP, ROW_WIDTH, SCREEN, SECONDARY, TILE_RADIUS, get_outcome_colors};
+use super::theme::{
+    BODY, BORDER, COLUMN_GAP, LABEL, MUTED, ROW_GAP, ROW_WIDTH, SCREEN, SECONDARY, TILE_RADIUS,
+    get_outcome_colors,
+};
 use super::{Certificate, CertificateEvent, format_time};
 use crate::drawing::{Color, Drawing};
 use crate::text::Alignment;
@@ -21,11 +24,18 @@ pub(super) fn create_trail_card(certificate: &Certificate) -> Card {
     for (index, event) in certificate.events.iter().enumerate() {
         let is_last = index + 1 == certificate.events.len();
         let mut row = create_event_row(event);
-        draw_timeline(&mut row, if is_last { outcome_color } else { MUTED }, !is_last);
+        draw_timeline(
+            &mut row,
+            if is_last { outcome_color } else { MUTED },
+            !is_last,
+        );
         rows.push(row);
     }
     rows.push(create_hash_row(&certificate.last_hash));
-    Card { section_label: Some("Audit trail"), rows }
+    Card {
+        section_label: Some("Audit trail"),
+        rows,
+    }
 }
 
 fn create_event_row(event: &CertificateEvent) -> Drawing {
@@ -36,15 +46,33 @@ fn create_event_row(event: &CertificateEvent) -> Drawing {
         address => format!("IP {address}"),
     };
     let mut row = create_row();
-    add_column(&mut row, TIME_LEFT, DESCRIPTION_LEFT - TIME_LEFT, &[(&format_time(event.at), SECONDARY)]);
-    add_column(&mut row, DESCRIPTION_LEFT, description_width, &[(&event.description, BODY)]);
-    add_column(&mut row, ip_address_left, IP_ADDRESS_WIDTH, &[(&origin, SECONDARY.with_alignment(Alignment::Right))]);
+    add_column(
+        &mut row,
+        TIME_LEFT,
+        DESCRIPTION_LEFT - TIME_LEFT,
+        &[(&format_time(event.at), SECONDARY)],
+    );
+    add_column(
+        &mut row,
+        DESCRIPTION_LEFT,
+        description_width,
+        &[(&event.description, BODY)],
+    );
+    add_column(
+        &mut row,
+        ip_address_left,
+        IP_ADDRESS_WIDTH,
+        &[(&origin, SECONDARY.with_alignment(Alignment::Right))],
+    );
     row
 }
 
 /// Draws a dot beside the first line of `row`, and a line from it towards the next row's dot.
 fn draw_timeline(row: &mut Drawing, dot_color: Color, has_next: bool) {
-    let dot = Circle::new((DOT_RADIUS, BODY.font_size * BODY.line_height_em / 2.0), DOT_RADIUS);
+    let dot = Circle::new(
+        (DOT_RADIUS, BODY.font_size * BODY.line_height_em / 2.0),
+        DOT_RADIUS,
+    );
     if has_next {
         let origin = (dot.center.x - CONNECTOR_WIDTH / 2.0, dot.center.y);
         let size = (CONNECTOR_WIDTH, row.size.height + ROW_GAP - DOT_RADIUS);
@@ -54,11 +82,20 @@ fn draw_timeline(row: &mut Drawing, dot_color: Color, has_next: bool) {
 }
 
 fn create_hash_row(last_hash: &str) -> Drawing {
-    let label = "SHA-256 hash of the last event above. Each event’s hash includes the one before it.";
+    let label =
+        "SHA-256 hash of the last event above. Each event’s hash includes the one before it.";
     let mut text = create_row();
-    add_column(&mut text, 0.0, ROW_WIDTH - 2.0 * HASH_TILE_PADDING, &[(label, LABEL), (last_hash, BODY)]);
+    add_column(
+        &mut text,
+        0.0,
+        ROW_WIDTH - 2.0 * HASH_TILE_PADDING,
+        &[(label, LABEL), (last_hash, BODY)],
+    );
     let mut row = Drawing::new((ROW_WIDTH, text.size.height + 2.0 * HASH_TILE_PADDING));
     row.fill_shape(row.size.to_rounded_rect(TILE_RADIUS), SCREEN);
-    row.append_drawing(text, Affine::translate((HASH_TILE_PADDING, HASH_TILE_PADDING)));
+    row.append_drawing(
+        text,
+        Affine::translate((HASH_TILE_PADDING, HASH_TILE_PADDING)),
+    );
     row
 }

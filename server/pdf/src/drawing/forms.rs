@@ -28,7 +28,8 @@ pub(crate) fn convert_to_forms(
     let mut forms = Vec::new();
     for (drawing, (content, resources)) in drawings.iter().zip(pages) {
         let mut resources = importer.import_object(resources.into(), target);
-        let ink_calls = embedded_inks.add_to_resources(drawing, resources.as_dict_mut()?, target)?;
+        let ink_calls =
+            embedded_inks.add_to_resources(drawing, resources.as_dict_mut()?, target)?;
         let content = [b"q\n", content.as_slice(), b"\nQ\n", ink_calls.as_bytes()].concat();
         let stream = create_stream(Dictionary::new(), &content)?;
         forms.push(convert_to_form(stream, drawing.size.to_rect(), resources));
@@ -60,7 +61,8 @@ impl EmbeddedInks {
         for (placement, image) in &drawing.inks {
             let image_id = self.embed_once(image, target)?;
             let name = format!("Ink{}", image_id.0);
-            let transform = flip_vertically(drawing.size.height) * *placement * flip_vertically(1.0);
+            let transform =
+                flip_vertically(drawing.size.height) * *placement * flip_vertically(1.0);
             calls += &format_xobject_call(&name, transform);
             xobjects.set(name, image_id);
         }
@@ -68,7 +70,11 @@ impl EmbeddedInks {
         Ok(calls)
     }
 
-    fn embed_once(&mut self, image: &InkImage, target: &mut Document) -> Result<ObjectId, PdfError> {
+    fn embed_once(
+        &mut self,
+        image: &InkImage,
+        target: &mut Document,
+    ) -> Result<ObjectId, PdfError> {
         if let Some((_, id)) = self.image_ids.iter().find(|(known, _)| known == image) {
             return Ok(*id);
         }
@@ -85,7 +91,10 @@ fn create_mask(image: &InkImage) -> Result<Stream, PdfError> {
     let (width, height) = image.read_dimensions()?;
     let mut mask = create_image_dictionary(width, height, "DeviceGray");
     mask.set("Filter", "FlateDecode");
-    mask.set("DecodeParms", dictionary! { "Predictor" => PNG_PREDICTOR, "Columns" => width });
+    mask.set(
+        "DecodeParms",
+        dictionary! { "Predictor" => PNG_PREDICTOR, "Columns" => width },
+    );
     Ok(Stream::new(mask, image.read_compressed_rows()))
 }
 

@@ -82,7 +82,8 @@ impl Drawing {
     pub(crate) fn draw_text(&mut self, block: TextBlock, origin: impl Into<Point>) -> f64 {
         let origin = origin.into();
         let bottom = origin.y + block.size.height;
-        self.items.push((Affine::translate(origin.to_vec2()), Item::Text(block)));
+        self.items
+            .push((Affine::translate(origin.to_vec2()), Item::Text(block)));
         bottom
     }
 
@@ -107,16 +108,21 @@ impl Drawing {
 
     pub(crate) fn append_drawing(&mut self, other: Self, transform: Affine) {
         let items = other.items.into_iter();
-        self.items.extend(items.map(|(inner, item)| (transform * inner, item)));
+        self.items
+            .extend(items.map(|(inner, item)| (transform * inner, item)));
         let inks = other.inks.into_iter();
-        self.inks.extend(inks.map(|(inner, image)| (transform * inner, image)));
+        self.inks
+            .extend(inks.map(|(inner, image)| (transform * inner, image)));
     }
 }
 
 pub(crate) fn create_polyline(points: impl IntoIterator<Item = Point>) -> BezPath {
     let mut points = points.into_iter();
     let start = points.next().map(PathEl::MoveTo);
-    start.into_iter().chain(points.map(PathEl::LineTo)).collect()
+    start
+        .into_iter()
+        .chain(points.map(PathEl::LineTo))
+        .collect()
 }
 
 pub(crate) fn create_polygon(points: impl IntoIterator<Item = Point>) -> BezPath {
@@ -129,7 +135,14 @@ pub(crate) fn create_polygon(points: impl IntoIterator<Item = Point>) -> BezPath
 
 /// Returns the transform that maps the unit square onto `bounds`.
 pub(crate) fn map_unit_square(bounds: Rect) -> Affine {
-    Affine::new([bounds.width(), 0.0, 0.0, bounds.height(), bounds.x0, bounds.y0])
+    Affine::new([
+        bounds.width(),
+        0.0,
+        0.0,
+        bounds.height(),
+        bounds.x0,
+        bounds.y0,
+    ])
 }
 
 /// Returns the transform between y-down and y-up coordinates in a box of `height`.

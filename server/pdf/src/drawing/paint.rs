@@ -34,7 +34,9 @@ pub(super) fn paint_pages(drawings: &[Drawing]) -> Result<Vec<u8>, PdfError> {
             result?;
         }
     }
-    document.finish().map_err(|error| PdfError::Draw(format!("{error:?}")))
+    document
+        .finish()
+        .map_err(|error| PdfError::Draw(format!("{error:?}")))
 }
 
 fn paint_item(surface: &mut Surface<'_>, item: &Item) -> Result<(), PdfError> {
@@ -73,7 +75,12 @@ fn paint_path(surface: &mut Surface<'_>, path: &BezPath) {
             PathEl::MoveTo(end) => builder.move_to(end.x as f32, end.y as f32),
             PathEl::LineTo(end) => builder.line_to(end.x as f32, end.y as f32),
             PathEl::QuadTo(control, end) => {
-                builder.quad_to(control.x as f32, control.y as f32, end.x as f32, end.y as f32);
+                builder.quad_to(
+                    control.x as f32,
+                    control.y as f32,
+                    end.x as f32,
+                    end.y as f32,
+                );
             }
             PathEl::CurveTo(first, second, end) => builder.cubic_to(
                 first.x as f32,
@@ -107,7 +114,11 @@ fn create_fill(color: Color) -> Fill {
 
 fn convert_stroke(stroke: &kurbo::Stroke, color: Color) -> Stroke {
     let Fill { paint, opacity, .. } = create_fill(color);
-    let dashes: Vec<f32> = stroke.dash_pattern.iter().map(|&dash| dash as f32).collect();
+    let dashes: Vec<f32> = stroke
+        .dash_pattern
+        .iter()
+        .map(|&dash| dash as f32)
+        .collect();
     Stroke {
         paint,
         opacity,
@@ -118,7 +129,10 @@ fn convert_stroke(stroke: &kurbo::Stroke, color: Color) -> Stroke {
             Cap::Round => LineCap::Round,
         },
         line_join: LineJoin::Round,
-        dash: (!dashes.is_empty()).then_some(StrokeDash { array: dashes, offset: 0.0 }),
+        dash: (!dashes.is_empty()).then_some(StrokeDash {
+            array: dashes,
+            offset: 0.0,
+        }),
         ..Stroke::default()
     }
 }

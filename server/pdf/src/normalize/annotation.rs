@@ -5,11 +5,11 @@ use lopdf::Stream;
 
 use super::Refusal;
 use super::appearance::Appearance;
+use super::boxed_markup::draw_boxed_markup;
 use super::field::Field;
 use super::field_drawing::draw_field;
-use super::layers::Layers;
-use super::boxed_markup::draw_boxed_markup;
 use super::geometric_markup::draw_geometric_markup;
+use super::layers::Layers;
 use super::node::Node;
 use super::page::{PageFrame, rotate_counterclockwise};
 use crate::drawing::{Drawing, map_unit_square};
@@ -52,7 +52,9 @@ pub(super) fn flatten_annotation(
         None => place_markup(annotation, frame)?,
     };
     Ok(placement
-        .filter(|(artwork, _)| !matches!(artwork, Artwork::Generated(drawing) if drawing.is_empty()))
+        .filter(
+            |(artwork, _)| !matches!(artwork, Artwork::Generated(drawing) if drawing.is_empty()),
+        )
         .map(|(artwork, transform)| FlattenedAnnotation {
             artwork,
             transform: compute_counter_rotation(annotation, frame) * transform,
@@ -65,13 +67,19 @@ fn place_field(field: Field<'_>) -> Option<(Artwork, Affine)> {
     if let Some(appearance) = field.find_current_appearance() {
         return Some(place_appearance(&appearance, rect));
     }
-    let rotation = field.widget.get_node("MK").and_then(|options| options.get_integer("R"));
+    let rotation = field
+        .widget
+        .get_node("MK")
+        .and_then(|options| options.get_integer("R"));
     let (mut drawing, transform) = create_rotated_drawing(rect, rotation);
     draw_field(&mut drawing, field);
     Some((Artwork::Generated(drawing), transform))
 }
 
-fn place_markup(annotation: Node<'_>, frame: PageFrame) -> Result<Option<(Artwork, Affine)>, Refusal> {
+fn place_markup(
+    annotation: Node<'_>,
+    frame: PageFrame,
+) -> Result<Option<(Artwork, Affine)>, Refusal> {
     let rect = annotation.get_rect("Rect");
     let is_free_text = annotation.get_name("Subtype") == Some(b"FreeText");
     let appearance = Appearance::find(annotation, annotation.get_name("AS"))
@@ -90,7 +98,10 @@ fn place_markup(annotation: Node<'_>, frame: PageFrame) -> Result<Option<(Artwor
 }
 
 fn place_appearance(appearance: &Appearance<'_>, rect: Rect) -> (Artwork, Affine) {
-    (Artwork::Stored(appearance.to_form()), map_rect(appearance.get_transformed_bounds(), rect))
+    (
+        Artwork::Stored(appearance.to_form()),
+        map_rect(appearance.get_transformed_bounds(), rect),
+    )
 }
 
 /// Returns an empty drawing that fills `rect` once it is rotated, and the transform that does so.
@@ -110,7 +121,9 @@ fn compute_counter_rotation(annotation: Node<'_>, frame: PageFrame) -> Affine {
     match annotation.get_rect("Rect") {
         Some(rect) if has_flag(annotation, NO_ROTATE_FLAG) => {
             let pivot = Vec2::new(rect.x0, rect.y1);
-            rotate_counterclockwise(frame.rotation).pre_translate(-pivot).then_translate(pivot)
+            rotate_counterclockwise(frame.rotation)
+                .pre_translate(-pivot)
+                .then_translate(pivot)
         }
         _ => Affine::IDENTITY,
     }

@@ -25,21 +25,32 @@ impl<'a> Appearance<'a> {
             Some(_) => node.get_rect("BBox")?,
             None => annotation.get_rect("Rect")?.size().to_rect(),
         };
-        let appearance = Self { node, stream: object.as_stream().ok()?, bounds };
+        let appearance = Self {
+            node,
+            stream: object.as_stream().ok()?,
+            bounds,
+        };
         has_area(&appearance.get_transformed_bounds()).then_some(appearance)
     }
 
     /// Returns `/BBox` after `/Matrix`: the area that viewers stretch over the annotation.
     pub(super) fn get_transformed_bounds(&self) -> Rect {
-        let matrix = self.node.get_numbers("Matrix").and_then(|numbers| numbers.try_into().ok());
-        matrix.map_or(Affine::IDENTITY, Affine::new).transform_rect_bbox(self.bounds)
+        let matrix = self
+            .node
+            .get_numbers("Matrix")
+            .and_then(|numbers| numbers.try_into().ok());
+        matrix
+            .map_or(Affine::IDENTITY, Affine::new)
+            .transform_rect_bbox(self.bounds)
     }
 
     /// Adds the entries that viewers supply for an appearance but not for a Form XObject.
     pub(super) fn to_form(&self) -> Stream {
         let own_resources = self.node.get_node("Resources");
         let resources = own_resources.or_else(|| self.find_default_resources());
-        let mut resources = resources.map(|node| node.dictionary.clone()).unwrap_or_default();
+        let mut resources = resources
+            .map(|node| node.dictionary.clone())
+            .unwrap_or_default();
         if let Some(fonts) = self.find_fonts() {
             resources.set("Font", fonts.dictionary.clone());
         }
@@ -66,8 +77,13 @@ impl<'a> Appearance<'a> {
     }
 
     fn parse_operations(&self) -> Vec<Operation> {
-        let content = self.stream.get_plain_content().and_then(|bytes| Content::decode(&bytes));
-        content.map(|content| content.operations).unwrap_or_default()
+        let content = self
+            .stream
+            .get_plain_content()
+            .and_then(|bytes| Content::decode(&bytes));
+        content
+            .map(|content| content.operations)
+            .unwrap_or_default()
     }
 
     fn is_font_usable(&self, set_font: &Operation) -> bool {
@@ -75,11 +91,16 @@ impl<'a> Appearance<'a> {
             return false;
         };
         size.as_float_f64().is_ok_and(|size| size != 0.0)
-            && self.find_fonts().is_some_and(|fonts| fonts.dictionary.has(name))
+            && self
+                .find_fonts()
+                .is_some_and(|fonts| fonts.dictionary.has(name))
     }
 
     fn find_fonts(&self) -> Option<Node<'a>> {
-        let own_fonts = self.node.get_node("Resources").and_then(|resources| resources.get_node("Font"));
+        let own_fonts = self
+            .node
+            .get_node("Resources")
+            .and_then(|resources| resources.get_node("Font"));
         own_fonts.or_else(|| self.find_default_resources()?.get_node("Font"))
     }
 

@@ -22,7 +22,10 @@ const OUTLINE_WIDTH_RATIO: f64 = 0.05;
 const CORNER_RADIUS_RATIO: f64 = 0.15;
 
 /// Fills `drawing`, which has the size of the annotation.
-pub(super) fn draw_boxed_markup(drawing: &mut Drawing, annotation: Node<'_>) -> Result<(), Refusal> {
+pub(super) fn draw_boxed_markup(
+    drawing: &mut Drawing,
+    annotation: Node<'_>,
+) -> Result<(), Refusal> {
     let contents = annotation
         .get_text("Contents")
         .filter(|text| !text.trim().is_empty())
@@ -36,7 +39,10 @@ pub(super) fn draw_boxed_markup(drawing: &mut Drawing, annotation: Node<'_>) -> 
             drawing.fill_shape(caret, read_paint(annotation, "C").unwrap_or(Color::BLACK));
         }
         b"Stamp" => {
-            let label = annotation.get_text("Name").or(contents).ok_or(Refusal::Undrawable)?;
+            let label = annotation
+                .get_text("Name")
+                .or(contents)
+                .ok_or(Refusal::Undrawable)?;
             draw_stamp(drawing, annotation, &label);
         }
         // The /Contents of these is an alternate description, which viewers do not show.
@@ -51,7 +57,9 @@ fn draw_free_text(drawing: &mut Drawing, annotation: Node<'_>, text: &str) {
     let style = read_text_style(annotation);
     let bounds = drawing.size.to_rect();
     // Some writers put the text colour in /C, which as a background would hide the text.
-    if let Some(background) = read_paint(annotation, "C").filter(|color| color.rgb != style.color.rgb) {
+    if let Some(background) =
+        read_paint(annotation, "C").filter(|color| color.rgb != style.color.rgb)
+    {
         drawing.fill_shape(bounds, background);
     }
     if let Some(stroke) = read_border(annotation) {
@@ -65,7 +73,10 @@ fn draw_note_icon(drawing: &mut Drawing, annotation: Node<'_>) {
     let stroke = Stroke::new(side * OUTLINE_WIDTH_RATIO);
     let sheet = Rect::new(0.0, 0.0, side, side).inset(-stroke.width);
     let outline = sheet.to_rounded_rect(side * CORNER_RADIUS_RATIO);
-    drawing.fill_shape(outline, read_paint(annotation, "C").unwrap_or(DEFAULT_NOTE_COLOR));
+    drawing.fill_shape(
+        outline,
+        read_paint(annotation, "C").unwrap_or(DEFAULT_NOTE_COLOR),
+    );
     for y in NOTE_LINE_HEIGHTS {
         let line = Line::new((NOTE_LINE_ENDS.0, y), (NOTE_LINE_ENDS.1, y));
         drawing.stroke_shape(map_unit_square(sheet) * line, stroke.clone(), Color::BLACK);
@@ -78,8 +89,11 @@ fn draw_stamp(drawing: &mut Drawing, annotation: Node<'_>, label: &str) {
     let side = drawing.size.min_side();
     let (stroke_width, radius) = (side * OUTLINE_WIDTH_RATIO, side * CORNER_RADIUS_RATIO);
     let frame = drawing.size.to_rect().inset(-stroke_width);
-    drawing.stroke_shape(frame.to_rounded_rect(radius), Stroke::new(stroke_width), color);
+    drawing.stroke_shape(
+        frame.to_rounded_rect(radius),
+        Stroke::new(stroke_width),
+        color,
+    );
     let style = TextStyle::new(side, color).with_semibold();
     draw_centered_text(drawing, label, style, frame.inset(-radius));
 }
-

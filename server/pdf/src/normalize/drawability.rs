@@ -38,7 +38,10 @@ pub(super) fn check_sources(
     let pdf = Pdf::new(bytes.clone()).map_err(PdfError::from)?;
     for (source_index, range) in page_ranges.into_iter().enumerate() {
         if !pdf.pages().get(range).is_some_and(can_draw_pages) {
-            return Err(NormalizeError::Refused { source_index, reason: Refusal::Undrawable });
+            return Err(NormalizeError::Refused {
+                source_index,
+                reason: Refusal::Undrawable,
+            });
         }
     }
     drop(pdf);
@@ -47,16 +50,19 @@ pub(super) fn check_sources(
 
 fn can_draw_pages(pages: &[Page<'_>]) -> bool {
     let chunk_length = pages.len().div_ceil(rayon::current_num_threads());
-    pages.par_chunks(chunk_length).all(|chunk| {
-        panic::catch_unwind(AssertUnwindSafe(|| interpret_pages(chunk))).is_ok()
-    })
+    pages
+        .par_chunks(chunk_length)
+        .all(|chunk| panic::catch_unwind(AssertUnwindSafe(|| interpret_pages(chunk))).is_ok())
 }
 
 fn interpret_pages(pages: &[Page<'_>]) {
     let cache = InterpreterCache::new();
     let settings = InterpreterSettings {
         warning_sink: Arc::new(|warning| {
-            if matches!(warning, InterpreterWarning::UnsupportedFont | InterpreterWarning::ImageDecodeFailure) {
+            if matches!(
+                warning,
+                InterpreterWarning::UnsupportedFont | InterpreterWarning::ImageDecodeFailure
+            ) {
                 abort_interpretation();
             }
         }),
@@ -64,7 +70,13 @@ fn interpret_pages(pages: &[Page<'_>]) {
     };
     for page in pages {
         let bounds = page.intersected_crop_box().to_kurbo();
-        let mut context = Context::new(Affine::IDENTITY, bounds, &cache, page.xref(), settings.clone());
+        let mut context = Context::new(
+            Affine::IDENTITY,
+            bounds,
+            &cache,
+            page.xref(),
+            settings.clone(),
+        );
         interpret_page(page, &mut context, &mut CheckingDevice { clip_count: 0 });
     }
 }
@@ -100,7 +112,15 @@ impl<'a> Device<'a> for CheckingDevice {
 
     fn draw_glyph_run(&mut self, _: &GlyphRun<'_, 'a>, _: DrawProps<'a>, _: &DrawMode) {}
 
-    fn push_transparency_group(&mut self, _: f32, _: Option<SoftMask<'a>>, _: BlendMode, _: bool, _: bool) {}
+    fn push_transparency_group(
+        &mut self,
+        _: f32,
+        _: Option<SoftMask<'a>>,
+        _: BlendMode,
+        _: bool,
+        _: bool,
+    ) {
+    }
 
     fn pop_clip(&mut self) {}
 

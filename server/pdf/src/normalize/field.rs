@@ -35,12 +35,19 @@ impl<'a> Field<'a> {
             None if annotation.get_name("Subtype") != Some(b"Widget") => return None,
             _ => WidgetKind::Text,
         };
-        Some(Self { widget: annotation, kind })
+        Some(Self {
+            widget: annotation,
+            kind,
+        })
     }
 
     pub(super) fn to_widget(self, page: u32, frame: PageFrame) -> Option<Widget> {
         let rect = self.widget.get_rect("Rect")?;
-        let names = self.widget.list_ancestors().filter_map(|node| node.get_text("T")).collect_vec();
+        let names = self
+            .widget
+            .list_ancestors()
+            .filter_map(|node| node.get_text("T"))
+            .collect_vec();
         has_area(&rect.intersect(frame.crop_box)).then(|| Widget {
             page,
             rect: frame.convert_to_fractions(rect),
@@ -55,7 +62,11 @@ impl<'a> Field<'a> {
     }
 
     pub(super) fn has_flag(self, mask: i64) -> bool {
-        self.widget.get_inherited("Ff", Node::get_integer).unwrap_or(0) & mask != 0
+        self.widget
+            .get_inherited("Ff", Node::get_integer)
+            .unwrap_or(0)
+            & mask
+            != 0
     }
 
     /// Returns the stored appearance, unless it could hide or misstate the stored value.
@@ -82,7 +93,12 @@ impl<'a> Field<'a> {
         let values = match self.get_value() {
             Some(Object::Array(values)) => values.as_slice(),
             Some(value) => std::slice::from_ref(value),
-            None => return self.widget.get_inherited("RV", read_rich_text).unwrap_or_default(),
+            None => {
+                return self
+                    .widget
+                    .get_inherited("RV", read_rich_text)
+                    .unwrap_or_default();
+            }
         };
         let text = values
             .iter()
@@ -100,14 +116,25 @@ impl<'a> Field<'a> {
     }
 
     fn needs_appearances(self) -> bool {
-        self.widget.get_acro_form().is_some_and(|form| form.is_true("NeedAppearances"))
+        self.widget
+            .get_acro_form()
+            .is_some_and(|form| form.is_true("NeedAppearances"))
     }
 
     /// A choice field stores an export value, which `/Opt` pairs with the label that people see.
     fn find_option_label(self, value: &str) -> Option<String> {
-        let options = self.widget.get_inherited("Opt", Node::get)?.as_array().ok()?;
+        let options = self
+            .widget
+            .get_inherited("Opt", Node::get)?
+            .as_array()
+            .ok()?;
         options.iter().find_map(|option| {
-            let [export, label] = self.widget.resolve_object(option)?.as_array().ok()?.first_chunk()?;
+            let [export, label] = self
+                .widget
+                .resolve_object(option)?
+                .as_array()
+                .ok()?
+                .first_chunk()?;
             (self.widget.resolve_text(export)? == value).then(|| self.widget.resolve_text(label))?
         })
     }
@@ -127,7 +154,10 @@ impl<'a> Field<'a> {
         let shown_state = self.widget.get_name("AS");
         let has_on_state = !self.list_on_states().is_empty();
         let is_in_group = self.widget.get("T").is_none()
-            && self.widget.get_node("Parent").is_some_and(|field| field.get_items("Kids").len() > 1);
+            && self
+                .widget
+                .get_node("Parent")
+                .is_some_and(|field| field.get_items("Kids").len() > 1);
         let may_be_stale = self.needs_appearances() || shown_state.is_none() || !has_on_state;
         self.widget
             .get_inherited("V", Node::get_name)
@@ -143,10 +173,16 @@ impl<'a> Field<'a> {
     }
 
     fn list_on_states(self) -> Vec<&'a [u8]> {
-        match self.widget.get_node("AP").and_then(|appearances| appearances.get("N")) {
-            Some(Object::Dictionary(states)) => {
-                states.iter().map(|(state, _)| state.as_slice()).filter(|state| is_on_state(state)).collect()
-            }
+        match self
+            .widget
+            .get_node("AP")
+            .and_then(|appearances| appearances.get("N"))
+        {
+            Some(Object::Dictionary(states)) => states
+                .iter()
+                .map(|(state, _)| state.as_slice())
+                .filter(|state| is_on_state(state))
+                .collect(),
             _ => Vec::new(),
         }
     }

@@ -42,13 +42,21 @@ pub(super) fn draw_field(drawing: &mut Drawing, field: Field<'_>) {
 
 /// Wraps `text` from the top of `drawing`.
 pub(super) fn draw_paragraphs(drawing: &mut Drawing, text: &str, style: TextStyle) {
-    let bounds = drawing.size.to_rect().inset(-compute_padding(drawing.size.min_side()));
+    let bounds = drawing
+        .size
+        .to_rect()
+        .inset(-compute_padding(drawing.size.min_side()));
     let block = wrap_text(text, style, bounds.size());
     let y1 = bounds.y0 + block.size.height;
     drawing.draw_text_in_box(block, Rect { y1, ..bounds });
 }
 
-pub(super) fn draw_centered_text(drawing: &mut Drawing, text: &str, style: TextStyle, bounds: Rect) {
+pub(super) fn draw_centered_text(
+    drawing: &mut Drawing,
+    text: &str,
+    style: TextStyle,
+    bounds: Rect,
+) {
     let block = shrink_text(text, style.with_alignment(Alignment::Center), bounds.size());
     drawing.draw_text_in_box(block, bounds);
 }
@@ -77,13 +85,19 @@ fn draw_value(drawing: &mut Drawing, field: Field<'_>, style: TextStyle) {
         return;
     }
     let is_list_box = field.kind == WidgetKind::Choice && !field.has_flag(COMBO_FLAG);
-    let max_length = field.widget.get_inherited("MaxLen", Node::get_integer).unwrap_or(0);
+    let max_length = field
+        .widget
+        .get_inherited("MaxLen", Node::get_integer)
+        .unwrap_or(0);
     if is_list_box || field.has_flag(MULTILINE_FLAG) {
         draw_paragraphs(drawing, text, style);
     } else if field.has_flag(COMB_FLAG) && text.chars().count() as i64 <= max_length {
         draw_comb(drawing, text, style, max_length);
     } else {
-        let bounds = drawing.size.to_rect().inflate(-compute_padding(drawing.size.width), 0.0);
+        let bounds = drawing
+            .size
+            .to_rect()
+            .inflate(-compute_padding(drawing.size.width), 0.0);
         drawing.draw_text_in_box(shrink_or_wrap_text(text, style, bounds.size()), bounds);
     }
 }

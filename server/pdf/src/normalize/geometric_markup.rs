@@ -20,7 +20,10 @@ const ARROWHEAD_ANGLE: f64 = std::f64::consts::FRAC_PI_6;
 /// Draws a markup that is defined by points on the page, on a drawing that covers `media_box`.
 /// Returns `None` for other subtypes.
 pub(super) fn draw_geometric_markup(annotation: Node<'_>, media_box: Rect) -> Option<Drawing> {
-    let mut painter = ShapePainter { annotation, drawing: Drawing::new(media_box.size()) };
+    let mut painter = ShapePainter {
+        annotation,
+        drawing: Drawing::new(media_box.size()),
+    };
     match annotation.get_name("Subtype")? {
         b"Highlight" => painter.draw_highlight(),
         b"StrikeOut" => painter.draw_text_lines(STRIKE_OUT_POSITION),
@@ -32,11 +35,14 @@ pub(super) fn draw_geometric_markup(annotation: Node<'_>, media_box: Rect) -> Op
         b"Square" => painter.draw_closed_shape(painter.read_inner_rect()?),
         b"Circle" => painter.draw_closed_shape(Ellipse::from_rect(painter.read_inner_rect()?)),
         b"Redact" => painter.draw_outline(painter.read_inner_rect()?),
-        b"Link" if annotation.get("C").is_some() => painter.draw_outline(painter.read_inner_rect()?),
+        b"Link" if annotation.get("C").is_some() => {
+            painter.draw_outline(painter.read_inner_rect()?)
+        }
         _ => return None,
     }
     let mut drawing = Drawing::new(media_box.size());
-    let from_user_space = flip_vertically(media_box.height()).pre_translate(-media_box.origin().to_vec2());
+    let from_user_space =
+        flip_vertically(media_box.height()).pre_translate(-media_box.origin().to_vec2());
     drawing.append_drawing(painter.drawing, from_user_space);
     Some(drawing)
 }
@@ -51,16 +57,23 @@ impl ShapePainter<'_> {
     fn draw_highlight(&mut self) {
         let color = read_paint(self.annotation, "C").unwrap_or(DEFAULT_HIGHLIGHT_COLOR);
         for (top, bottom) in self.read_quadrilaterals() {
-            self.drawing.fill_shape(create_polygon([top.p0, top.p1, bottom.p1, bottom.p0]), color);
+            self.drawing.fill_shape(
+                create_polygon([top.p0, top.p1, bottom.p1, bottom.p0]),
+                color,
+            );
         }
     }
 
     /// `position` runs from 0 at the bottom of the marked text to 1 at its top.
     fn draw_text_lines(&mut self, position: f64) {
         for (top, bottom) in self.read_quadrilaterals() {
-            let line = Line::new(bottom.p0.lerp(top.p0, position), bottom.p1.lerp(top.p1, position));
+            let line = Line::new(
+                bottom.p0.lerp(top.p0, position),
+                bottom.p1.lerp(top.p1, position),
+            );
             let stroke = Stroke::new(top.p0.distance(bottom.p0) * TEXT_LINE_WIDTH_RATIO);
-            self.drawing.stroke_shape(line, stroke.with_caps(Cap::Butt), self.read_line_color());
+            self.drawing
+                .stroke_shape(line, stroke.with_caps(Cap::Butt), self.read_line_color());
         }
     }
 
@@ -70,7 +83,8 @@ impl ShapePainter<'_> {
             let points = convert_to_points(self.annotation.resolve_numbers(coordinates));
             // Repeating the last point makes a stroke of one point a dot.
             let path = create_polyline(points.iter().chain(points.last()).copied());
-            self.drawing.stroke_shape(path, stroke.clone(), self.read_line_color());
+            self.drawing
+                .stroke_shape(path, stroke.clone(), self.read_line_color());
         }
     }
 
@@ -80,12 +94,22 @@ impl ShapePainter<'_> {
         let mut path = create_polyline(points.iter().copied());
         let start = points.first_chunk().map(|&[tip, tail]| (tip, tail));
         let end = points.last_chunk().map(|&[tail, tip]| (tip, tail));
-        for (ending, (tip, tail)) in self.annotation.get_items("LE").iter().zip(start.into_iter().chain(end)) {
+        for (ending, (tip, tail)) in self
+            .annotation
+            .get_items("LE")
+            .iter()
+            .zip(start.into_iter().chain(end))
+        {
             if ending.as_name().is_ok_and(|name| name.ends_with(b"Arrow")) {
-                path.extend(create_arrowhead(tip, tail, stroke.width * ARROWHEAD_LENGTH_RATIO));
+                path.extend(create_arrowhead(
+                    tip,
+                    tail,
+                    stroke.width * ARROWHEAD_LENGTH_RATIO,
+                ));
             }
         }
-        self.drawing.stroke_shape(path, stroke, self.read_line_color());
+        self.drawing
+            .stroke_shape(path, stroke, self.read_line_color());
     }
 
     fn draw_closed_shape(&mut self, shape: impl Shape) {
@@ -96,9 +120,13 @@ impl ShapePainter<'_> {
     }
 
     fn draw_outline(&mut self, shape: impl Shape) {
-        let is_transparent = self.annotation.get_numbers("C").is_some_and(|color| color.is_empty());
+        let is_transparent = self
+            .annotation
+            .get_numbers("C")
+            .is_some_and(|color| color.is_empty());
         if let Some(stroke) = read_border(self.annotation).filter(|_| !is_transparent) {
-            self.drawing.stroke_shape(shape, stroke, self.read_line_color());
+            self.drawing
+                .stroke_shape(shape, stroke, self.read_line_color());
         }
     }
 
@@ -137,11 +165,17 @@ impl ShapePainter<'_> {
 
 fn convert_to_points(coordinates: Option<Vec<f64>>) -> Vec<Point> {
     let coordinates = coordinates.unwrap_or_default();
-    coordinates.as_chunks().0.iter().map(|&[x, y]| Point::new(x, y)).collect()
+    coordinates
+        .as_chunks()
+        .0
+        .iter()
+        .map(|&[x, y]| Point::new(x, y))
+        .collect()
 }
 
 fn create_arrowhead(tip: Point, tail: Point, length: f64) -> BezPath {
     let direction = (tail - tip).atan2();
-    let [left, right] = [-ARROWHEAD_ANGLE, ARROWHEAD_ANGLE].map(|angle| tip + Vec2::from_angle(direction + angle) * length);
+    let [left, right] = [-ARROWHEAD_ANGLE, ARROWHEAD_ANGLE]
+        .map(|angle| tip + Vec2::from_angle(direction + angle) * length);
     create_polyline([left, tip, right])
 }

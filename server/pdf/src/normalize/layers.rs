@@ -16,7 +16,9 @@ pub(super) struct Layers {
 
 impl Layers {
     pub(super) fn read(source: &Document) -> Self {
-        Self { hidden_group_ids: list_hidden_groups(source).unwrap_or_default() }
+        Self {
+            hidden_group_ids: list_hidden_groups(source).unwrap_or_default(),
+        }
     }
 
     /// Evaluates the `/OC` entry of `annotation`.
@@ -37,13 +39,22 @@ impl Layers {
                 b"OCMD" => self.is_membership_visible(node),
                 _ => return None,
             };
-            Some((id, if is_visible { VISIBLE_LAYER_ID } else { HIDDEN_LAYER_ID }))
+            Some((
+                id,
+                if is_visible {
+                    VISIBLE_LAYER_ID
+                } else {
+                    HIDDEN_LAYER_ID
+                },
+            ))
         };
         source.objects.iter().filter_map(map_object).collect()
     }
 
     fn is_group_visible(&self, group: &Object) -> bool {
-        !group.as_reference().is_ok_and(|id| self.hidden_group_ids.contains(&id))
+        !group
+            .as_reference()
+            .is_ok_and(|id| self.hidden_group_ids.contains(&id))
     }
 
     fn is_membership_visible(&self, membership: Node<'_>) -> bool {
@@ -72,10 +83,14 @@ impl Layers {
         let Some(Object::Array(items)) = owner.resolve_object(expression) else {
             return self.is_group_visible(expression);
         };
-        let Some((operator, operands)) = items.split_first().filter(|_| depth < MAX_EXPRESSION_DEPTH) else {
+        let Some((operator, operands)) =
+            items.split_first().filter(|_| depth < MAX_EXPRESSION_DEPTH)
+        else {
             return true;
         };
-        let mut states = operands.iter().map(|operand| self.evaluate_expression(owner, operand, depth + 1));
+        let mut states = operands
+            .iter()
+            .map(|operand| self.evaluate_expression(owner, operand, depth + 1));
         match operator.as_name() {
             Ok(b"And") => states.all(|is_visible| is_visible),
             Ok(b"Not") => !states.any(|is_visible| is_visible),
@@ -103,7 +118,10 @@ fn list_hidden_groups(source: &Document) -> Option<HashSet<ObjectId>> {
         .filter(|application| application.get_name("Event") == Some(b"View"))
         .flat_map(|application| application.get_items("OCGs"));
     for group in automatic_groups {
-        match (group.as_reference(), configuration.resolve_node(group).and_then(read_view_state)) {
+        match (
+            group.as_reference(),
+            configuration.resolve_node(group).and_then(read_view_state),
+        ) {
             (Ok(id), Some(b"OFF")) => hidden_ids.insert(id),
             (Ok(id), Some(b"ON")) => hidden_ids.remove(&id),
             _ => continue,
@@ -113,9 +131,15 @@ fn list_hidden_groups(source: &Document) -> Option<HashSet<ObjectId>> {
 }
 
 fn read_view_state(group: Node<'_>) -> Option<&[u8]> {
-    group.get_node("Usage")?.get_node("View")?.get_name("ViewState")
+    group
+        .get_node("Usage")?
+        .get_node("View")?
+        .get_name("ViewState")
 }
 
 fn read_ids(node: Node<'_>, key: &str) -> HashSet<ObjectId> {
-    node.get_items(key).iter().filter_map(|item| item.as_reference().ok()).collect()
+    node.get_items(key)
+        .iter()
+        .filter_map(|item| item.as_reference().ok())
+        .collect()
 }

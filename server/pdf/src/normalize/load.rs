@@ -49,13 +49,17 @@ fn check_framing(bytes: &[u8]) -> Result<(), Refusal> {
 }
 
 fn parse_document(bytes: &[u8], force_reconstruct: bool) -> Result<Document, Refusal> {
-    let options = LoadOptions { force_reconstruct, ..LoadOptions::default() };
-    let document = Document::load_mem_with_options(bytes, options).map_err(|error| match error {
-        lopdf::Error::Decryption(_)
-        | lopdf::Error::InvalidPassword
-        | lopdf::Error::UnsupportedSecurityHandler(_) => Refusal::PasswordProtected,
-        _ => Refusal::Damaged,
-    })?;
+    let options = LoadOptions {
+        force_reconstruct,
+        ..LoadOptions::default()
+    };
+    let document =
+        Document::load_mem_with_options(bytes, options).map_err(|error| match error {
+            lopdf::Error::Decryption(_)
+            | lopdf::Error::InvalidPassword
+            | lopdf::Error::UnsupportedSecurityHandler(_) => Refusal::PasswordProtected,
+            _ => Refusal::Damaged,
+        })?;
     // lopdf has tried the empty password, and leaves the document encrypted if that failed.
     if document.trailer.has(b"Encrypt") {
         return Err(Refusal::PasswordProtected);
@@ -78,7 +82,11 @@ fn list_intact_pages(document: &Document, max_page_count: usize) -> Result<Vec<O
     while let Some(reference) = pending.pop() {
         let id = reference.as_reference().map_err(|_| Refusal::Damaged)?;
         let node = catalog.resolve_node(reference).ok_or(Refusal::Damaged)?;
-        roots.extend(["Resources", "Annots"].iter().filter_map(|key| node.get_raw(key)));
+        roots.extend(
+            ["Resources", "Annots"]
+                .iter()
+                .filter_map(|key| node.get_raw(key)),
+        );
         if node.get_raw("Kids").is_none() && node.get_name("Type") != Some(b"Pages") {
             page_ids.push(id);
         } else if node.get("Kids").is_some() && visited_branches.insert(id) {

@@ -3,13 +3,13 @@
 
 mod annotation;
 mod appearance;
+mod boxed_markup;
 mod drawability;
 mod field;
 mod field_drawing;
+mod geometric_markup;
 mod layers;
 mod load;
-mod boxed_markup;
-mod geometric_markup;
 mod node;
 mod packet;
 mod page;
@@ -43,7 +43,10 @@ pub enum Refusal {
 #[derive(Debug, thiserror::Error)]
 pub enum NormalizeError {
     #[error("source {source_index} is refused: {reason}")]
-    Refused { source_index: usize, reason: Refusal },
+    Refused {
+        source_index: usize,
+        reason: Refusal,
+    },
     #[error(transparent)]
     Failed(#[from] PdfError),
 }
@@ -77,7 +80,10 @@ pub fn normalize_pdfs(
     let mut files = Vec::new();
     let mut page_ranges = Vec::new();
     for (source_index, bytes) in sources.into_iter().enumerate() {
-        let refuse = |reason: Refusal| NormalizeError::Refused { source_index, reason };
+        let refuse = |reason: Refusal| NormalizeError::Refused {
+            source_index,
+            reason,
+        };
         let start_index = packet.get_page_count();
         let available_page_count = (max_page_count as usize).saturating_sub(start_index);
         let (source, page_ids) = load::load_source(bytes, available_page_count).map_err(refuse)?;
@@ -85,12 +91,16 @@ pub fn normalize_pdfs(
         let mut pages = Vec::new();
         let mut widgets = Vec::new();
         for (page_number, page_id) in (start_index as u32 + 1..).zip(page_ids) {
-            let mut page = page::read_page(&source, page_id, page_number, &layers).map_err(refuse)?;
+            let mut page =
+                page::read_page(&source, page_id, page_number, &layers).map_err(refuse)?;
             widgets.append(&mut page.widgets);
             pages.push(page);
         }
         files.push(NormalizedFile {
-            pages: pages.iter().map(|page| page.frame.get_displayed_size()).collect(),
+            pages: pages
+                .iter()
+                .map(|page| page.frame.get_displayed_size())
+                .collect(),
             widgets,
             has_digital_signature: has_digital_signature(&source),
         });

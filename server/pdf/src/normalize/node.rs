@@ -21,7 +21,10 @@ impl<'a> Node<'a> {
             Object::Stream(stream) => &stream.dict,
             _ => return None,
         };
-        Some(Self { document, dictionary })
+        Some(Self {
+            document,
+            dictionary,
+        })
     }
 
     pub(super) fn from_catalog(document: &'a Document) -> Option<Self> {
@@ -44,7 +47,10 @@ impl<'a> Node<'a> {
 
     pub(super) fn resolve_numbers(self, object: &'a Object) -> Option<Vec<f64>> {
         let items = self.resolve_object(object)?.as_array().ok()?;
-        items.iter().map(|item| self.resolve_object(item)?.as_float_f64().ok()).collect()
+        items
+            .iter()
+            .map(|item| self.resolve_object(item)?.as_float_f64().ok())
+            .collect()
     }
 
     /// Reads a text string, a text stream, or the name or number that some writers store instead.
@@ -116,7 +122,11 @@ impl<'a> Node<'a> {
     }
 
     /// Reads `key` with `getter` from the nearest node of the `/Parent` chain that has it.
-    pub(super) fn get_inherited<T>(self, key: &str, getter: fn(Self, &str) -> Option<T>) -> Option<T> {
+    pub(super) fn get_inherited<T>(
+        self,
+        key: &str,
+        getter: fn(Self, &str) -> Option<T>,
+    ) -> Option<T> {
         self.list_ancestors().find_map(|node| getter(node, key))
     }
 }

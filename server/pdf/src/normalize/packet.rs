@@ -23,7 +23,11 @@ pub(super) struct Packet {
 
 impl Packet {
     pub(super) fn new() -> Self {
-        Self { document: create_document(), page_ids: Vec::new(), has_layers: false }
+        Self {
+            document: create_document(),
+            page_ids: Vec::new(),
+            has_layers: false,
+        }
     }
 
     pub(super) fn open(normalized_pdf: &[u8]) -> Result<Self, PdfError> {
@@ -95,11 +99,16 @@ impl PageWriter<'_> {
 
         let states = dictionary! { MULTIPLY_STATE_NAME => dictionary! { "BM" => "Multiply" } };
         let contents = create_stream(Dictionary::new(), calls.as_bytes())?;
-        let mut object = self.importer.import_object(page.attributes.into(), self.target);
+        let mut object = self
+            .importer
+            .import_object(page.attributes.into(), self.target);
         let dictionary = object.as_dict_mut()?;
         dictionary.set("Type", "Page");
         dictionary.set("Parent", PAGE_TREE_ID);
-        dictionary.set("Resources", dictionary! { "XObject" => xobjects, "ExtGState" => states });
+        dictionary.set(
+            "Resources",
+            dictionary! { "XObject" => xobjects, "ExtGState" => states },
+        );
         dictionary.set("Contents", self.target.add_object(contents));
         Ok(self.target.add_object(object))
     }

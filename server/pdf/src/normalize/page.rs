@@ -48,31 +48,47 @@ impl PageFrame {
         let media_box = page.get_inherited("MediaBox", Node::get_rect);
         let media_box = media_box.filter(is_usable).unwrap_or(LETTER_MEDIA_BOX);
         let crop_box = page.get_inherited("CropBox", Node::get_rect);
-        let crop_box = crop_box.map(|rect| rect.intersect(media_box)).filter(is_usable);
+        let crop_box = crop_box
+            .map(|rect| rect.intersect(media_box))
+            .filter(is_usable);
         let rotation = page.get_inherited("Rotate", Node::get_integer);
         Self {
             media_box,
             crop_box: crop_box.unwrap_or(media_box),
-            rotation: rotation.filter(|degrees| degrees % 90 == 0).unwrap_or(0).rem_euclid(360),
+            rotation: rotation
+                .filter(|degrees| degrees % 90 == 0)
+                .unwrap_or(0)
+                .rem_euclid(360),
         }
     }
 
     pub(super) fn get_displayed_size(self) -> PageSize {
         let displayed = rotate_counterclockwise(-self.rotation).transform_rect_bbox(self.crop_box);
-        PageSize { width: displayed.width(), height: displayed.height() }
+        PageSize {
+            width: displayed.width(),
+            height: displayed.height(),
+        }
     }
 
     /// Maps user space to the displayed page, measured from its bottom left corner.
     pub(super) fn get_display_transform(self) -> Affine {
         let rotation = rotate_counterclockwise(-self.rotation);
-        rotation.then_translate(-rotation.transform_rect_bbox(self.crop_box).origin().to_vec2())
+        rotation.then_translate(
+            -rotation
+                .transform_rect_bbox(self.crop_box)
+                .origin()
+                .to_vec2(),
+        )
     }
 
     /// Returns the visible part of the user-space rectangle `rect` in fractions of the page.
     pub(super) fn convert_to_fractions(self, rect: Rect) -> crate::Rect {
         let size = self.get_displayed_size();
         let transform = flip_vertically(size.height) * self.get_display_transform();
-        crate::Rect::from_points(transform.transform_rect_bbox(rect.intersect(self.crop_box)), size)
+        crate::Rect::from_points(
+            transform.transform_rect_bbox(rect.intersect(self.crop_box)),
+            size,
+        )
     }
 }
 
@@ -94,9 +110,13 @@ pub(super) fn read_page(
     layers: &Layers,
 ) -> Result<SourcePage, Refusal> {
     let object = source.objects.get(&page_id);
-    let page = object.and_then(|object| Node::new(source, object)).ok_or(Refusal::Damaged)?;
+    let page = object
+        .and_then(|object| Node::new(source, object))
+        .ok_or(Refusal::Damaged)?;
     let frame = PageFrame::read(page);
-    let resources_owner = page.list_ancestors().find(|node| node.get_node("Resources").is_some());
+    let resources_owner = page
+        .list_ancestors()
+        .find(|node| node.get_node("Resources").is_some());
     let resources = resources_owner.and_then(|node| node.get_raw("Resources").cloned());
     let resources = resources.unwrap_or_else(|| Dictionary::new().into());
     let content = join_content_streams(page).ok_or(Refusal::Damaged)?;
@@ -104,7 +124,8 @@ pub(super) fn read_page(
     let mut widgets = Vec::new();
     for annotation in list_visible_annotations(page, layers) {
         annotations.extend(flatten_annotation(annotation, frame)?);
-        widgets.extend(Field::new(annotation).and_then(|field| field.to_widget(page_number, frame)));
+        widgets
+            .extend(Field::new(annotation).and_then(|field| field.to_widget(page_number, frame)));
     }
     Ok(SourcePage {
         frame,
@@ -124,7 +145,9 @@ fn copy_attributes(page: Node<'_>, frame: PageFrame) -> Dictionary {
 }
 
 fn copy_entries(node: Node<'_>, keys: &[&str]) -> Dictionary {
-    keys.iter().filter_map(|&key| Some((key, node.get(key)?.clone()))).collect()
+    keys.iter()
+        .filter_map(|&key| Some((key, node.get(key)?.clone())))
+        .collect()
 }
 
 /// Returns `None` if a part of the content is missing or corrupt.
@@ -159,7 +182,9 @@ fn copy_content_stream<'a>(page: Node<'a>, part: &'a Object) -> Option<Stream> {
 /// PDF libraries return the bytes before a corrupt block as if they were the whole stream. A wrong
 /// checksum or a missing end marker is common in intact files, so neither counts.
 fn has_corrupt_deflate_data(stream: &Stream) -> bool {
-    let is_deflated = stream.filters().is_ok_and(|filters| filters.starts_with(&[b"FlateDecode"]));
+    let is_deflated = stream
+        .filters()
+        .is_ok_and(|filters| filters.starts_with(&[b"FlateDecode"]));
     let blocks = stream.content.get(ZLIB_HEADER_LENGTH..).unwrap_or_default();
     is_deflated
         && io::copy(&mut DeflateDecoder::new(blocks), &mut io::sink())

@@ -35,8 +35,14 @@ pub(super) fn read_paint(annotation: Node<'_>, key: &str) -> Option<Color> {
 /// Returns `None` for a border of width 0.
 pub(super) fn read_border(annotation: Node<'_>) -> Option<Stroke> {
     let style = annotation.get_node("BS");
-    let legacy_width = annotation.get_items("Border").get(2).and_then(|width| width.as_float_f64().ok());
-    let width = style.and_then(|style| style.get_number("W")).or(legacy_width).unwrap_or(DEFAULT_BORDER_WIDTH);
+    let legacy_width = annotation
+        .get_items("Border")
+        .get(2)
+        .and_then(|width| width.as_float_f64().ok());
+    let width = style
+        .and_then(|style| style.get_number("W"))
+        .or(legacy_width)
+        .unwrap_or(DEFAULT_BORDER_WIDTH);
     let dashes = style
         .filter(|style| style.get_name("S") == Some(b"D"))
         .and_then(|style| style.get_numbers("D"))
@@ -46,7 +52,11 @@ pub(super) fn read_border(annotation: Node<'_>) -> Option<Stroke> {
 
 /// Reads the font size and colour from `/DA` and the alignment from `/Q`.
 pub(super) fn read_text_style(annotation: Node<'_>) -> TextStyle {
-    let list_owners = || annotation.list_ancestors().chain(annotation.get_acro_form());
+    let list_owners = || {
+        annotation
+            .list_ancestors()
+            .chain(annotation.get_acro_form())
+    };
     let alignment = match list_owners().find_map(|node| node.get_integer("Q")) {
         Some(1) => Alignment::Center,
         Some(2) => Alignment::Right,
@@ -55,12 +65,23 @@ pub(super) fn read_text_style(annotation: Node<'_>) -> TextStyle {
     let mut style = TextStyle::new(AUTOMATIC_FONT_SIZE, Color::BLACK)
         .with_line_height(LINE_HEIGHT_EM)
         .with_alignment(alignment);
-    let source = list_owners().find_map(|node| node.get_name("DA")).unwrap_or_default();
-    for operation in Content::decode(source).into_iter().flat_map(|content| content.operations) {
-        let numbers: Vec<f64> = operation.operands.iter().filter_map(|operand| operand.as_float_f64().ok()).collect();
+    let source = list_owners()
+        .find_map(|node| node.get_name("DA"))
+        .unwrap_or_default();
+    for operation in Content::decode(source)
+        .into_iter()
+        .flat_map(|content| content.operations)
+    {
+        let numbers: Vec<f64> = operation
+            .operands
+            .iter()
+            .filter_map(|operand| operand.as_float_f64().ok())
+            .collect();
         match (operation.operator.as_str(), numbers.as_slice()) {
             ("Tf", &[font_size]) if font_size > 0.0 => style.font_size = font_size,
-            ("g" | "rg" | "k", components) => style.color = convert_color(components).unwrap_or(Color::BLACK),
+            ("g" | "rg" | "k", components) => {
+                style.color = convert_color(components).unwrap_or(Color::BLACK)
+            }
             _ => {}
         }
     }
@@ -88,8 +109,13 @@ fn convert_color(components: &[f64]) -> Option<Color> {
     let rgb = match *components {
         [gray] => [gray; 3],
         [red, green, blue] => [red, green, blue],
-        [cyan, magenta, yellow, black] => [cyan, magenta, yellow].map(|ink| (1.0 - ink) * (1.0 - black)),
+        [cyan, magenta, yellow, black] => {
+            [cyan, magenta, yellow].map(|ink| (1.0 - ink) * (1.0 - black))
+        }
         _ => return None,
     };
-    Some(Color { rgb: rgb.map(|channel| (channel * 255.0).round() as u8), opacity: 1.0 })
+    Some(Color {
+        rgb: rgb.map(|channel| (channel * 255.0).round() as u8),
+        opacity: 1.0,
+    })
 }

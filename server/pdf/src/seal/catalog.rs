@@ -15,7 +15,10 @@ const RESERVED_FILE_NAME_CHARACTERS: &str = r#"/\:*?"<>|"#;
 const FILE_EXTENSION: &str = ".pdf";
 
 /// Adds a flat outline of titles and the pages that they open.
-pub(super) fn add_bookmarks(changes: &mut Document, bookmarks: &[(&str, ObjectId)]) -> Result<(), PdfError> {
+pub(super) fn add_bookmarks(
+    changes: &mut Document,
+    bookmarks: &[(&str, ObjectId)],
+) -> Result<(), PdfError> {
     let outline_id = changes.new_object_id();
     let item_ids: Vec<ObjectId> = bookmarks.iter().map(|_| changes.new_object_id()).collect();
     let mut outline = dictionary! { "Type" => "Outlines", "Count" => bookmarks.len() as i64 };
@@ -36,11 +39,16 @@ pub(super) fn add_bookmarks(changes: &mut Document, bookmarks: &[(&str, ObjectId
         changes.set_object(item_ids[index], item);
     }
     changes.set_object(outline_id, outline);
-    changes.get_dictionary_mut(CATALOG_ID)?.set("Outlines", outline_id);
+    changes
+        .get_dictionary_mut(CATALOG_ID)?
+        .set("Outlines", outline_id);
     Ok(())
 }
 
-pub(super) fn add_attachments(changes: &mut Document, attachments: &[Attachment]) -> Result<(), PdfError> {
+pub(super) fn add_attachments(
+    changes: &mut Document,
+    attachments: &[Attachment],
+) -> Result<(), PdfError> {
     if attachments.is_empty() {
         return Ok(());
     }
@@ -73,11 +81,19 @@ pub(super) fn add_attachments(changes: &mut Document, attachments: &[Attachment]
 /// Returns a name that is safe to extract to a directory, beside the names in `used_names`.
 fn create_unique_file_name(name: &str, used_names: &mut HashSet<String>) -> String {
     let has_extension = name.to_ascii_lowercase().ends_with(FILE_EXTENSION);
-    let stem = if has_extension { &name[..name.len() - FILE_EXTENSION.len()] } else { name };
+    let stem = if has_extension {
+        &name[..name.len() - FILE_EXTENSION.len()]
+    } else {
+        name
+    };
     let is_reserved = |character: char| -> bool {
         character.is_control() || RESERVED_FILE_NAME_CHARACTERS.contains(character)
     };
-    let stem: String = stem.replace(is_reserved, " ").chars().take(MAX_FILE_STEM_LENGTH).collect();
+    let stem: String = stem
+        .replace(is_reserved, " ")
+        .chars()
+        .take(MAX_FILE_STEM_LENGTH)
+        .collect();
     let stem = match stem.trim_matches(['.', ' ']) {
         "" => "Original",
         trimmed => trimmed,

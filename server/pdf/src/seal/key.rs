@@ -4,7 +4,7 @@ use aws_lc_rs::digest;
 use chrono::{DateTime, Datelike, TimeDelta, Utc};
 use der::asn1::ObjectIdentifier;
 use der::oid::db::rfc5912;
-use der::{Any, Decode, Encode};
+use der::{Any, Decode};
 use itertools::Itertools;
 use rcgen::{CertificateParams, DistinguishedName, DnType, KeyPair, KeyUsagePurpose, SigningKey};
 use x509_cert::Certificate;
@@ -60,20 +60,35 @@ pub(super) struct SignatureScheme {
 impl SealKey {
     /// Reads a PKCS #8, PKCS #1 or SEC 1 key and its certificate chain, in any order. The key's own
     /// certificate must be valid at `now`.
-    pub fn from_pem(key_pem: &str, certificate_chain_pem: &str, now: DateTime<Utc>) -> Result<Self, SealKeyError> {
+    pub fn from_pem(
+        key_pem: &str,
+        certificate_chain_pem: &str,
+        now: DateTime<Utc>,
+    ) -> Result<Self, SealKeyError> {
         let key_pair = decode_pem_blocks(key_pem, "PRIVATE KEY")?
             .into_iter()
             .find_map(|der| KeyPair::try_from(der).ok())
             .ok_or(SealKeyError::UnsupportedKey)?;
         let scheme = select_scheme(&key_pair).ok_or(SealKeyError::UnsupportedKey)?;
         let chain_der = decode_pem_blocks(certificate_chain_pem, "CERTIFICATE")?;
-        let mut issuers: Vec<Certificate> = chain_der.iter().map(|der| Certificate::from_der(der)).try_collect()?;
-        let index = issuers.iter().position(|certificate| is_certificate_of(certificate, &key_pair));
+        let mut issuers: Vec<Certificate> = chain_der
+            .iter()
+            .map(|der| Certificate::from_der(der))
+            .try_collect()?;
+        let index = issuers
+            .iter()
+            .position(|certificate| is_certificate_of(certificate, &key_pair));
         let certificate = issuers.remove(index.ok_or(SealKeyError::Mismatch)?);
         check_validity(&certificate, now)?;
         // The signer's identifier repeats a part of its certificate.
         let max_signed_data_length = 2 * chain_der.concat().len() + SIGNED_DATA_OVERHEAD_BYTES;
-        Ok(Self { key_pair, scheme, certificate, issuers, max_signed_data_length })
+        Ok(Self {
+            key_pair,
+            scheme,
+            certificate,
+            issuers,
+            max_signed_data_length,
+        })
     }
 
     pub(super) fn create_digest_context(&self) -> digest::Context {
@@ -93,8 +108,13 @@ pub fn generate_seal_key_pem(now: DateTime<Utc>) -> Result<SealKeyPem, SealKeyEr
     parameters.not_before = not_before;
     parameters.not_after = not_after;
     parameters.distinguished_name = DistinguishedName::new();
-    parameters.distinguished_name.push(DnType::CommonName, GENERATED_COMMON_NAME);
-    parameters.key_usages = vec![KeyUsagePurpose::DigitalSignature, KeyUsagePurpose::ContentCommitment];
+    parameters
+        .distinguished_name
+        .push(DnType::CommonName, GENERATED_COMMON_NAME);
+    parameters.key_usages = vec![
+        KeyUsagePurpose::DigitalSignature,
+        KeyUsagePurpose::ContentCommitment,
+    ];
     let key_pair = KeyPair::generate_for(&rcgen::PKCS_ECDSA_P256_SHA256)?;
     Ok(SealKeyPem {
         certificate: parameters.self_signed(&key_pair)?.pem(),
@@ -121,22 +141,37 @@ fn select_scheme(key_pair: &KeyPair) -> Option<SignatureScheme> {
     } else if algorithm == &rcgen::PKCS_ECDSA_P384_SHA384 {
         (sha384, rfc5912::ECDSA_WITH_SHA_384, None)
     } else if algorithm == &rcgen::PKCS_RSA_SHA256 {
-        (sha256, rfc5912::SHA_256_WITH_RSA_ENCRYPTION, Some(Any::null()))
+        (
+            sha256,
+            rfc5912::SHA_256_WITH_RSA_ENCRYPTION,
+            Some(Any::null()),
+        )
     } else {
         return None;
     };
-    Some(SignatureScheme { digest, digest_oid, signature_algorithm: AlgorithmIdentifierOwned { oid, parameters } })
+    Some(SignatureScheme {
+        digest,
+        digest_oid,
+        signature_algorithm: AlgorithmIdentifierOwned { oid, parameters },
+    })
 }
 
 fn is_certificate_of(certificate: &Certificate, key_pair: &KeyPair) -> bool {
-    let public_key = &certificate.tbs_certificate().subject_public_key_info().subject_public_key;
+    let public_key = &certificate
+        .tbs_certificate()
+        .subject_public_key_info()
+        .subject_public_key;
     public_key.raw_bytes() == key_pair.public_key_raw()
 }
 
 fn check_validity(certificate: &Certificate, now: DateTime<Utc>) -> Result<(), SealKeyError> {
     let validity = certificate.tbs_certificate().validity();
-    let convert_time = |time: Time| -> DateTime<Utc> { DateTime::UNIX_EPOCH + time.to_unix_duration() };
-    let (not_before, not_after) = (convert_time(validity.not_before), convert_time(validity.not_after));
+    let convert_time =
+        |time: Time| -> DateTime<Utc> { DateTime::UNIX_EPOCH + time.to_unix_duration() };
+    let (not_before, not_after) = (
+        convert_time(validity.not_before),
+        convert_time(validity.not_after),
+    );
     if now < not_before {
         return Err(SealKeyError::NotYetValid(not_before));
     }

@@ -44,10 +44,15 @@ pub(super) fn add_metadata(
     });
     let attributes = dictionary! { "Type" => "Metadata", "Subtype" => "XML" };
     let xmp_id = changes.add_object(Stream::new(attributes, format_xmp(&marker).into()));
-    changes.get_dictionary_mut(CATALOG_ID)?.set("Metadata", xmp_id);
+    changes
+        .get_dictionary_mut(CATALOG_ID)?
+        .set("Metadata", xmp_id);
 
     let file_id = digest(&SHA256, marker.as_bytes()).as_ref()[..FILE_ID_LENGTH].to_vec();
-    changes.trailer.set("ID", vec![Object::String(file_id, StringFormat::Hexadecimal); 2]);
+    changes.trailer.set(
+        "ID",
+        vec![Object::String(file_id, StringFormat::Hexadecimal); 2],
+    );
     changes.trailer.set("Info", information_id);
     Ok(())
 }

@@ -1,10 +1,10 @@
 //! The final PDF: the stamped pages, the certificate, bookmarks, attachments and the signature.
 
 mod catalog;
-mod signed_data;
 mod key;
 mod metadata;
 mod signature;
+mod signed_data;
 
 use chrono::{DateTime, Utc};
 use lopdf::ObjectId;
@@ -39,20 +39,28 @@ pub struct SealInput {
 pub fn seal_pdf(input: &SealInput, key: &SealKey) -> Result<Vec<u8>, PdfError> {
     // The sealed file starts with the normalized PDF, so that part is hashed during the drawing.
     let mut digest = key.create_digest_context();
-    let (unsigned, ()) = rayon::join(|| write_unsigned_pdf(input, key), || digest.update(&input.pdf));
+    let (unsigned, ()) = rayon::join(
+        || write_unsigned_pdf(input, key),
+        || digest.update(&input.pdf),
+    );
     let mut bytes = unsigned?;
     signature::fill_signature(&mut bytes, digest, input.pdf.len(), key)?;
     Ok(bytes)
 }
 
 /// Returns the unsigned record of a voided or expired document: its watermarked pages and trail.
-pub fn export_record(pdf: &[u8], marks: &[Mark], certificate: &Certificate) -> Result<Vec<u8>, PdfError> {
+pub fn export_record(
+    pdf: &[u8],
+    marks: &[Mark],
+    certificate: &Certificate,
+) -> Result<Vec<u8>, PdfError> {
     let (update, _) = assemble_pages(pdf, marks, certificate)?;
     update.save()
 }
 
 fn write_unsigned_pdf(input: &SealInput, key: &SealKey) -> Result<Vec<u8>, PdfError> {
-    let (mut update, certificate_page_id) = assemble_pages(&input.pdf, &input.marks, &input.certificate)?;
+    let (mut update, certificate_page_id) =
+        assemble_pages(&input.pdf, &input.marks, &input.certificate)?;
     let changes = &mut update.changes;
     catalog::add_attachments(changes, &input.attachments)?;
     metadata::add_metadata(changes, &input.certificate, input.sealed_at)?;
@@ -61,7 +69,11 @@ fn write_unsigned_pdf(input: &SealInput, key: &SealKey) -> Result<Vec<u8>, PdfEr
 }
 
 /// Stamps the pages and appends the certificate. Also returns the id of its first page.
-fn assemble_pages(pdf: &[u8], marks: &[Mark], certificate: &Certificate) -> Result<(Update, ObjectId), PdfError> {
+fn assemble_pages(
+    pdf: &[u8],
+    marks: &[Mark],
+    certificate: &Certificate,
+) -> Result<(Update, ObjectId), PdfError> {
     let mut update = Update::open(pdf)?;
     let mut overlays = draw_overlays(&update, marks)?;
     for overlay in &mut overlays {
@@ -76,7 +88,9 @@ fn assemble_pages(pdf: &[u8], marks: &[Mark], certificate: &Certificate) -> Resu
         bookmarks.extend(page_id.map(|&id| (file.name.as_str(), id)));
     }
     bookmarks.push((certificate.outcome.get_heading(), certificate_page_id));
-    update.changes.set_object(CATALOG_ID, create_catalog(update.has_layers));
+    update
+        .changes
+        .set_object(CATALOG_ID, create_catalog(update.has_layers));
     catalog::add_bookmarks(&mut update.changes, &bookmarks)?;
     Ok((update, certificate_page_id))
 }

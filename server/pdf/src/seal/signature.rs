@@ -6,8 +6,8 @@ use lopdf::{Dictionary, Document, Object, ObjectId, StringFormat, dictionary, te
 use memchr::{memchr, memmem};
 
 use super::SealKey;
-use super::signed_data::create_signed_data;
 use super::metadata::create_date_string;
+use super::signed_data::create_signed_data;
 use crate::PdfError;
 use crate::structure::CATALOG_ID;
 
@@ -42,9 +42,14 @@ pub(super) fn add_signature_placeholder(
         "F" => WIDGET_FLAGS,
         "Rect" => vec![Object::Integer(0); 4],
     });
-    changes.get_dictionary_mut(page_id)?.set("Annots", vec![field_id.into()]);
+    changes
+        .get_dictionary_mut(page_id)?
+        .set("Annots", vec![field_id.into()]);
     let catalog = changes.get_dictionary_mut(CATALOG_ID)?;
-    catalog.set("AcroForm", dictionary! { "Fields" => vec![field_id.into()], "SigFlags" => SIGNATURE_FLAGS });
+    catalog.set(
+        "AcroForm",
+        dictionary! { "Fields" => vec![field_id.into()], "SigFlags" => SIGNATURE_FLAGS },
+    );
     catalog.set("Perms", dictionary! { "DocMDP" => signature_id });
     // Declares the ETSI extension of PDF 1.7 that defines the CAdES subfilter.
     let extension = dictionary! { "BaseVersion" => "1.7", "ExtensionLevel" => 2 };
@@ -62,7 +67,10 @@ pub(super) fn fill_signature(
 ) -> Result<(), PdfError> {
     let (range_start, range_end) = find_last_value(pdf, b"/ByteRange[", b']');
     let (contents_start, contents_end) = find_last_value(pdf, b"/Contents<", b'>');
-    let offsets = format!("0 {contents_start} {contents_end} {}", pdf.len() - contents_end);
+    let offsets = format!(
+        "0 {contents_start} {contents_end} {}",
+        pdf.len() - contents_end
+    );
     let byte_range = format!("[{offsets:width$}]", width = range_end - range_start - 2);
     pdf[range_start..range_end].copy_from_slice(byte_range.as_bytes());
 

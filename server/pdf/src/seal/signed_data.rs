@@ -3,7 +3,9 @@
 use aws_lc_rs::digest::{SHA256, digest};
 use cms::cert::{CertificateChoices, IssuerAndSerialNumber};
 use cms::content_info::{CmsVersion, ContentInfo};
-use cms::signed_data::{EncapsulatedContentInfo, SignedAttributes, SignedData, SignerIdentifier, SignerInfo};
+use cms::signed_data::{
+    EncapsulatedContentInfo, SignedAttributes, SignedData, SignerIdentifier, SignerInfo,
+};
 use der::asn1::{ObjectIdentifier, OctetString};
 use der::oid::db::rfc5911;
 use der::{Any, Encode, EncodeValue, Tagged};
@@ -14,7 +16,10 @@ use super::SealKey;
 use crate::PdfError;
 
 /// Returns the DER of a `SignedData` over the content whose digest is `content_digest`.
-pub(super) fn create_signed_data(content_digest: &[u8], key: &SealKey) -> Result<Vec<u8>, PdfError> {
+pub(super) fn create_signed_data(
+    content_digest: &[u8],
+    key: &SealKey,
+) -> Result<Vec<u8>, PdfError> {
     let signer_info = create_signer_info(content_digest, key)?;
     let certificates: Vec<CertificateChoices> = std::iter::once(&key.certificate)
         .chain(&key.issuers)
@@ -24,7 +29,10 @@ pub(super) fn create_signed_data(content_digest: &[u8], key: &SealKey) -> Result
     let signed_data = SignedData {
         version: CmsVersion::V1,
         digest_algorithms: vec![signer_info.digest_alg.clone()].try_into()?,
-        encap_content_info: EncapsulatedContentInfo { econtent_type: rfc5911::ID_DATA, econtent: None },
+        encap_content_info: EncapsulatedContentInfo {
+            econtent_type: rfc5911::ID_DATA,
+            econtent: None,
+        },
         certificates: Some(certificates.try_into()?),
         crls: None,
         signer_infos: vec![signer_info].try_into()?,
@@ -46,7 +54,10 @@ fn create_signer_info(content_digest: &[u8], key: &SealKey) -> Result<SignerInfo
             issuer: certificate.issuer().clone(),
             serial_number: certificate.serial_number().clone(),
         }),
-        digest_alg: AlgorithmIdentifierOwned { oid: key.scheme.digest_oid, parameters: None },
+        digest_alg: AlgorithmIdentifierOwned {
+            oid: key.scheme.digest_oid,
+            parameters: None,
+        },
         signed_attrs: Some(attributes),
         signature_algorithm: key.scheme.signature_algorithm.clone(),
         signature: OctetString::new(signature)?,
@@ -61,13 +72,19 @@ fn create_signed_attributes(content_digest: &[u8], key: &SealKey) -> der::Result
     let signing_certificate = vec![vec![vec![certificate_hash]]];
     vec![
         create_attribute(rfc5911::ID_CONTENT_TYPE, &rfc5911::ID_DATA)?,
-        create_attribute(rfc5911::ID_MESSAGE_DIGEST, &OctetString::new(content_digest)?)?,
+        create_attribute(
+            rfc5911::ID_MESSAGE_DIGEST,
+            &OctetString::new(content_digest)?,
+        )?,
         create_attribute(rfc5911::ID_AA_SIGNING_CERTIFICATE_V_2, &signing_certificate)?,
     ]
     .try_into()
 }
 
-fn create_attribute(oid: ObjectIdentifier, value: &(impl Tagged + EncodeValue)) -> der::Result<Attribute> {
+fn create_attribute(
+    oid: ObjectIdentifier,
+    value: &(impl Tagged + EncodeValue),
+) -> der::Result<Attribute> {
     let values = vec![Any::encode_from(value)?].try_into()?;
     Ok(Attribute { oid, values })
 }

@@ -28,8 +28,11 @@ static BUNDLED_FONTS: [&[u8]; 10] = [
     include_bytes!("../../assets/fonts/NotoSansThai-Regular.ttf"),
 ];
 
-const SYSTEM_FONT_DIRECTORIES: [&str; 3] =
-    ["/usr/share/fonts", "/usr/local/share/fonts", "/Library/Fonts"];
+const SYSTEM_FONT_DIRECTORIES: [&str; 3] = [
+    "/usr/share/fonts",
+    "/usr/local/share/fonts",
+    "/Library/Fonts",
+];
 
 /// In order of preference. Only Noto is used, because its licence allows embedding.
 const SYSTEM_FAMILY_PREFIXES: [&str; 4] =
@@ -44,12 +47,16 @@ static ENGINE: LazyLock<Mutex<Engine>> = LazyLock::new(|| Mutex::new(Engine::new
 pub(super) fn shape_text(text: &str, weight: FontWeight) -> (String, Layout<()>) {
     let engine = &mut *lock_engine();
     let text = engine.prepare_text(text);
-    let mut builder = engine.layouts.ranged_builder(&mut engine.fonts, &text, 1.0, false);
+    let mut builder = engine
+        .layouts
+        .ranged_builder(&mut engine.fonts, &text, 1.0, false);
     builder.push_default(GenericFamily::SansSerif);
     builder.push_default(StyleProperty::FontSize(SHAPING_FONT_SIZE));
     builder.push_default(StyleProperty::FontWeight(weight));
     builder.push_default(StyleProperty::OverflowWrap(OverflowWrap::BreakWord));
-    builder.push_default(StyleProperty::FontFeatures(FontFeatures::from(FONT_FEATURES)));
+    builder.push_default(StyleProperty::FontFeatures(FontFeatures::from(
+        FONT_FEATURES,
+    )));
     let layout = builder.build(&text);
     (text, layout)
 }
@@ -121,10 +128,12 @@ impl Engine {
         if let Some(&is_covered) = self.coverage.get(&character) {
             return is_covered;
         }
-        let family = self.find_family(self.active_families.clone(), character).or_else(|| {
-            let system_families = self.list_system_families();
-            self.find_family(system_families, character)
-        });
+        let family = self
+            .find_family(self.active_families.clone(), character)
+            .or_else(|| {
+                let system_families = self.list_system_families();
+                self.find_family(system_families, character)
+            });
         if let Some(family) = family {
             self.activate_family(family);
         }
@@ -133,14 +142,19 @@ impl Engine {
     }
 
     fn find_family(&mut self, families: Vec<FamilyId>, character: char) -> Option<FamilyId> {
-        families.into_iter().find(|&family| self.find_glyph(family, character).is_some())
+        families
+            .into_iter()
+            .find(|&family| self.find_glyph(family, character).is_some())
     }
 
     fn find_glyph(&mut self, family: FamilyId, character: char) -> Option<u32> {
         let family = self.fonts.collection.family(family)?;
         let font = family.default_font()?;
         let data = font.load(Some(&mut self.fonts.source_cache))?;
-        let glyph_id = font.charmap_index().charmap(data.as_ref())?.map(character)?;
+        let glyph_id = font
+            .charmap_index()
+            .charmap(data.as_ref())?
+            .map(character)?;
         (glyph_id != 0).then_some(glyph_id)
     }
 
@@ -148,7 +162,9 @@ impl Engine {
         if !self.active_families.contains(&family) {
             self.active_families.push(family);
             let families = self.active_families.iter().copied();
-            self.fonts.collection.set_generic_families(GenericFamily::SansSerif, families);
+            self.fonts
+                .collection
+                .set_generic_families(GenericFamily::SansSerif, families);
         }
     }
 
@@ -156,7 +172,11 @@ impl Engine {
         let collection = &mut self.fonts.collection;
         let families = self.system_families.get_or_insert_with(|| {
             collection.load_fonts_from_paths(SYSTEM_FONT_DIRECTORIES);
-            let names = collection.family_names().map(str::to_owned).sorted().collect_vec();
+            let names = collection
+                .family_names()
+                .map(str::to_owned)
+                .sorted()
+                .collect_vec();
             SYSTEM_FAMILY_PREFIXES
                 .iter()
                 .flat_map(|prefix| names.iter().filter(move |name| name.starts_with(prefix)))

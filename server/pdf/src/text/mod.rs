@@ -65,11 +65,17 @@ impl TextStyle {
     }
 
     pub(crate) const fn with_semibold(self) -> Self {
-        Self { weight: FontWeight::SEMI_BOLD, ..self }
+        Self {
+            weight: FontWeight::SEMI_BOLD,
+            ..self
+        }
     }
 
     pub(crate) const fn with_line_height(self, line_height_em: f64) -> Self {
-        Self { line_height_em, ..self }
+        Self {
+            line_height_em,
+            ..self
+        }
     }
 
     pub(crate) const fn with_alignment(self, alignment: Alignment) -> Self {
@@ -125,7 +131,11 @@ struct ShapedText {
 impl ShapedText {
     fn new(text: &str, style: TextStyle) -> Self {
         let (text, layout) = shape_text(text, style.weight);
-        Self { text, style, layout }
+        Self {
+            text,
+            style,
+            layout,
+        }
     }
 
     /// Breaks lines at `\n` and returns the largest font size at which they fit `bounds`.
@@ -167,7 +177,10 @@ impl ShapedText {
         self.layout.break_all_lines(Some(max_advance.max(0.0)));
         let size = self.measure_lines(font_size);
         let splits_readable_word = font_size > MAX_WORD_SPLITTING_FONT_SIZE
-            && self.layout.lines().any(|line| line.break_reason() == BreakReason::Emergency);
+            && self
+                .layout
+                .lines()
+                .any(|line| line.break_reason() == BreakReason::Emergency);
         size.width <= bounds.width && size.height <= bounds.height && !splits_readable_word
     }
 
@@ -198,7 +211,10 @@ impl ShapedText {
         runs.retain(|run| !run.glyphs.is_empty());
         TextBlock {
             size: self.measure_lines(font_size),
-            style: TextStyle { font_size, ..self.style },
+            style: TextStyle {
+                font_size,
+                ..self.style
+            },
             text: self.text,
             runs,
         }
@@ -213,7 +229,10 @@ fn convert_to_em(length: f32) -> f64 {
 /// which is what makes a ligature extractable.
 fn collect_glyphs(run: &Run<'_, ()>) -> Vec<KrillaGlyph> {
     let mut ligatures: Vec<(Cluster<'_, ()>, Range<usize>)> = Vec::new();
-    for cluster in run.clusters().filter(|cluster| !cluster.is_hard_line_break()) {
+    for cluster in run
+        .clusters()
+        .filter(|cluster| !cluster.is_hard_line_break())
+    {
         match ligatures.last_mut() {
             Some((_, range)) if cluster.is_ligature_continuation() => {
                 range.end = cluster.text_range().end;
