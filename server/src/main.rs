@@ -1,5 +1,6 @@
 //! The `curbsign` command.
 
+use std::env;
 use std::io::{self, Write};
 use std::process::ExitCode;
 use std::sync::Arc;
@@ -11,6 +12,7 @@ use curbsign::config::ServeConfig;
 use curbsign::context::{AppContext, Services};
 use curbsign::database::Database;
 use curbsign::mail::SmtpMailer;
+use curbsign::pdf_worker::{self, PdfWorker};
 use curbsign::push::{PushGateway, PushRelay};
 use curbsign::{logging, router, server, storage, web};
 use serde::Serialize;
@@ -26,12 +28,15 @@ enum Command {
     Serve(Box<ServeConfig>),
     /// Print the OpenAPI document
     Openapi,
+    #[command(hide = true)]
+    PdfWorker,
 }
 
 fn main() -> ExitCode {
     let result = match Command::parse() {
         Command::Serve(serve_config) => serve(*serve_config),
         Command::Openapi => print_json(&router::create_openapi_document()),
+        Command::PdfWorker => return pdf_worker::run_child(),
     };
     match result {
         Ok(()) => ExitCode::SUCCESS,
@@ -75,6 +80,7 @@ async fn create_services(serve_config: &ServeConfig) -> anyhow::Result<Services>
         clock: Arc::new(SystemClock),
         mailer: Arc::new(mailer),
         push_gateway,
+        pdf_worker: PdfWorker::new(env::current_exe()?),
     })
 }
 

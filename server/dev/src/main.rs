@@ -14,7 +14,7 @@ use clap::{Parser, Subcommand};
 use curbsign::config::Config;
 use curbsign::context::AppContext;
 use curbsign::database::{DATABASE_FILE_NAME, Database};
-use curbsign::{logging, server, storage, web};
+use curbsign::{logging, pdf_worker, server, storage, web};
 use curbsign_dev::MemoryDatabase;
 use tempfile::TempDir;
 use tokio::net::TcpListener;
@@ -63,7 +63,7 @@ enum Command {
 fn main() -> anyhow::Result<ExitCode> {
     let arguments = Arguments::parse();
     match arguments.command {
-        Some(Command::PdfWorker) => Ok(ExitCode::FAILURE),
+        Some(Command::PdfWorker) => Ok(pdf_worker::run_child()),
         None => run_dev_server(arguments).map(|()| ExitCode::SUCCESS),
     }
 }

@@ -1,9 +1,10 @@
-use std::io;
 use std::path::Path;
 use std::sync::Arc;
+use std::{env, io};
 
 use curbsign::context::Services;
 use curbsign::database::Database;
+use curbsign::pdf_worker::PdfWorker;
 use curbsign_dev::{AdjustableClock, Journal, MailCatcher, PushRecorder};
 
 #[derive(Clone, Default)]
@@ -31,6 +32,7 @@ impl StandIns {
             clock: self.clock.clone(),
             mailer: self.mail_catcher.clone(),
             push_gateway: Some(self.push_recorder.clone()),
+            pdf_worker: PdfWorker::new(env::current_exe()?),
         })
     }
 }

@@ -9,6 +9,7 @@ use curbsign::config::Config;
 use curbsign::context::{AppContext, Services};
 use curbsign::database::Database;
 use curbsign::jobs::{self, Lane, QueuedJob};
+use curbsign::pdf_worker::PdfWorker;
 use curbsign::{router, server, worker};
 use curbsign_dev::{AdjustableClock, MailCatcher, PushRecorder, wake_worker};
 use serde_json::json;
@@ -192,6 +193,7 @@ async fn create_context(
         clock: clock.clone(),
         mailer: mail_catcher.clone(),
         push_gateway: Some(push_recorder.clone()),
+        pdf_worker: PdfWorker::new(env!("CARGO_BIN_EXE_curbsign").into()),
     };
     AppContext::initialize(config, services).await.unwrap()
 }
