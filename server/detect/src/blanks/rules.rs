@@ -1,0 +1,65 @@
+//! Blanks above rules.
+
+use curbsign_pdf::content::Bounds;
+
+use super::{Blank, BlankStyle, MIN_BLANK_WIDTH, TEXT_LINE_HEIGHT};
+use crate::language::CaptionKind;
+use crate::layout::{JOINT_TOLERANCE, PageLayout, Phrase, rests_on_rule};
+use crate::spatial::Neighborhood;
+
+/// On a shorter rule, "X" is a check mark and any other text is a value.
+const MIN_CAPTIONED_RULE_WIDTH: f64 = 70.0;
+const CAPTION_PADDING: f64 = 1.0;
+
+/// Returns the parts of `rule` that no caption is printed on.
+pub fn find_rule_blanks(rule: Bounds, layout: &PageLayout) -> Vec<Blank> {
+    if is_top_edge(rule, layout) {
+        return vec![Blank {
+            style: BlankStyle::TopEdge,
+            ..Blank::from_rule(rule, layout)
+        }];
+    }
+    let (mut captions, values): (Vec<&Phrase>, Vec<&Phrase>) = layout
+        .phrases
+        .find_items(rule.get_area_above(TEXT_LINE_HEIGHT))
+        .filter(|phrase| {
+            rests_on_rule(phrase.bounds, phrase.baseline, rule)
+                && phrase.meaning.kind != CaptionKind::Connector
+        })
+        .partition(|phrase| rule.width() >= MIN_CAPTIONED_RULE_WIDTH && is_caption(phrase));
+    captions.sort_by(|first, second| first.bounds.left.total_cmp(&second.bounds.left));
+
+    let starts = [rule.left].into_iter().chain(
+        captions
+            .iter()
+            .map(|caption| caption.bounds.right + CAPTION_PADDING),
+    );
+    let ends = captions
+        .iter()
+        .map(|caption| caption.bounds.left - CAPTION_PADDING)
+        .chain([rule.right]);
+    starts
+        .zip(ends)
+        .map(|(left, right)| Bounds {
+            left,
+            right,
+            ..rule
+        })
+        .filter(|part| part.width() >= MIN_BLANK_WIDTH)
+        .map(|part| Blank {
+            has_value: values
+                .iter()
+                .any(|value| value.bounds.measure_overlap_x(part) > 0.0),
+            ..Blank::from_rule(part, layout)
+        })
+        .collect()
+}
+
+fn is_top_edge(rule: Bounds, layout: &PageLayout) -> bool {
+    let mut sides = layout.shapes.find_joined_rules(rule).peekable();
+    sides.peek().is_some() && sides.all(|side| side.top >= rule.top - JOINT_TOLERANCE)
+}
+
+fn is_caption(phrase: &Phrase) -> bool {
+    phrase.ends_with_colon() || phrase.meaning.is_exact && phrase.meaning.kind.is_known()
+}

@@ -1,0 +1,253 @@
+//! Initials before a clause. Only an instruction, possibly on the previous page, tells them from
+//! blanks for a check mark, and tells whether the clauses are alternatives.
+
+use itertools::Itertools;
+
+use super::signatures::MIN_SIGNATURE_WIDTH;
+use crate::FieldType;
+use crate::blanks::BlankStyle;
+use crate::captions::{CaptionedBlank, get_kind};
+use crate::field::{Evidence, Field};
+use crate::language::{
+    CaptionKind, Party, Signer, Term, Token, contains_term, find_first_signer, mentions_initials,
+};
+use crate::layout::Phrase;
+use crate::page::Page;
+
+/// An instruction reaches this many lines ahead, and each clause that follows it extends the reach.
+const INSTRUCTION_LINE_COUNT: usize = 7;
+const CLAUSE_LINE_COUNT: usize = 18;
+/// How many lines above an instruction the heading that names its signer can be.
+const HEADING_LINE_COUNT: usize = 4;
+/// A clause's own request for initials is within its first lines.
+const OPENING_LINE_COUNT: usize = 2;
+/// Clauses of one list have the same indentation, within this tolerance.
+const INDENT_TOLERANCE: f64 = 9.0;
+
+/// A printed line, with the blanks that it starts with.
+struct Line<'a> {
+    page: &'a Page,
+    tokens: Vec<Token>,
+    blanks: &'a [CaptionedBlank],
+    /// Whether the line captions initials of its own, as a footer does.
+    is_caption: bool,
+}
+
+struct Instruction {
+    signer: Option<Signer>,
+    is_choice: bool,
+    is_conditional: bool,
+    last_line_index: usize,
+    /// The left edge of the first clause's blank.
+    indent: Option<f64>,
+    /// Whether a later line asks for check marks, which leaves only the clauses at `indent`.
+    is_interrupted: bool,
+}
+
+struct Clause {
+    fields: Vec<Field>,
+    is_alternative_to_previous: bool,
+}
+
+pub fn find_clause_initials(pages: &[&Page]) -> Vec<Field> {
+    let lines: Vec<Line> = pages.iter().flat_map(|page| list_lines(page)).collect();
+    let mut instruction: Option<Instruction> = None;
+    let mut clauses = Vec::new();
+    for (index, line) in lines.iter().enumerate() {
+        instruction.take_if(|instruction| instruction.last_line_index < index);
+        if !line.blanks.is_empty() {
+            clauses.extend(read_clause(&lines, index, instruction.as_mut()));
+        } else if mentions_initials(&line.tokens) && !line.is_caption {
+            instruction = Some(read_instruction(&lines, index));
+            continue;
+        }
+        if let Some(instruction) = &mut instruction {
+            instruction.is_interrupted |= contains_term(&line.tokens, Term::Check);
+        }
+    }
+    group_alternatives(&mut clauses);
+    clauses
+        .into_iter()
+        .flat_map(|clause| clause.fields)
+        .collect()
+}
+
+fn list_lines(page: &Page) -> impl Iterator<Item = Line<'_>> {
+    let leading_runs = page
+        .list_runs()
+        .filter(|run| is_leading_run(run))
+        .filter_map(|run| {
+            let text = run[run.len() - 1].following?;
+            Some((
+                page.layout
+                    .find_phrases_within(text.bounds)
+                    .next()?
+                    .line_index,
+                run,
+            ))
+        });
+    let runs_by_line = leading_runs.into_group_map();
+    page.layout.list_lines().map(move |phrases| Line {
+        page,
+        tokens: phrases
+            .iter()
+            .flat_map(|phrase| &phrase.tokens)
+            .copied()
+            .collect(),
+        blanks: runs_by_line
+            .get(&phrases[0].line_index)
+            .map(|runs| runs[0])
+            .filter(|run| starts_clause(run, phrases))
+            .unwrap_or_default(),
+        is_caption: phrases
+            .iter()
+            .any(|phrase| is_initials_caption(phrase, page)),
+    })
+}
+
+fn is_leading_run(run: &[CaptionedBlank]) -> bool {
+    run.iter().all(|captioned| {
+        captioned.blank.bounds.width() < MIN_SIGNATURE_WIDTH
+            && captioned.blank.style != BlankStyle::TopEdge
+    }) && get_kind(run[0].left).is_none_or(|kind| !kind.has_words())
+}
+
+/// Returns whether only an enumerator precedes `run`, and more than a caption follows it.
+fn starts_clause(run: &[CaptionedBlank], phrases: &[Phrase]) -> bool {
+    let mut texts = phrases
+        .iter()
+        .filter(|phrase| phrase.meaning.kind.has_words());
+    texts.next().is_some_and(|first| {
+        first.bounds.left > run[0].blank.bounds.left && !first.meaning.is_exact
+    })
+}
+
+fn is_initials_caption(phrase: &Phrase, page: &Page) -> bool {
+    let area = phrase.bounds.inflate(MIN_SIGNATURE_WIDTH, phrase.font_size);
+    mentions_initials(&phrase.tokens)
+        && page.blanks.find_items(area).any(|captioned| {
+            let mut captions = [captioned.left, captioned.right, captioned.below]
+                .into_iter()
+                .flatten();
+            captioned.blank.bounds.width() < MIN_SIGNATURE_WIDTH
+                && captions.any(|caption| {
+                    caption.bounds == phrase.bounds && caption.meaning.kind == CaptionKind::Initials
+                })
+        })
+}
+
+fn read_instruction(lines: &[Line], index: usize) -> Instruction {
+    let tokens = &lines[index].tokens;
+    let has_enumerated_choice = tokens.iter().tuple_windows().any(|(first, second, third)| {
+        matches!(
+            (first.term, second.term, third.term),
+            (Term::Number(_), Term::Or, Term::Number(_))
+        )
+    });
+    let mut heading_lines = lines[index.saturating_sub(HEADING_LINE_COUNT)..=index]
+        .iter()
+        .rev();
+    Instruction {
+        signer: heading_lines.find_map(|line| find_first_signer(&line.tokens)),
+        is_choice: has_enumerated_choice || contains_term(tokens, Term::Choice),
+        is_conditional: contains_term(tokens, Term::Condition),
+        last_line_index: index + INSTRUCTION_LINE_COUNT,
+        indent: None,
+        is_interrupted: false,
+    }
+}
+
+fn read_clause(
+    lines: &[Line],
+    index: usize,
+    instruction: Option<&mut Instruction>,
+) -> Option<Clause> {
+    let line = &lines[index];
+    let left = line.blanks[0].blank.bounds.left;
+    let is_aligned = |instruction: &Instruction| -> bool {
+        instruction
+            .indent
+            .is_some_and(|indent| (indent - left).abs() <= INDENT_TOLERANCE)
+    };
+    let instruction =
+        instruction.filter(|instruction| is_aligned(instruction) || !instruction.is_interrupted);
+    if instruction.is_none() && !asks_for_own_initials(&lines[index..]) {
+        return None;
+    }
+
+    let mut signer = find_first_signer(&line.tokens);
+    let mut is_required = !contains_term(&line.tokens, Term::Condition);
+    let mut is_alternative_to_previous = index > 0
+        && lines[index - 1]
+            .tokens
+            .last()
+            .is_some_and(|token| token.term == Term::Or);
+    if let Some(instruction) = instruction {
+        signer = choose_signer(instruction.signer, signer);
+        is_required &= !instruction.is_conditional;
+        is_alternative_to_previous |= instruction.is_choice && is_aligned(instruction);
+        instruction.indent.get_or_insert(left);
+        instruction.last_line_index = index + CLAUSE_LINE_COUNT;
+    }
+    let fields = line.blanks.iter().map(|captioned| Field {
+        signer: captioned
+            .below
+            .filter(|caption| caption.meaning.is_exact)
+            .and_then(|caption| caption.meaning.signer)
+            .or(signer),
+        is_inline: true,
+        is_required,
+        ..Field::new(
+            line.page,
+            FieldType::Initials,
+            captioned,
+            Evidence::Explicit,
+        )
+    });
+    Some(Clause {
+        fields: fields.collect(),
+        is_alternative_to_previous,
+    })
+}
+
+/// `lines` start with the clause.
+fn asks_for_own_initials(lines: &[Line]) -> bool {
+    let continuation = lines[1..]
+        .iter()
+        .take(OPENING_LINE_COUNT - 1)
+        .take_while(|line| line.blanks.is_empty() && !line.is_caption);
+    lines[0]
+        .blanks
+        .iter()
+        .any(|captioned| captioned.get_kind() == Some(CaptionKind::Initials))
+        || lines[..1]
+            .iter()
+            .chain(continuation)
+            .any(|line| mentions_initials(&line.tokens))
+}
+
+/// The instruction names the signer, unless the clause is more specific about the same role.
+fn choose_signer(instructed: Option<Signer>, subject: Option<Signer>) -> Option<Signer> {
+    match (
+        instructed.map(|signer| signer.party),
+        subject.map(|signer| signer.party),
+    ) {
+        (None, _)
+        | (Some(Party::Agent(_, None)), Some(Party::Agent(..)))
+        | (Some(Party::EitherPrincipal), Some(Party::Principal(_))) => subject,
+        _ => instructed,
+    }
+}
+
+fn group_alternatives(clauses: &mut [Clause]) {
+    let groups = clauses.chunk_by_mut(|clause, next| {
+        next.is_alternative_to_previous
+            && clause.fields[0].get_party() == next.fields[0].get_party()
+    });
+    for (number, group) in (1..).zip(groups.filter(|group| group.len() > 1)) {
+        for field in group.iter_mut().flat_map(|clause| &mut clause.fields) {
+            field.choice_number = Some(number);
+            field.is_required = false;
+        }
+    }
+}

@@ -1,0 +1,139 @@
+//! A date is a field only if it belongs to a signature or to initials, which have one each.
+
+use crate::FieldType;
+use crate::blanks::Blank;
+use crate::captions::CaptionedBlank;
+use crate::field::{Evidence, Field, SigningDate};
+use crate::language::{CaptionKind, Party};
+use crate::page::Page;
+use crate::spatial::{Neighborhood, SpatialIndex, find_minimum};
+
+const MIN_DATE_WIDTH: f64 = 28.0;
+/// The width of one part of "___ / ___ / _____".
+const MAX_DATE_PART_WIDTH: f64 = 50.0;
+const MAX_DATE_PART_GAP: f64 = 14.0;
+const MAX_GAP_TO_INITIALS: f64 = 70.0;
+/// A name and a title can come between a signature and its date.
+const MAX_DISTANCE_BELOW: f64 = 105.0;
+const MAX_DISTANCE_ABOVE: f64 = 45.0;
+/// A date outside the column of its signature can only be this far above or below it.
+const MAX_DIAGONAL_DISTANCE: f64 = 45.0;
+/// The weight of horizontal against vertical distance.
+const HORIZONTAL_COST: f64 = 0.15;
+
+/// `fields` are those of `page`, in reading order.
+pub fn attach_dates(fields: &mut [Field], page: &Page) {
+    let positions = SpatialIndex::new(fields.iter().map(|field| field.blank), page.layout.size);
+    let find_nearby_indices = |date: &CaptionedBlank| -> Vec<usize> {
+        positions
+            .find_indices(
+                date.blank
+                    .bounds
+                    .inflate(0.0, MAX_DISTANCE_BELOW)
+                    .get_full_row(),
+            )
+            .collect()
+    };
+    let mut unpaired_dates = Vec::new();
+    for date in list_date_blanks(page) {
+        match find_row_partner(&date, fields, find_nearby_indices(&date)) {
+            Some(index) => attach_date(&mut fields[index], date.blank, Evidence::Explicit),
+            None => unpaired_dates.push(date),
+        }
+    }
+    for date in unpaired_dates {
+        if let Some(index) = find_block_partner(&date, fields, find_nearby_indices(&date)) {
+            attach_date(&mut fields[index], date.blank, Evidence::Convention);
+        }
+    }
+}
+
+fn attach_date(field: &mut Field, blank: Blank, evidence: Evidence) {
+    field.date = Some(SigningDate {
+        blank,
+        evidence: evidence.min(field.evidence),
+    });
+}
+
+/// Returns the blanks that ask for a date, with the parts of a divided date joined.
+fn list_date_blanks(page: &Page) -> impl Iterator<Item = CaptionedBlank> {
+    page.blanks
+        .chunk_by(are_date_parts)
+        .filter(|parts| {
+            parts
+                .iter()
+                .any(|part| part.get_kind() == Some(CaptionKind::Date))
+        })
+        .map(|parts| {
+            let mut date = parts[0].clone();
+            date.blank.bounds.right = parts[parts.len() - 1].blank.bounds.right;
+            date.blank.has_value = parts.iter().any(|part| part.blank.has_value);
+            date
+        })
+        .filter(|date| date.blank.bounds.width() >= MIN_DATE_WIDTH)
+}
+
+fn are_date_parts(part: &CaptionedBlank, next: &CaptionedBlank) -> bool {
+    next.continues_run
+        && next.blank.bounds.left - part.blank.bounds.right <= MAX_DATE_PART_GAP
+        && [part, next].iter().all(|part| {
+            part.blank.bounds.width() <= MAX_DATE_PART_WIDTH
+                && matches!(
+                    part.get_kind(),
+                    None | Some(CaptionKind::Date | CaptionKind::Label)
+                )
+        })
+}
+
+/// Returns the nearest undated field on the left of `date`, or else on its right. A witness has
+/// the date only if nobody else in the row needs it.
+fn find_row_partner(date: &CaptionedBlank, fields: &[Field], indices: Vec<usize>) -> Option<usize> {
+    let measure_gap = |field: &Field| -> f64 { -field.column.measure_overlap_x(date.get_column()) };
+    indices
+        .into_iter()
+        .filter(|&index| {
+            let field = &fields[index];
+            field.date.is_none()
+                && field.blank.is_in_row_with(&date.blank)
+                && (field.field_type == FieldType::Signature
+                    || measure_gap(field) <= MAX_GAP_TO_INITIALS)
+        })
+        .min_by_key(|&index| {
+            let field = &fields[index];
+            let is_on_right = field.blank.bounds.left > date.blank.bounds.left;
+            (
+                is_on_right,
+                field.get_party() == Some(Party::Witness),
+                measure_gap(field) as i64,
+            )
+        })
+}
+
+/// Returns the undated signature of the block that `date` is in, preferably one above it.
+fn find_block_partner(
+    date: &CaptionedBlank,
+    fields: &[Field],
+    indices: Vec<usize>,
+) -> Option<usize> {
+    let compute_cost = |field: &Field| -> Option<f64> {
+        let distance = date.blank.bounds.bottom - field.blank.bounds.bottom;
+        let gap = (-field.column.measure_overlap_x(date.get_column())).max(0.0);
+        let max_distance = if gap > 0.0 {
+            MAX_DIAGONAL_DISTANCE
+        } else {
+            MAX_DISTANCE_BELOW
+        };
+        let is_available = field.field_type == FieldType::Signature && field.date.is_none();
+        let vertical_cost = if distance >= 0.0 {
+            distance
+        } else {
+            MAX_DISTANCE_BELOW - distance
+        };
+        (is_available && (-MAX_DISTANCE_ABOVE..=max_distance).contains(&distance))
+            .then_some(vertical_cost + HORIZONTAL_COST * gap)
+    };
+    let costs = indices
+        .into_iter()
+        .filter_map(|index| Some((index, compute_cost(&fields[index])?)));
+    find_minimum(costs, |(_, cost)| *cost).map(|(index, _)| index)
+}

@@ -1,0 +1,139 @@
+//! Initials with a caption, as in footers. One caption can govern a whole run of blanks.
+
+use super::signatures::MIN_SIGNATURE_WIDTH;
+use crate::FieldType;
+use crate::blanks::BlankStyle;
+use crate::captions::{Caption, CaptionedBlank, get_kind};
+use crate::field::{Evidence, Field};
+use crate::language::{CaptionKind, Party, Side, Term, contains_term, mentions_initials};
+use crate::layout::Phrase;
+use crate::page::Page;
+
+const MAX_CAPTIONED_WIDTH: f64 = 170.0;
+/// Text this close to a row of blanks is part of their caption.
+const CAPTION_DISTANCE: f64 = 16.0;
+/// How far above the blanks a clause can ask for initials.
+const INSTRUCTION_DISTANCE: f64 = 170.0;
+/// How far above the blanks a condition such as "if you choose this" can be.
+const CONDITION_DISTANCE: f64 = 12.0;
+
+pub fn find_initials(page: &Page) -> Vec<Field> {
+    let mut fields = Vec::new();
+    for run in page
+        .list_runs()
+        .flat_map(|run| run.split(|captioned| !can_hold_initials(captioned)))
+    {
+        for captioned in run {
+            let captions = list_governing_captions(captioned, run);
+            let Some(evidence) = assess_evidence(captioned, run, &captions, page) else {
+                continue;
+            };
+            fields.push(Field {
+                signer: captions.iter().find_map(|caption| caption.meaning.signer),
+                is_required: !is_conditional(captioned, page),
+                ..Field::new(page, FieldType::Initials, captioned, evidence)
+            });
+        }
+    }
+    fields
+}
+
+fn can_hold_initials(captioned: &CaptionedBlank) -> bool {
+    let width = captioned.blank.bounds.width();
+    match captioned.get_kind() {
+        Some(CaptionKind::Initials) => width <= MAX_CAPTIONED_WIDTH,
+        Some(
+            CaptionKind::Signature
+            | CaptionKind::Date
+            | CaptionKind::Name
+            | CaptionKind::Time
+            | CaptionKind::Detail,
+        ) => false,
+        _ => width < MIN_SIGNATURE_WIDTH && captioned.blank.style != BlankStyle::TopEdge,
+    }
+}
+
+/// Returns the captions of `captioned`, then those of the rest of its `run`, the nearest first.
+fn list_governing_captions(captioned: &CaptionedBlank, run: &[CaptionedBlank]) -> Vec<Caption> {
+    let measure_distance = |caption: &Caption| -> f64 {
+        (caption.bounds.center_x() - captioned.blank.bounds.center_x()).abs()
+    };
+    let mut run_captions: Vec<Caption> =
+        run.iter().flat_map(CaptionedBlank::list_captions).collect();
+    run_captions
+        .sort_by(|first, second| measure_distance(first).total_cmp(&measure_distance(second)));
+    captioned
+        .list_captions()
+        .chain(run_captions)
+        .filter(|caption| caption.meaning.kind.is_field())
+        .collect()
+}
+
+fn assess_evidence(
+    captioned: &CaptionedBlank,
+    run: &[CaptionedBlank],
+    captions: &[Caption],
+    page: &Page,
+) -> Option<Evidence> {
+    let bounds = captioned.blank.bounds;
+    if captions
+        .iter()
+        .any(|caption| caption.meaning.kind == CaptionKind::Initials)
+    {
+        return Some(Evidence::Explicit);
+    }
+    if captioned.blank.has_signature_widget {
+        return Some(Evidence::Context);
+    }
+    let has_party = captions
+        .iter()
+        .any(|caption| caption.meaning.signer.is_some() && caption.meaning.is_exact);
+    let is_amount = get_kind(captioned.following) == Some(CaptionKind::Detail);
+    if !has_party || is_amount {
+        return page.is_in_footer(bounds).then_some(Evidence::Hint);
+    }
+    let has_instruction = |distance: f64| -> bool {
+        find_instructions(captioned, distance, page)
+            .next()
+            .is_some()
+    };
+    let is_choice_of_party =
+        run[0].left.is_none_or(|left| !left.meaning.kind.is_field()) && captioned.below.is_none();
+    if has_instruction(CAPTION_DISTANCE) {
+        Some(Evidence::Convention)
+    } else if is_choice_of_party || !has_both_sides(captioned, page) {
+        page.is_in_footer(bounds).then_some(Evidence::Hint)
+    } else if run.len() > 1 || page.is_in_footer(bounds) || has_instruction(INSTRUCTION_DISTANCE) {
+        Some(Evidence::Context)
+    } else {
+        None
+    }
+}
+
+/// Returns the phrases that mention initials from `distance` above `captioned` to just below it.
+fn find_instructions<'a>(
+    captioned: &CaptionedBlank,
+    distance: f64,
+    page: &'a Page,
+) -> impl Iterator<Item = &'a Phrase> {
+    let band = captioned.blank.get_text_band();
+    page.layout
+        .find_phrases_between(band.top - distance, band.bottom + CAPTION_DISTANCE)
+        .filter(|phrase| mentions_initials(&phrase.tokens))
+}
+
+fn has_both_sides(captioned: &CaptionedBlank, page: &Page) -> bool {
+    [Side::Buyer, Side::Seller].into_iter().all(|side| {
+        let mut row = page.find_row_neighbors(captioned).chain([captioned]);
+        row.any(|other| {
+            other
+                .get_signer()
+                .is_some_and(|signer| signer.party == Party::Principal(side))
+        })
+    })
+}
+
+fn is_conditional(captioned: &CaptionedBlank, page: &Page) -> bool {
+    find_instructions(captioned, CONDITION_DISTANCE, page)
+        .any(|phrase| contains_term(&phrase.tokens, Term::Condition))
+}

@@ -1,0 +1,120 @@
+//! Who a caption or a sentence names.
+
+use super::{Term, Token};
+
+const MAX_SIGNER_NUMBER: u32 = 8;
+/// The longest mention of a signer, as in "buyer's and/or seller's designated agent".
+const MAX_MENTION_LENGTH: usize = 8;
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Hash)]
+pub enum Side {
+    Buyer,
+    Seller,
+}
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq, Hash)]
+pub enum Party {
+    Principal(Side),
+    /// A principal whose side only the whole form tells.
+    Client,
+    /// "Buyer or Seller": the form leaves it open.
+    EitherPrincipal,
+    Agent(&'static str, Option<Side>),
+    Witness,
+    Third(&'static str, Option<Side>),
+}
+
+impl Party {
+    pub fn is_principal(self) -> bool {
+        matches!(
+            self,
+            Self::Principal(_) | Self::Client | Self::EitherPrincipal
+        )
+    }
+}
+
+#[derive(Clone, Copy, Debug, PartialEq, Eq)]
+pub struct Signer {
+    pub party: Party,
+    /// The 2 of "Buyer 2" or "Co-buyer".
+    pub number: Option<u32>,
+    pub is_plural: bool,
+}
+
+/// Returns the signer that a whole caption names.
+pub fn find_signer(tokens: &[Token]) -> Option<Signer> {
+    let index = tokens.iter().position(names_party)?;
+    Some(Signer {
+        party: identify_party(tokens, index),
+        number: find_number(tokens, index),
+        is_plural: tokens[index].is_plural,
+    })
+}
+
+/// Returns the first signer that a sentence mentions, which is usually its subject.
+pub fn find_first_signer(tokens: &[Token]) -> Option<Signer> {
+    let start = tokens.iter().position(names_party)?;
+    let length = tokens[start..]
+        .iter()
+        .take(MAX_MENTION_LENGTH)
+        .take_while(|token| {
+            names_party(token) || matches!(token.term, Term::And | Term::Or | Term::Filler)
+        })
+        .count();
+    find_signer(&tokens[start.saturating_sub(1)..start + length])
+}
+
+fn names_party(token: &Token) -> bool {
+    matches!(
+        token.term,
+        Term::Principal(_) | Term::Client | Term::Agent(_) | Term::Witness | Term::ThirdParty(_)
+    )
+}
+
+/// "Seller's agent" is an agent, but "Seller or agent" is the seller: the first alternative counts.
+fn identify_party(tokens: &[Token], first_index: usize) -> Party {
+    let mentions_side = |side: Side| -> bool {
+        tokens
+            .iter()
+            .any(|token| token.term == Term::Principal(side) || token.term == Term::AgentSide(side))
+    };
+    let (side, principal) = match (mentions_side(Side::Buyer), mentions_side(Side::Seller)) {
+        (true, false) => (Some(Side::Buyer), Party::Principal(Side::Buyer)),
+        (false, true) => (Some(Side::Seller), Party::Principal(Side::Seller)),
+        (true, true) => (None, Party::EitherPrincipal),
+        (false, false) => (None, Party::Client),
+    };
+    let starts_with_principal =
+        matches!(tokens[first_index].term, Term::Principal(_) | Term::Client);
+    let mut is_alternative = false;
+    for token in &tokens[first_index..] {
+        let is_aside = token.is_parenthesized && !tokens[first_index].is_parenthesized;
+        match token.term {
+            Term::Or => is_alternative = true,
+            _ if starts_with_principal && (is_aside || is_alternative && side.is_some()) => {}
+            Term::Agent(title) => return Party::Agent(title, side),
+            Term::ThirdParty(title) => return Party::Third(title, side),
+            Term::Witness => return Party::Witness,
+            _ => {}
+        }
+    }
+    principal
+}
+
+fn find_number(tokens: &[Token], party_index: usize) -> Option<u32> {
+    let ordinal = tokens[..party_index]
+        .last()
+        .and_then(|token| match token.term {
+            Term::Ordinal(number) => Some(number),
+            _ => None,
+        });
+    let mut following_terms = tokens[party_index + 1..].iter().map(|token| token.term);
+    ordinal.or_else(|| {
+        match following_terms
+            .find(|term| !matches!(term, Term::Signature | Term::Initials | Term::Number(0)))?
+        {
+            Term::Number(number @ ..=MAX_SIGNER_NUMBER) => Some(number),
+            _ => None,
+        }
+    })
+}

@@ -1,0 +1,130 @@
+//! Signers that a field's own caption does not name.
+
+use crate::FieldType;
+use crate::field::Field;
+use crate::language::{CaptionKind, Party, Side, Signer, Term};
+use crate::layout::Phrase;
+use crate::page::Page;
+use crate::spatial::{Neighborhood, find_minimum};
+
+// Costs are in points of vertical distance.
+const OTHER_COLUMN_LEFT_COST: f64 = 30.0;
+const OTHER_COLUMN_RIGHT_COST: f64 = 90.0;
+const HORIZONTAL_COST: f64 = 0.05;
+const SENTENCE_COST: f64 = 70.0;
+const NAME_BELOW_COST: f64 = 60.0;
+
+/// The distance from a blank to the second line of its caption.
+const SECOND_LINE_DISTANCE: f64 = 18.0;
+/// The distance from a signature to the caption of the printed name below it.
+const NAME_DISTANCE: f64 = 45.0;
+/// Initials belong to the text just above them, not to a distant heading.
+const MAX_INITIALS_COST: f64 = 130.0;
+/// A form's title is in this fraction of its first page.
+const TITLE_END: f64 = 0.2;
+/// A form is about one side if it mentions that side this many times as often as the other.
+const MIN_MENTION_RATIO: usize = 2;
+
+pub fn infer_missing_signers(fields: &mut [Field], pages: &[Page]) {
+    for field in fields.iter_mut().filter(|field| field.signer.is_none()) {
+        field.signer = find_nearest_signer(field, &pages[field.page_index]).or_else(|| {
+            let previous_page = &pages[field.page_index.checked_sub(1)?];
+            find_last_heading(previous_page).filter(|_| field.field_type == FieldType::Signature)
+        });
+    }
+}
+
+fn find_nearest_signer(field: &Field, page: &Page) -> Option<Signer> {
+    let max_cost = match field.field_type {
+        FieldType::Initials if page.is_in_footer(field.blank.bounds) => SENTENCE_COST,
+        FieldType::Initials => MAX_INITIALS_COST,
+        _ => f64::MAX,
+    };
+    let candidates = page
+        .layout
+        .find_phrases_between(0.0, field.blank.bounds.bottom + NAME_DISTANCE)
+        .filter_map(|phrase| Some((phrase.meaning.signer?, compute_cost(phrase, field)?)));
+    find_minimum(candidates, |(_, cost)| *cost)
+        .filter(|(_, cost)| *cost < max_cost)
+        .map(|(signer, _)| Signer {
+            is_plural: false,
+            ..signer
+        })
+}
+
+/// Returns how unlikely it is that `phrase` names the signer of `field`.
+fn compute_cost(phrase: &Phrase, field: &Field) -> Option<f64> {
+    let kind = phrase.meaning.kind;
+    let gap = -phrase.bounds.measure_overlap_x(field.column);
+    let distance_below = phrase.bounds.top - field.blank.bounds.bottom;
+    if phrase.bounds.center_y() > field.blank.bounds.bottom {
+        return match kind {
+            _ if gap > 0.0 || phrase.ends_with_colon() => None,
+            CaptionKind::Party
+                if distance_below <= SECOND_LINE_DISTANCE && field.column == field.blank.bounds =>
+            {
+                Some(distance_below)
+            }
+            CaptionKind::Name => Some(NAME_BELOW_COST + distance_below),
+            _ => None,
+        };
+    }
+    let column_cost = match gap > 0.0 {
+        false => 0.0,
+        true if phrase.bounds.left < field.column.left => {
+            OTHER_COLUMN_LEFT_COST + HORIZONTAL_COST * gap
+        }
+        true => OTHER_COLUMN_RIGHT_COST + HORIZONTAL_COST * gap,
+    };
+    let distance = field.blank.get_text_band().top - phrase.bounds.bottom;
+    if distance <= 0.0 && kind.is_known() && phrase.bounds.left < field.column.left {
+        return Some(HORIZONTAL_COST * gap);
+    }
+    Some(distance.max(0.0) + column_cost + if kind.is_known() { 0.0 } else { SENTENCE_COST })
+}
+
+fn find_last_heading(page: &Page) -> Option<Signer> {
+    let mut headings = page
+        .layout
+        .phrases
+        .iter()
+        .rev()
+        .filter(|phrase| phrase.meaning.kind == CaptionKind::Party && phrase.meaning.is_exact);
+    headings.next()?.meaning.signer
+}
+
+/// Decides whether "Client" is a buyer or a seller, by the form's title or else by its text.
+pub fn resolve_clients(fields: &mut [Field], pages: &[Page]) {
+    let mut clients = fields
+        .iter_mut()
+        .filter_map(|field| field.signer.as_mut())
+        .filter(|signer| signer.party == Party::Client)
+        .peekable();
+    if clients.peek().is_none() {
+        return;
+    }
+    let title = pages[0]
+        .layout
+        .find_phrases_between(0.0, TITLE_END * pages[0].layout.size.height);
+    let side = find_dominant_side(title)
+        .or_else(|| find_dominant_side(pages.iter().flat_map(|page| page.layout.phrases.iter())));
+    for client in clients {
+        client.party = side.map_or(Party::EitherPrincipal, Party::Principal);
+    }
+}
+
+fn find_dominant_side<'a>(phrases: impl Iterator<Item = &'a Phrase>) -> Option<Side> {
+    let (mut buyer_count, mut seller_count) = (0, 0);
+    for token in phrases.flat_map(|phrase| &phrase.tokens) {
+        match token.term {
+            Term::Principal(Side::Buyer) => buyer_count += 1,
+            Term::Principal(Side::Seller) | Term::AgentSide(Side::Seller) => seller_count += 1,
+            _ => {}
+        }
+    }
+    if buyer_count > MIN_MENTION_RATIO * seller_count {
+        Some(Side::Buyer)
+    } else {
+        (seller_count > MIN_MENTION_RATIO * buyer_count).then_some(Side::Seller)
+    }
+}
