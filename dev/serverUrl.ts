@@ -9,6 +9,9 @@ export function getDevServerUrl(): string {
     const overrideUrl = new URLSearchParams(location.search).get("api");
     return overrideUrl ?? `http://${location.hostname}:${SERVER_PORT}`;
   }
-  const hostname = Constants.expoConfig?.hostUri?.replace(/:\d+$/, "");
-  return `http://${hostname}:${SERVER_PORT}`;
+  // Expo Go reports Metro's address; a development build has CURBSIGN_API_URL instead.
+  const { hostUri, extra } = Constants.expoConfig ?? {};
+  return hostUri
+    ? `http://${hostUri.replace(/:\d+$/, "")}:${SERVER_PORT}`
+    : extra?.apiBaseUrl;
 }
