@@ -2,6 +2,7 @@ import type { DocumentFilter } from "@/api/endpoints/documents";
 
 export const queryKeys = {
   account: ["account"] as const,
+  pushRegistration: ["pushRegistration"] as const,
   /** The prefix of every tab and search. */
   documentLists: ["documentLists"] as const,
   documentList: (filter: DocumentFilter) => ["documentLists", filter] as const,

@@ -5,6 +5,7 @@ import type { ReactElement } from "react";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { colors } from "@/constants/theme";
 import { useIncomingShare } from "@/hooks/new-document/useIncomingShare";
+import { usePushNotifications } from "@/hooks/push/usePushNotifications";
 import AccountScreen from "@/screens/AccountScreen";
 import DocumentsScreen from "@/screens/DocumentsScreen";
 import type { TabParamList } from "./routes";
@@ -16,6 +17,7 @@ const TAB_ICONS = { Documents: Files, Account: CircleUserRound };
 export default function TabNavigator(): ReactElement {
   const insets = useSafeAreaInsets();
   useIncomingShare();
+  usePushNotifications();
   return (
     <Tab.Navigator
       screenOptions={({ route }) => ({

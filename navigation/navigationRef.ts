@@ -10,3 +10,12 @@ export function isSigningOnPhone(): boolean {
     navigationRef.getCurrentRoute()?.name === "SignOnPhone"
   );
 }
+
+export function isDocumentDetailOpen(documentId: string): boolean {
+  const route = navigationRef.isReady()
+    ? navigationRef.getCurrentRoute()
+    : undefined;
+  return (
+    route?.name === "DocumentDetail" && route.params.documentId === documentId
+  );
+}

@@ -9,7 +9,7 @@ import App from "@/App";
 import { setApiBaseUrl } from "@/api/client";
 import { queryPersister } from "@/lib/queryPersister";
 import { navigationRef } from "@/navigation/navigationRef";
-import type { RootStackParamList } from "@/navigation/routes";
+import type { RootStackParamList, TabParamList } from "@/navigation/routes";
 import { SESSION_TOKEN_KEY } from "@/services/device/secureStore";
 import { createDeviceDouble, type DeviceDouble } from "./doubles/device";
 import type { FakeApi } from "./fakeApi";
@@ -53,4 +53,9 @@ export async function pressButton(name: string | RegExp) {
 export async function typeText(label: string, text: string) {
   const input = await screen.findByLabelText(label);
   await act(async () => fireEvent.changeText(input, text));
+}
+
+export async function openTab(name: keyof TabParamList) {
+  const tab = await screen.findByLabelText(name);
+  await act(async () => fireEvent.press(tab));
 }

@@ -6,6 +6,7 @@ import type {
   UpdateAccountRequest,
 } from "@/api/generated/types.gen";
 import { zAgent, zExportResponse } from "@/api/generated/zod.gen";
+import type { PushRegistry } from "@/services/push/pushGateway";
 
 export function getAccount(signal: AbortSignal): Promise<Agent> {
   return requestJson(zAgent, "/account", { signal });
@@ -21,6 +22,14 @@ export function setPassword(change: SetPasswordRequest): Promise<Agent> {
     json: change,
   });
 }
+
+export const pushGateway: PushRegistry = {
+  register: (token, platform) =>
+    requestEmpty("/account/device-token", {
+      method: "put",
+      json: { token, platform },
+    }),
+};
 
 export function getAccountExport(): Promise<ExportResponse> {
   return requestJson(zExportResponse, "/account/export");

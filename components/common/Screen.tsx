@@ -8,8 +8,7 @@ import {
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 const PADDING = 16;
-/** Keeps the error or hint under the focused input visible. */
-const FOCUSED_INPUT_MARGIN = 64;
+const DEFAULT_KEYBOARD_MARGIN = 64;
 
 export type ScreenProps = {
   children: ReactNode;
@@ -21,6 +20,10 @@ export type ScreenProps = {
   isScrollable?: boolean;
   /** The tab bar already covers the bottom safe area. */
   hasTabBar?: boolean;
+  /** How much of what follows the focused input stays above the keyboard. */
+  keyboardMargin?: number;
+  /** Drawn behind everything, safe areas included. */
+  background?: ReactNode;
   refreshControl?: ScrollViewProps["refreshControl"];
   scrollViewRef?: Ref<KeyboardAwareScrollViewRef>;
 };
@@ -31,6 +34,8 @@ export default function Screen({
   footer,
   isScrollable = true,
   hasTabBar = false,
+  keyboardMargin = DEFAULT_KEYBOARD_MARGIN,
+  background,
   refreshControl,
   scrollViewRef,
 }: ScreenProps): ReactElement {
@@ -40,11 +45,12 @@ export default function Screen({
 
   return (
     <View className="flex-1 bg-screen" style={{ paddingTop: insets.top }}>
+      {background}
       {header}
       {isScrollable ? (
         <KeyboardAwareScrollView
           ref={scrollViewRef}
-          bottomOffset={(footer ? footerHeight : 0) + FOCUSED_INPUT_MARGIN}
+          bottomOffset={(footer ? footerHeight : 0) + keyboardMargin}
           keyboardShouldPersistTaps="handled"
           refreshControl={refreshControl}
           contentContainerStyle={{

@@ -6,7 +6,9 @@ import {
   useQueryClient,
 } from "@tanstack/react-query";
 import {
+  deleteAccount,
   getAccount,
+  getAccountExport,
   setPassword,
   updateAccount,
 } from "@/api/endpoints/account";
@@ -16,6 +18,8 @@ import type {
   UpdateAccountRequest,
 } from "@/api/generated/types.gen";
 import { queryKeys } from "@/constants/queryKeys";
+import { useDevice } from "@/hooks/useDevice";
+import { useSession } from "@/hooks/useSession";
 import { PERSISTED_QUERY_OPTIONS } from "@/lib/queryPersister";
 
 export function useAccount(): UseQueryResult<Agent> {
@@ -40,6 +44,27 @@ export function useSetPassword(): UseMutationResult<
   SetPasswordRequest
 > {
   return useAccountMutation(setPassword);
+}
+
+export function useExportAccount(): UseMutationResult<void, Error, void> {
+  const { files, share } = useDevice();
+  return useMutation({
+    mutationFn: async () => {
+      const { url, fileName } = await getAccountExport();
+      await share.shareFile(
+        await files.downloadFile(url, fileName),
+        "application/zip",
+      );
+    },
+  });
+}
+
+export function useDeleteAccount(): UseMutationResult<void, Error, void> {
+  const { endSession } = useSession();
+  return useMutation({
+    mutationFn: deleteAccount,
+    onSuccess: () => endSession("accountDeleted"),
+  });
 }
 
 function useAccountMutation<Variables>(

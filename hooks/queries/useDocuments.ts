@@ -15,7 +15,7 @@ import {
 } from "@/api/endpoints/documents";
 import type { Document, DocumentList } from "@/api/generated/types.gen";
 import { queryKeys } from "@/constants/queryKeys";
-import { PERSISTED_QUERY_OPTIONS } from "@/lib/queryPersister";
+import { keepFirstPage, PERSISTED_QUERY_OPTIONS } from "@/lib/queryPersister";
 
 export function useDocumentList(
   filter: DocumentFilter,
@@ -27,8 +27,17 @@ export function useDocumentList(
       listDocuments(filter, pageParam, signal),
     initialPageParam: null as string | null,
     getNextPageParam: (lastPage) => lastPage.nextCursor,
+    enabled: "tab" in filter || filter.search !== "",
     placeholderData: "search" in filter ? keepPreviousData : undefined,
   });
+}
+
+/** A refetch requests every loaded page in sequence, so pages that are off screen are dropped. */
+export function truncateDocumentLists(queryClient: QueryClient): void {
+  queryClient.setQueriesData<InfiniteData<DocumentList>>(
+    { queryKey: queryKeys.documentLists },
+    (data) => (data && data.pages.length > 1 ? keepFirstPage(data) : undefined),
+  );
 }
 
 export function useDocument(

@@ -4,6 +4,9 @@ import * as z from "zod";
 import { NOTIFICATION_CHANNEL_ID } from "@/constants/notifications";
 import type { Push, PushPermission } from "../push";
 
+/** iOS never answers a token request while APNs is unreachable. */
+const TOKEN_TIMEOUT_MS = 15_000;
+
 const payloadSchema = z.object({ documentId: z.uuid() });
 
 export const expoPush: Push = {
@@ -18,7 +21,18 @@ export const expoPush: Push = {
 
   async getDeviceToken() {
     await createAndroidChannel();
-    const { data } = await Notifications.getDevicePushTokenAsync();
+    const { data } = await new Promise<Notifications.DevicePushToken>(
+      (resolve, reject) => {
+        const timer = setTimeout(
+          () =>
+            reject(new Error(`No device token after ${TOKEN_TIMEOUT_MS} ms`)),
+          TOKEN_TIMEOUT_MS,
+        );
+        Notifications.getDevicePushTokenAsync()
+          .then(resolve, reject)
+          .finally(() => clearTimeout(timer));
+      },
+    );
     return { token: data, platform: Platform.OS === "ios" ? "ios" : "android" };
   },
 
@@ -45,10 +59,8 @@ export const expoPush: Push = {
     ): void {
       if (!response) return;
       Notifications.clearLastNotificationResponse();
-      const payload = payloadSchema.safeParse(
-        response.notification.request.content.data,
-      );
-      if (payload.success) listener(payload.data.documentId);
+      const documentId = getDocumentId(response.notification.request);
+      if (documentId) listener(documentId);
     }
 
     handleResponse(Notifications.getLastNotificationResponse());
@@ -57,6 +69,17 @@ export const expoPush: Push = {
     return () => subscription.remove();
   },
 };
+
+/** Android puts a push's custom data in `content.data`; iOS leaves it in the trigger's APNs payload. */
+function getDocumentId({
+  content,
+  trigger,
+}: Notifications.NotificationRequest): string | undefined {
+  const apnsPayload =
+    trigger && "payload" in trigger ? trigger.payload : undefined;
+  return payloadSchema.safeParse({ ...apnsPayload, ...content.data }).data
+    ?.documentId;
+}
 
 function mapPermission({
   granted,

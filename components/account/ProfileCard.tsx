@@ -1,0 +1,49 @@
+import Pencil from "lucide-react-native/icons/pencil";
+import { type ReactElement, useState } from "react";
+import { View } from "react-native";
+import type { Agent } from "@/api/generated/types.gen";
+import AppText from "@/components/common/AppText";
+import Avatar from "@/components/common/Avatar";
+import Card from "@/components/common/Card";
+import IconButton from "@/components/common/IconButton";
+import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
+import { useIsOnline } from "@/hooks/useIsOnline";
+import ProfileSheet from "./ProfileSheet";
+
+export type ProfileCardProps = { agent: Agent };
+
+export default function ProfileCard({ agent }: ProfileCardProps): ReactElement {
+  const isOnline = useIsOnline();
+  const isNarrow = useIsNarrowScreen();
+  const [isEditing, setIsEditing] = useState(false);
+
+  return (
+    <Card className="flex-row items-center gap-3">
+      {!isNarrow && <Avatar name={agent.name ?? ""} isLarge />}
+      <View className="flex-1">
+        <AppText variant="header">{agent.name ?? "Add your name"}</AppText>
+        {agent.brokerage ? (
+          <AppText variant="secondary" color="text">
+            {agent.brokerage}
+          </AppText>
+        ) : null}
+        <AppText variant="secondary">{agent.email}</AppText>
+        {agent.phone ? (
+          <AppText variant="secondary">{agent.phone}</AppText>
+        ) : null}
+      </View>
+      <IconButton
+        variant="tinted"
+        icon={Pencil}
+        label="Edit your details"
+        isDisabled={!isOnline}
+        onPress={() => setIsEditing(true)}
+      />
+      <ProfileSheet
+        agent={agent}
+        isVisible={isEditing}
+        onClose={() => setIsEditing(false)}
+      />
+    </Card>
+  );
+}

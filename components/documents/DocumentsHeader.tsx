@@ -1,0 +1,49 @@
+import Plus from "lucide-react-native/icons/plus";
+import Search from "lucide-react-native/icons/search";
+import type { ReactElement } from "react";
+import Button from "@/components/common/Button";
+import IconButton from "@/components/common/IconButton";
+import TabScreenHeader from "@/components/common/TabScreenHeader";
+import type { DocumentFilters } from "@/hooks/documents/useDocumentFilters";
+import DocumentTabs, { type DocumentTabsProps } from "./DocumentTabs";
+import SearchBar from "./SearchBar";
+
+export type DocumentsHeaderProps = {
+  filters: DocumentFilters;
+  tabCounts: DocumentTabsProps["counts"];
+  onNew: () => void;
+};
+
+export default function DocumentsHeader({
+  filters,
+  tabCounts,
+  onNew,
+}: DocumentsHeaderProps): ReactElement {
+  const { searchText, setSearchText } = filters;
+  if (searchText !== null) {
+    return (
+      <SearchBar
+        text={searchText}
+        onChange={setSearchText}
+        onClose={() => setSearchText(null)}
+      />
+    );
+  }
+  return (
+    <>
+      <TabScreenHeader title="Documents">
+        <IconButton
+          icon={Search}
+          label="Search"
+          onPress={() => setSearchText("")}
+        />
+        <Button label="New" icon={Plus} isCompact onPress={onNew} />
+      </TabScreenHeader>
+      <DocumentTabs
+        selectedTab={filters.tab}
+        counts={tabCounts}
+        onSelect={filters.selectTab}
+      />
+    </>
+  );
+}
