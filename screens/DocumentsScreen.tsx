@@ -5,6 +5,7 @@ import Screen from "@/components/common/Screen";
 import DocumentList from "@/components/documents/DocumentList";
 import DocumentListPlaceholder from "@/components/documents/DocumentListPlaceholder";
 import DocumentsHeader from "@/components/documents/DocumentsHeader";
+import { usePendingCaptures } from "@/hooks/capture/usePendingCaptures";
 import { useDocumentFilters } from "@/hooks/documents/useDocumentFilters";
 import { useDocumentsState } from "@/hooks/documents/useDocumentsState";
 import type { RootNavigation } from "@/navigation/routes";
@@ -13,6 +14,7 @@ export default function DocumentsScreen(): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const filters = useDocumentFilters();
   const state = useDocumentsState(filters.tab, filters.search);
+  const captures = usePendingCaptures();
   const handleNew = (): void => navigation.navigate("NewDocument");
 
   return (
@@ -22,7 +24,8 @@ export default function DocumentsScreen(): ReactElement {
       header={
         <DocumentsHeader
           filters={filters}
-          tabCounts={{ inProgress: state.inProgressCount }}
+          inProgressCount={state.inProgressCount}
+          hasPendingCaptures={captures.length > 0}
           onNew={handleNew}
         />
       }
@@ -31,6 +34,7 @@ export default function DocumentsScreen(): ReactElement {
         // A new list starts at the top.
         key={`${filters.tab}:${filters.search}`}
         state={state}
+        captures={filters.tab === "drafts" && !filters.search ? captures : []}
         placeholder={
           <DocumentListPlaceholder
             state={state}

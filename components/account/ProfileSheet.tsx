@@ -13,14 +13,21 @@ import { profileSchema } from "@/services/account/forms";
 export type ProfileSheetProps = {
   agent: Agent;
   isVisible: boolean;
+  title?: string;
+  submitLabel?: string;
   onClose: () => void;
+  /** Called after a successful save, once the sheet is dismissed. */
+  onSaved?: () => void;
 };
 
 /** The form outlives the sheet, so closing it by accident loses no typed text. */
 export default function ProfileSheet({
   agent,
   isVisible,
+  title = "Your details",
+  submitLabel = "Save",
   onClose,
+  onSaved,
 }: ProfileSheetProps): ReactElement {
   const update = useUpdateAccount();
   const { control, handleSubmit, setFocus } = useForm({
@@ -35,17 +42,22 @@ export default function ProfileSheet({
     update.mutate(profile, { onSuccess: onClose }),
   );
 
+  function handleClosed(): void {
+    if (update.isSuccess) onSaved?.();
+    update.reset();
+  }
+
   return (
     <BottomSheet
-      title="Your details"
+      title={title}
       isVisible={isVisible}
       onClose={onClose}
-      onClosed={update.reset}
+      onClosed={handleClosed}
       footer={
         <>
           <ErrorBanner error={update.error} className="mb-2" />
           <Button
-            label="Save"
+            label={submitLabel}
             isLoading={update.isPending}
             onPress={handleSave}
           />
@@ -59,6 +71,7 @@ export default function ProfileSheet({
         control={control}
         name="name"
         label="Full name"
+        autoFocus={agent.name === null}
         autoComplete="name"
         autoCapitalize="words"
         autoCorrect={false}

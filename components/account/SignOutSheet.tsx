@@ -1,6 +1,9 @@
 import type { ReactElement } from "react";
+import Banner from "@/components/common/Banner";
 import ConfirmSheet from "@/components/common/ConfirmSheet";
+import { usePendingCaptures } from "@/hooks/capture/usePendingCaptures";
 import { useSignOut } from "@/hooks/queries/useAuth";
+import { formatCount } from "@/services/formatCount";
 
 export type SignOutSheetProps = { isVisible: boolean; onClose: () => void };
 
@@ -8,6 +11,7 @@ export default function SignOutSheet(
   sheetProps: SignOutSheetProps,
 ): ReactElement {
   const signOut = useSignOut();
+  const captureCount = usePendingCaptures().length;
   return (
     <ConfirmSheet
       {...sheetProps}
@@ -15,7 +19,15 @@ export default function SignOutSheet(
       message="Your documents are removed from this phone. They stay in your account, and clients can keep signing."
       confirmLabel="Sign out"
       isLoading={signOut.isPending}
+      isDestructive={captureCount > 0}
       onConfirm={signOut.mutate}
-    />
+    >
+      {captureCount > 0 && (
+        <Banner
+          tone="warning"
+          message={`${formatCount(captureCount, "photographed form")} in Drafts will be deleted. Finish uploading first to keep your photos.`}
+        />
+      )}
+    </ConfirmSheet>
   );
 }

@@ -1,14 +1,16 @@
 import { useScrollToTop } from "@react-navigation/native";
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { type ReactElement, useRef } from "react";
-import { RefreshControl } from "react-native";
+import { RefreshControl, View } from "react-native";
 import type { DocumentSummary } from "@/api/generated/types.gen";
+import PendingCaptureRow from "@/components/capture/PendingCaptureRow";
 import ErrorBanner from "@/components/common/ErrorBanner";
 import OfflineBanner from "@/components/common/OfflineBanner";
 import { colors } from "@/constants/theme";
 import type { DocumentsState } from "@/hooks/documents/useDocumentsState";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import { useNow } from "@/hooks/useNow";
+import type { Capture } from "@/services/capture/capture";
 import DocumentRow from "./DocumentRow";
 import DocumentRowSkeleton from "./DocumentRowSkeleton";
 
@@ -20,21 +22,30 @@ const CONTENT_STYLE = {
 
 export type DocumentListProps = {
   state: DocumentsState;
-  /** Rows above the documents. */
-  header?: ReactElement;
+  /** Listed above the documents. */
+  captures: Capture[];
   /** Shown while there are no documents. */
-  placeholder?: ReactElement;
+  placeholder: ReactElement;
 };
 
 export default function DocumentList({
   state,
-  header,
+  captures,
   placeholder,
 }: DocumentListProps): ReactElement {
   const now = useNow();
   const isOnline = useIsOnline();
   const listRef = useRef<FlashListRef<DocumentSummary>>(null);
   useScrollToTop(listRef);
+
+  const captureRows =
+    captures.length === 0 ? null : (
+      <View className="mb-3 gap-3">
+        {captures.map((capture) => (
+          <PendingCaptureRow key={capture.id} capture={capture} />
+        ))}
+      </View>
+    );
 
   return (
     <>
@@ -52,8 +63,8 @@ export default function DocumentList({
         data={state.documents}
         keyExtractor={(document) => document.id}
         renderItem={({ item }) => <DocumentRow document={item} now={now} />}
-        ListHeaderComponent={header}
-        ListEmptyComponent={placeholder}
+        ListHeaderComponent={captureRows}
+        ListEmptyComponent={captureRows && state.documents ? null : placeholder}
         ListFooterComponent={state.isLoadingMore ? DocumentRowSkeleton : null}
         onEndReached={state.loadMore}
         onEndReachedThreshold={2}

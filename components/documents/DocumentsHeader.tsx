@@ -5,19 +5,18 @@ import Button from "@/components/common/Button";
 import IconButton from "@/components/common/IconButton";
 import TabScreenHeader from "@/components/common/TabScreenHeader";
 import type { DocumentFilters } from "@/hooks/documents/useDocumentFilters";
-import DocumentTabs, { type DocumentTabsProps } from "./DocumentTabs";
+import DocumentTabs, { type TabBadges } from "./DocumentTabs";
 import SearchBar from "./SearchBar";
 
-export type DocumentsHeaderProps = {
+export type DocumentsHeaderProps = TabBadges & {
   filters: DocumentFilters;
-  tabCounts: DocumentTabsProps["counts"];
   onNew: () => void;
 };
 
 export default function DocumentsHeader({
   filters,
-  tabCounts,
   onNew,
+  ...badges
 }: DocumentsHeaderProps): ReactElement {
   const { searchText, setSearchText } = filters;
   if (searchText !== null) {
@@ -41,7 +40,7 @@ export default function DocumentsHeader({
       </TabScreenHeader>
       <DocumentTabs
         selectedTab={filters.tab}
-        counts={tabCounts}
+        {...badges}
         onSelect={filters.selectTab}
       />
     </>

@@ -18,9 +18,9 @@ import type {
   UpdateAccountRequest,
 } from "@/api/generated/types.gen";
 import { queryKeys } from "@/constants/queryKeys";
-import { useDevice } from "@/hooks/useDevice";
 import { useSession } from "@/hooks/useSession";
 import { PERSISTED_QUERY_OPTIONS } from "@/lib/queryPersister";
+import { useShareDownload } from "./useDownloads";
 
 export function useAccount(): UseQueryResult<Agent> {
   return useQuery({
@@ -47,14 +47,11 @@ export function useSetPassword(): UseMutationResult<
 }
 
 export function useExportAccount(): UseMutationResult<void, Error, void> {
-  const { files, share } = useDevice();
+  const { mutateAsync: shareDownload } = useShareDownload();
   return useMutation({
     mutationFn: async () => {
       const { url, fileName } = await getAccountExport();
-      await share.shareFile(
-        await files.downloadFile(url, fileName),
-        "application/zip",
-      );
+      await shareDownload({ url, fileName, mimeType: "application/zip" });
     },
   });
 }
