@@ -2,6 +2,8 @@
 
 use lettre::Address;
 
+use crate::error::{ApiError, ApiResult};
+
 const MAX_ADDRESS_LENGTH: usize = 254;
 
 /// Returns the bare lower-case address in `input`, or `None` unless it holds exactly one.
@@ -46,6 +48,16 @@ fn is_qualified_domain(domain: &str) -> bool {
         && domain.rsplit_once('.').is_some_and(|(_, top_level)| {
             top_level.len() >= 2 && top_level.starts_with(char::is_alphabetic)
         })
+}
+
+/// Like [`parse_email_address`], with a refusal for an invalid `input`.
+pub fn require_email_address(input: &str) -> ApiResult<String> {
+    parse_email_address(input).ok_or_else(|| {
+        ApiError::invalid(
+            "invalid_email",
+            "Enter an email address like name@example.com.",
+        )
+    })
 }
 
 #[cfg(test)]

@@ -8,8 +8,8 @@ use utoipa_axum::routes;
 
 use super::{CurrentAgent, code, password, session};
 use crate::context::AppContext;
-use crate::email_address::parse_email_address;
-use crate::error::{ApiError, ApiResult};
+use crate::email_address::require_email_address;
+use crate::error::ApiResult;
 use crate::extract::ApiJson;
 use crate::request_metadata::RequestMetadata;
 
@@ -97,13 +97,4 @@ async fn sign_in_with_password(
 async fn sign_out(State(context): State<AppContext>, agent: CurrentAgent) -> ApiResult<StatusCode> {
     session::end_session(&context, &agent.session_id).await?;
     Ok(StatusCode::NO_CONTENT)
-}
-
-fn require_email_address(input: &str) -> ApiResult<String> {
-    parse_email_address(input).ok_or_else(|| {
-        ApiError::invalid(
-            "invalid_email",
-            "Enter an email address like name@example.com.",
-        )
-    })
 }

@@ -1,7 +1,8 @@
-use utoipa_axum::router::OpenApiRouter;
+//! Downloads of a document's PDF and audit trail, by signed URL.
 
-use crate::context::AppContext;
+mod emailed_link;
+mod prepare;
+mod response;
+mod routes;
 
-pub fn create_router() -> OpenApiRouter<AppContext> {
-    OpenApiRouter::new()
-}
+pub use routes::create_router;

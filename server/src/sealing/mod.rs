@@ -1,7 +1,10 @@
-use utoipa_axum::router::OpenApiRouter;
+//! Sealing a completed document, delivering the sealed PDF and verifying it.
 
-use crate::context::AppContext;
+mod completion_email;
+mod routes;
+mod seal;
+mod verify_copy;
 
-pub fn create_router() -> OpenApiRouter<AppContext> {
-    OpenApiRouter::new()
-}
+pub use completion_email::send_completion_email;
+pub use routes::create_router;
+pub use seal::seal_document;

@@ -1,7 +1,17 @@
-use utoipa_axum::router::OpenApiRouter;
+//! Sending a document and following it up: invitations, reminders, deadlines and notices.
 
-use crate::context::AppContext;
+mod deadline;
+mod link_email;
+mod notice_email;
+mod remind;
+mod resend;
+mod routes;
+mod rules;
+mod send;
+mod signing_session;
+mod void;
 
-pub fn create_router() -> OpenApiRouter<AppContext> {
-    OpenApiRouter::new()
-}
+pub use deadline::remind_before_deadline;
+pub use link_email::send_link_email;
+pub use notice_email::send_notice_email;
+pub use routes::create_router;

@@ -1,7 +1,14 @@
-use utoipa_axum::router::OpenApiRouter;
+//! What a signer does with a link: view, sign, decline and download.
 
-use crate::context::AppContext;
+mod access;
+mod date;
+mod decline;
+mod download;
+mod page_text;
+mod routes;
+mod session;
+mod submission;
+mod submit;
+mod view;
 
-pub fn create_router() -> OpenApiRouter<AppContext> {
-    OpenApiRouter::new()
-}
+pub use routes::create_router;

@@ -1,7 +1,6 @@
-use utoipa_axum::router::OpenApiRouter;
+//! What an agent reads: the document list, one document and its pages.
 
-use crate::context::AppContext;
+mod list;
+mod routes;
 
-pub fn create_router() -> OpenApiRouter<AppContext> {
-    OpenApiRouter::new()
-}
+pub use routes::create_router;

@@ -1,0 +1,35 @@
+use axum::extract::FromRequestParts;
+use axum::http::request::Parts;
+use serde::Deserialize;
+use utoipa::IntoParams;
+
+use super::record::{DocumentRecord, get_document};
+use crate::auth::CurrentAgent;
+use crate::context::AppContext;
+use crate::error::{ApiError, ApiResult};
+use crate::extract::ApiPath;
+
+#[derive(Deserialize, IntoParams)]
+#[into_params(parameter_in = Path)]
+pub struct DocumentPath {
+    pub id: String,
+}
+
+/// Extracts the document of the `{id}` path parameter. Another agent's document is a 404.
+///
+/// The record is read outside a transaction, so a write reads it again under the write lock.
+pub struct OwnedDocument(pub DocumentRecord);
+
+impl FromRequestParts<AppContext> for OwnedDocument {
+    type Rejection = ApiError;
+
+    async fn from_request_parts(parts: &mut Parts, context: &AppContext) -> ApiResult<Self> {
+        let agent = CurrentAgent::from_request_parts(parts, context).await?;
+        let ApiPath(path) = ApiPath::<DocumentPath>::from_request_parts(parts, context).await?;
+        let document = get_document(context.database.reader(), &path.id).await?;
+        if document.agent_id != agent.id {
+            return Err(ApiError::not_found());
+        }
+        Ok(Self(document))
+    }
+}

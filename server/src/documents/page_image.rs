@@ -1,0 +1,53 @@
+use axum::http::header;
+use axum::response::{IntoResponse, Response};
+
+use super::file::get_file_path;
+use super::marks::load_marks;
+use super::page::{ImageSize, get_page};
+use super::page_cache::load_cached;
+use super::record::DocumentRecord;
+use crate::context::AppContext;
+use crate::error::ApiResult;
+
+pub struct WebpImage(Vec<u8>);
+
+impl IntoResponse for WebpImage {
+    fn into_response(self) -> Response {
+        let headers = [
+            (header::CONTENT_TYPE, "image/webp"),
+            (header::CACHE_CONTROL, "private, max-age=300"),
+        ];
+        (headers, self.0).into_response()
+    }
+}
+
+/// Returns the image of `page` with the marks so far.
+pub async fn load_page_image(
+    context: &AppContext,
+    document: &DocumentRecord,
+    page: u32,
+    size: ImageSize,
+) -> ApiResult<WebpImage> {
+    let width = size.get_width_pixels();
+    let revision = get_page(context.database.reader(), document, page)
+        .await?
+        .revision;
+    let storage_key = format!("page-{page}-{width}-{revision}.webp");
+    let image = load_cached(context, &document.id, &storage_key, async {
+        let mut marks = load_marks(context, document).await?;
+        marks.retain(|mark| mark.page == page);
+        let path = get_file_path(context, &document.id, &document.source_key);
+        Ok(context
+            .pdf_worker
+            .render_page(path, page, width, marks)
+            .await?)
+    });
+    image.await.map(WebpImage)
+}
+
+/// Renders page 1 before anyone asks for it. A failure is left for that request to report.
+pub async fn prerender_first_page(context: &AppContext, document: &DocumentRecord) {
+    if let Err(error) = load_page_image(context, document, 1, ImageSize::Standard).await {
+        tracing::warn!(document_id = document.id, %error, "cannot prerender page 1");
+    }
+}

@@ -1,0 +1,108 @@
+use curbsign_detect::Detection;
+use serde::{Deserialize, Serialize};
+use utoipa::ToSchema;
+
+use crate::documents::field::{Field, FieldSource, FieldType};
+use crate::documents::role::Role;
+use crate::token::generate_id;
+
+/// A field that detection found. `x`, `y`, `w` and `h` are fractions of the displayed page.
+#[derive(Serialize, Deserialize, ToSchema)]
+#[serde(rename_all = "camelCase")]
+pub struct DetectionResult {
+    page: u32,
+    #[serde(rename = "type")]
+    field_type: FieldType,
+    x: f64,
+    y: f64,
+    w: f64,
+    h: f64,
+    #[schema(required)]
+    role_guess: Option<Role>,
+    #[schema(required)]
+    role_index: Option<u32>,
+    #[schema(required)]
+    role_label: Option<String>,
+    confidence: f64,
+    /// Every signer of the role uses this one blank.
+    is_shared: bool,
+    required: bool,
+    #[schema(required)]
+    section: Option<String>,
+    #[schema(required)]
+    choice_group: Option<String>,
+}
+
+/// Converts through JSON, so the API and `curbsign detect` cannot differ in format.
+pub fn convert_detections(detections: &[Detection]) -> serde_json::Result<Vec<DetectionResult>> {
+    serde_json::from_value(serde_json::to_value(detections)?)
+}
+
+/// Builds the fields for `results`, whose groups and `other` indexes avoid those of `existing`.
+pub fn create_fields(results: &[DetectionResult], existing: &[Field]) -> Vec<Field> {
+    let group_prefix = generate_id();
+    results
+        .iter()
+        .map(|result| Field {
+            id: generate_id(),
+            party_id: None,
+            field_type: result.field_type,
+            page: result.page,
+            x: result.x,
+            y: result.y,
+            w: result.w,
+            h: result.h,
+            required: result.required,
+            source: FieldSource::Detected,
+            value: None,
+            role: result.role_guess,
+            role_index: resolve_role_index(result, existing),
+            role_label: result.role_label.clone(),
+            enabled: result.role_guess != Some(Role::Other) && result.section.is_none(),
+            confidence: Some(result.confidence),
+            section: result.section.clone(),
+            shared_group: result.is_shared.then(generate_id),
+            choice_group: result
+                .choice_group
+                .as_ref()
+                .map(|group| format!("{group_prefix}-{group}")),
+        })
+        .map(|field| inherit_enabled(field, existing))
+        .collect()
+}
+
+/// An `other` signer keeps the index that its label already has, and otherwise gets an unused one.
+fn resolve_role_index(result: &DetectionResult, existing: &[Field]) -> Option<u32> {
+    if result.role_guess != Some(Role::Other) {
+        return result.role_index;
+    }
+    let others = || {
+        existing
+            .iter()
+            .filter(|field| field.role == Some(Role::Other))
+    };
+    if let Some(field) = others().find(|field| field.role_label == result.role_label) {
+        return field.role_index;
+    }
+    let highest_index = others()
+        .filter_map(|field| field.role_index)
+        .max()
+        .unwrap_or(0);
+    result
+        .role_index
+        .map(|index| index.saturating_add(highest_index))
+}
+
+/// Fields on added pages follow the agent's earlier "Who signs?" choice for their signer.
+fn inherit_enabled(field: Field, existing: &[Field]) -> Field {
+    let earlier_choice = existing
+        .iter()
+        .filter(|other| other.role.is_some() && other.section == field.section)
+        .filter(|other| (other.role, other.role_index) == (field.role, field.role_index))
+        .map(|other| other.enabled)
+        .max();
+    Field {
+        enabled: earlier_choice.unwrap_or(field.enabled),
+        ..field
+    }
+}
