@@ -30,7 +30,12 @@ async function writeGeneratedFiles(rootDirectory: string): Promise<void> {
     logs: { file: false, level: "silent" },
     plugins: [
       "@hey-api/typescript",
-      { name: "zod", dates: { offset: true }, requests: false, responses: false },
+      {
+        name: "zod",
+        dates: { offset: true },
+        requests: false,
+        responses: false,
+      },
     ],
   });
 }
@@ -41,7 +46,9 @@ function listStaleFiles(expectedRoot: string): string[] {
     .map((name) => path.join(TYPES_DIRECTORY, name));
   return [OPENAPI_PATH, ...typePaths].filter((filePath) => {
     const expected = fs.readFileSync(path.join(expectedRoot, filePath));
-    return !fs.existsSync(filePath) || !expected.equals(fs.readFileSync(filePath));
+    return (
+      !fs.existsSync(filePath) || !expected.equals(fs.readFileSync(filePath))
+    );
   });
 }
 
@@ -58,4 +65,6 @@ async function checkGeneratedFiles(): Promise<void> {
   }
 }
 
-void (process.argv.includes("--check") ? checkGeneratedFiles() : writeGeneratedFiles("."));
+await (process.argv.includes("--check")
+  ? checkGeneratedFiles()
+  : writeGeneratedFiles("."));
