@@ -122,8 +122,14 @@ impl Bounded for Blank {
     }
 }
 
-/// Returns the blanks of a page. Cells that hold only a caption are still among them.
-pub fn find_blanks(layout: &PageLayout, page_widgets: &[&Widget]) -> Vec<Blank> {
+pub struct PageBlanks {
+    /// Cells that hold only a caption are still among these.
+    pub printed: Vec<Blank>,
+    /// Form widgets over which nothing is printed.
+    pub invisible: Vec<Blank>,
+}
+
+pub fn find_blanks(layout: &PageLayout, page_widgets: &[&Widget]) -> PageBlanks {
     let grid = cells::find_cells(layout);
     let cell_blanks = grid
         .cells

@@ -26,7 +26,7 @@ pub fn find_rule_blanks(rule: Bounds, layout: &PageLayout) -> Vec<Blank> {
             rests_on_rule(phrase.bounds, phrase.baseline, rule)
                 && phrase.meaning.kind != CaptionKind::Connector
         })
-        .partition(|phrase| rule.width() >= MIN_CAPTIONED_RULE_WIDTH && is_caption(phrase));
+        .partition(|phrase| rule.width() >= MIN_CAPTIONED_RULE_WIDTH && is_caption(phrase, layout));
     captions.sort_by(|first, second| first.bounds.left.total_cmp(&second.bounds.left));
 
     let starts = [rule.left].into_iter().chain(
@@ -60,6 +60,18 @@ fn is_top_edge(rule: Bounds, layout: &PageLayout) -> bool {
     sides.peek().is_some() && sides.all(|side| side.top >= rule.top - JOINT_TOLERANCE)
 }
 
-fn is_caption(phrase: &Phrase) -> bool {
-    phrase.ends_with_colon() || phrase.meaning.is_exact && phrase.meaning.kind.is_known()
+/// Text between two close rules is the upper one's caption, unless it ends with a colon.
+fn is_caption(phrase: &Phrase, layout: &PageLayout) -> bool {
+    let area_above = phrase
+        .bounds
+        .get_area_above(0.0)
+        .inflate(0.0, JOINT_TOLERANCE);
+    let is_under_rule = layout
+        .shapes
+        .horizontal_rules
+        .find_items(area_above)
+        .next()
+        .is_some();
+    phrase.ends_with_colon()
+        || phrase.meaning.is_exact && phrase.meaning.kind.is_known() && !is_under_rule
 }

@@ -3,7 +3,7 @@
 use curbsign_pdf::content::Bounds;
 use curbsign_pdf::{Rect, Widget, WidgetKind};
 
-use super::{Blank, BlankStyle, MIN_BLANK_HEIGHT, MIN_BLANK_WIDTH};
+use super::{Blank, BlankStyle, MIN_BLANK_HEIGHT, MIN_BLANK_WIDTH, PageBlanks};
 use crate::layout::PageLayout;
 use crate::spatial::{SpatialIndex, find_minimum};
 
@@ -15,8 +15,11 @@ pub fn apply_widgets(
     printed_blanks: SpatialIndex<Blank>,
     widgets: &[&Widget],
     layout: &PageLayout,
-) -> Vec<Blank> {
-    let mut blanks = printed_blanks.to_vec();
+) -> PageBlanks {
+    let mut blanks = PageBlanks {
+        printed: printed_blanks.to_vec(),
+        invisible: Vec::new(),
+    };
     for widget in widgets
         .iter()
         .filter(|widget| matches!(widget.kind, WidgetKind::Text | WidgetKind::Signature))
@@ -24,9 +27,9 @@ pub fn apply_widgets(
         let bounds = convert_to_points(widget.rect, layout);
         let has_signature_widget = widget.kind == WidgetKind::Signature;
         if let Some(index) = find_blank_under(bounds, &printed_blanks) {
-            blanks[index].has_signature_widget |= has_signature_widget;
+            blanks.printed[index].has_signature_widget |= has_signature_widget;
         } else if bounds.width() >= MIN_BLANK_WIDTH && bounds.height() >= MIN_BLANK_HEIGHT {
-            blanks.push(Blank {
+            blanks.invisible.push(Blank {
                 bounds,
                 style: BlankStyle::Enclosed,
                 has_value: widget.is_filled,

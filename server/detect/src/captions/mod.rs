@@ -7,7 +7,8 @@ mod tables;
 
 use curbsign_pdf::content::Bounds;
 
-use crate::blanks::Blank;
+use self::beside::Reach;
+use crate::blanks::{Blank, PageBlanks};
 use crate::language::{CaptionKind, Meaning, Signer};
 use crate::layout::{PageLayout, Phrase};
 use crate::spatial::{Bounded, SpatialIndex};
@@ -116,17 +117,33 @@ impl Bounded for CaptionedBlank {
 type ClaimedPhrases = Vec<bool>;
 
 /// Returns the blanks in reading order. The clearer conventions claim their phrases first.
-pub fn assign_captions(blanks: Vec<Blank>, layout: &PageLayout) -> SpatialIndex<CaptionedBlank> {
+pub fn assign_captions(
+    page_blanks: PageBlanks,
+    layout: &PageLayout,
+) -> SpatialIndex<CaptionedBlank> {
     let mut claimed = vec![false; layout.phrases.len()];
-    let mut blanks = tables::assign_cell_captions(blanks, layout, &mut claimed);
-    beside::assign_left_captions(&mut blanks, beside::Reach::Adjacent, layout, &mut claimed);
-    let mut blanks = stacked::assign_stacked_captions(blanks, layout, &mut claimed);
-    beside::assign_left_captions(&mut blanks, beside::Reach::Distant, layout, &mut claimed);
+    let mut blanks = claim_captions(page_blanks.printed, layout, &mut claimed);
+    let invisible_blanks = claim_captions(page_blanks.invisible, layout, &mut claimed).into_iter();
+    blanks.extend(invisible_blanks.filter(|captioned| {
+        captioned.get_kind().is_some() || captioned.blank.has_signature_widget
+    }));
     sort_into_reading_order(&mut blanks);
     beside::assign_right_captions(&mut blanks, layout, &mut claimed);
 
     let mut blanks = SpatialIndex::new(blanks, layout.size);
     implied::add_implied_blanks(&mut blanks, layout, &claimed);
+    blanks
+}
+
+fn claim_captions(
+    blanks: Vec<Blank>,
+    layout: &PageLayout,
+    claimed: &mut ClaimedPhrases,
+) -> Vec<CaptionedBlank> {
+    let mut blanks = tables::assign_cell_captions(blanks, layout, claimed);
+    beside::assign_left_captions(&mut blanks, Reach::Adjacent, layout, claimed);
+    let mut blanks = stacked::assign_stacked_captions(blanks, layout, claimed);
+    beside::assign_left_captions(&mut blanks, Reach::Distant, layout, claimed);
     blanks
 }
 

@@ -157,20 +157,25 @@ impl Stack<'_> {
         let gap = measure_gap(phrase.bounds, blank.bounds);
         let is_exact =
             phrase.meaning.is_exact && phrase.meaning.kind.is_known() && !phrase.ends_with_colon();
-        let has_nearer_box = self
-            .blanks
-            .find_items(phrase.bounds.get_area_below(gap.max(0.0)))
-            .any(|other| {
-                other.style == BlankStyle::Enclosed && other.bounds.top > phrase.bounds.center_y()
-            });
+        let max_gap = if is_exact {
+            MAX_EXACT_GAP_BELOW
+        } else {
+            MAX_GAP_BELOW
+        };
         phrase.meaning.kind != CaptionKind::Prose
-            && gap
-                <= if is_exact {
-                    MAX_EXACT_GAP_BELOW
-                } else {
-                    MAX_GAP_BELOW
-                }
-            && !(has_nearer_box && gap > TIGHT_GAP)
+            && (gap <= TIGHT_GAP || gap <= max_gap && !self.has_nearer_blank(phrase.bounds, gap))
+    }
+
+    /// Returns whether a blank on the left of `text`, or a box below it, is within `distance`.
+    fn has_nearer_blank(&self, text: Bounds, distance: f64) -> bool {
+        let mut blanks_below = self.blanks.find_items(text.get_area_below(distance));
+        let mut blanks_left = self.blanks.find_items(text.get_area_left(distance));
+        blanks_below
+            .any(|other| other.style == BlankStyle::Enclosed && other.bounds.top > text.center_y())
+            || blanks_left.any(|other| {
+                other.bounds.right < text.center_x()
+                    && other.get_text_band().get_full_row().contains_center(text)
+            })
     }
 
     fn is_caption_above(&self, phrase: &Phrase, blank: &Blank) -> bool {

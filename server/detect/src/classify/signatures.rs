@@ -42,6 +42,9 @@ impl Candidate<'_> {
     fn assess_evidence(&self) -> Option<Evidence> {
         let has_widget = self.captioned.blank.has_signature_widget;
         match self.captioned.get_kind() {
+            _ if self.captioned.blank.style == BlankStyle::TopEdge && !self.has_date_in_row() => {
+                None
+            }
             Some(CaptionKind::Signature) => (self.bounds.width() >= MIN_CAPTIONED_WIDTH
                 && !self.is_heading_rule())
             .then_some(Evidence::Explicit),
@@ -92,7 +95,7 @@ impl Candidate<'_> {
             None
         } else if is_below && is_exact && usually_signs {
             Some(Evidence::Convention)
-        } else if self.has_blank_below(CaptionKind::Date) {
+        } else if self.has_own_date_below() {
             Some(Evidence::Context)
         } else if !self.has_attestation() {
             None
@@ -107,19 +110,15 @@ impl Candidate<'_> {
         }
     }
 
-    /// A line without a known caption is a signature if a date is its only explanation.
+    /// A line without a known caption is a signature if nothing else explains the date beside it.
     fn assess_unexplained_blank(&self) -> Option<Evidence> {
-        let has_other_signature = [
-            CaptionKind::Signature,
-            CaptionKind::SignatureMark,
-            CaptionKind::Party,
-            CaptionKind::Initials,
-        ]
-        .into_iter()
-        .any(|kind| self.has_row_neighbor(kind));
         let is_signature = self.captioned.blank.style == BlankStyle::Line
             && self.has_date_in_row()
-            && !has_other_signature
+            && !self
+                .page
+                .find_row_neighbors(self.captioned)
+                .any(can_be_signature)
+            && !self.has_row_neighbor(CaptionKind::Initials)
             && !self.is_in_sentence()
             && !self.is_in_preamble()
             && self.has_attestation();
@@ -133,18 +132,24 @@ impl Candidate<'_> {
 
     /// Returns whether this is the rule or the bar of a heading such as "Signatures".
     fn is_heading_rule(&self) -> bool {
-        let mut blanks_below = self.page.blanks.find_items(
-            self.bounds
-                .get_area_below(ATTESTATION_DISTANCE)
-                .get_full_row(),
-        );
-        self.is_divider()
-            && blanks_below.any(|other| {
-                matches!(
-                    other.get_kind(),
-                    Some(CaptionKind::Signature | CaptionKind::SignatureMark | CaptionKind::Party)
-                ) && other.get_column().width() < DIVIDER_WIDTH_RATIO * self.page.layout.size.width
-            })
+        let is_plural = self.captioned.left.is_none()
+            && self
+                .captioned
+                .list_captions()
+                .any(|caption| caption.meaning.is_plural);
+        let is_narrow = |other: &CaptionedBlank| -> bool {
+            other.get_column().width() < DIVIDER_WIDTH_RATIO * self.page.layout.size.width
+        };
+        let area = self
+            .bounds
+            .get_area_below(ATTESTATION_DISTANCE)
+            .get_full_row();
+        let mut signatures_below = self.page.blanks.find_items(area).filter(|other| {
+            can_be_signature(other) && !other.blank.is_in_row_with(&self.captioned.blank)
+        });
+        !self.has_date_in_row()
+            && (is_plural && self.captioned.get_signer().is_none()
+                || self.is_divider() && (is_plural || signatures_below.any(is_narrow)))
     }
 
     fn is_in_sentence(&self) -> bool {
@@ -188,6 +193,14 @@ impl Candidate<'_> {
         self.has_row_neighbor(CaptionKind::Date)
     }
 
+    fn has_own_date_below(&self) -> bool {
+        let is_date =
+            |other: &&CaptionedBlank| -> bool { other.get_kind() == Some(CaptionKind::Date) };
+        self.find_blanks_below()
+            .filter(is_date)
+            .any(|date| !self.page.find_row_neighbors(date).any(can_be_signature))
+    }
+
     fn has_row_neighbor(&self, kind: CaptionKind) -> bool {
         self.page
             .find_row_neighbors(self.captioned)
@@ -223,4 +236,11 @@ impl Candidate<'_> {
                 )
             })
     }
+}
+
+fn can_be_signature(captioned: &CaptionedBlank) -> bool {
+    matches!(
+        captioned.get_kind(),
+        Some(CaptionKind::Signature | CaptionKind::SignatureMark | CaptionKind::Party)
+    )
 }

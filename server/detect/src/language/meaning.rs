@@ -60,6 +60,8 @@ pub struct Meaning {
     pub signer: Option<Signer>,
     /// Whether every word is in the caption vocabulary.
     pub is_exact: bool,
+    /// Whether it says "signatures", as a heading does.
+    pub is_plural: bool,
 }
 
 pub fn interpret_tokens(tokens: &[Token]) -> Meaning {
@@ -73,6 +75,9 @@ pub fn interpret_tokens(tokens: &[Token]) -> Meaning {
         kind,
         signer,
         is_exact: compute_foreign_weight(tokens) == 0,
+        is_plural: tokens
+            .iter()
+            .any(|token| token.term == Term::Signature && token.is_plural),
     }
 }
 

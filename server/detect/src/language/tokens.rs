@@ -88,7 +88,11 @@ impl Tokenizer {
             .or_else(|| is_enumerator.then_some(Term::Number(0)))
             .or_else(|| (self.is_ocr || !letters.is_ascii()).then(|| find_similar_term(letters))?)
             .unwrap_or(Term::Unknown);
-        self.add_token(term, has_plural_suffix || letters.ends_with('s'));
+        // "Buyer(s)" is shared like "Buyers", but "Signature(s)" is no heading like "Signatures".
+        self.add_token(
+            term,
+            letters.ends_with('s') || has_plural_suffix && term != Term::Signature,
+        );
     }
 
     fn add_punctuation(&mut self, character: char) {

@@ -130,11 +130,12 @@ const VOCABULARY: &[(Term, &str)] = &[
     (Term::Verb, "shall will must may should is are was were be been has have had does agree \
         understand that which"),
     (Term::Preposition, "of the to at on in this from with between for as"),
-    (Term::Filler, "here below above please any all each other an his her their my our authorized \
+    (Term::Filler, "here below above please any all each other an no his her their my our authorized \
         authorised duly behalf required identification today property real estate sales public \
         designated prospective proposed additional rental full legal electronic officer party"),
     (Term::And, "and"),
     (Term::Or, "or"),
+    (Term::Unknown, "we it us he so do up"),
 ];
 
 /// A misread word of this length is still recognised with one wrong letter.

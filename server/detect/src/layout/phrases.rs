@@ -104,12 +104,12 @@ impl LineSplitter<'_> {
             right: next.bounds.left,
             ..next.bounds
         };
-        let gap_ems = gap.width() / last.font_size.min(next.font_size);
+        let mut gap_ems = gap.width() / last.font_size.min(next.font_size);
         if gap_ems > MAX_CAPTION_WORD_GAP && self.has_blank_in(gap) || self.has_border_in(gap) {
             return true;
         }
         if gap_ems > MAX_CAPTION_WORD_GAP && self.is_filled_by_checkbox(gap) {
-            return false;
+            gap_ems = 0.0;
         }
         gap_ems > MAX_WORD_GAP
             || words.len() <= MAX_CAPTION_WORD_COUNT && self.is_caption_break(words, next, gap_ems)
@@ -145,7 +145,8 @@ impl LineSplitter<'_> {
                 CaptionKind::Party,
                 CaptionKind::Signature | CaptionKind::Initials | CaptionKind::Name,
             ) => false,
-            (kind, CaptionKind::Date) | (CaptionKind::Date, kind) => kind.is_known(),
+            (kind, CaptionKind::Date) => kind.is_known(),
+            (CaptionKind::Date, next_kind) => has_own_rule || next_kind.is_known(),
             (kind, next_kind) => {
                 gap_ems > MAX_CAPTION_WORD_GAP && kind.is_known() && next_kind.is_known()
             }

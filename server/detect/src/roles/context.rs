@@ -55,6 +55,10 @@ fn find_nearest_signer(field: &Field, page: &Page) -> Option<Signer> {
 /// Returns how unlikely it is that `phrase` names the signer of `field`.
 fn compute_cost(phrase: &Phrase, field: &Field) -> Option<f64> {
     let kind = phrase.meaning.kind;
+    // "In witness whereof" names nobody.
+    if phrase.meaning.signer?.party == Party::Witness && !phrase.meaning.is_exact {
+        return None;
+    }
     let gap = -phrase.bounds.measure_overlap_x(field.column);
     let distance_below = phrase.bounds.top - field.blank.bounds.bottom;
     if phrase.bounds.center_y() > field.blank.bounds.bottom {

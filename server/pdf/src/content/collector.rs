@@ -21,6 +21,8 @@ const MIN_WHITE_LUMINANCE: f32 = 0.985;
 const MIN_SHADING_LUMINANCE: f32 = 0.6;
 /// Bounds the search for the fill behind a white glyph or box, which keeps it linear.
 const BACKGROUND_SEARCH_DEPTH: usize = 64;
+/// Each erasure scans the page, so their number is bounded too.
+const MAX_ERASURE_COUNT: usize = 64;
 /// A rule on the edge of its clip is still half visible.
 const CLIP_TOLERANCE: f64 = 1.0;
 
@@ -35,6 +37,7 @@ pub struct ContentCollector {
     page_bounds: Bounds,
     clips: Vec<Bounds>,
     backgrounds: Vec<Bounds>,
+    erasure_count: usize,
 }
 
 impl ContentCollector {
@@ -49,6 +52,7 @@ impl ContentCollector {
             page_bounds,
             clips: Vec::new(),
             backgrounds: Vec::new(),
+            erasure_count: 0,
         }
     }
 
@@ -84,6 +88,21 @@ impl ContentCollector {
         }
         self.outline_count += usize::from(shape.kind == ShapeKind::Graphic);
         self.shapes.push(Shape { kind, bounds });
+    }
+
+    /// Removes what a white rectangle hides. Editors use one to delete a footer from a page.
+    fn erase_area(&mut self, area: Bounds) {
+        if self.erasure_count == MAX_ERASURE_COUNT || self.glyphs.is_empty() {
+            return;
+        }
+        self.erasure_count += 1;
+        self.glyphs
+            .retain(|glyph| !area.contains(glyph.get_core_bounds()));
+        self.shapes.retain(|shape| {
+            !area
+                .inflate(CLIP_TOLERANCE, -CLIP_TOLERANCE)
+                .contains(shape.bounds)
+        });
     }
 
     /// Adds one `PageGlyph` for each character of `text`, which has several for a ligature.
@@ -128,7 +147,11 @@ impl<'a> Device<'a> for ContentCollector {
             DrawMode::Invisible => return,
         };
         let luminance = compute_luminance(&props.paint);
+        let is_eraser = props.blend_mode == BlendMode::Normal && is_opaque_white(&props.paint);
         for shape in classify_path(&(props.transform * path), is_filled) {
+            if is_eraser && shape.kind == ShapeKind::ShadedBox {
+                self.erase_area(shape.bounds.intersect(self.get_clip()));
+            }
             self.add_shape(shape, luminance);
         }
     }
@@ -219,6 +242,10 @@ fn compute_luminance(paint: &Paint<'_>) -> f32 {
     };
     let [red, green, blue, alpha] = color.to_rgba().components();
     1.0 - alpha * (1.0 - (0.299 * red + 0.587 * green + 0.114 * blue))
+}
+
+fn is_opaque_white(paint: &Paint<'_>) -> bool {
+    matches!(paint, Paint::Color(color) if color.to_rgba().to_rgba8() == [u8::MAX; 4])
 }
 
 fn get_advance(glyph: &Glyph<'_>) -> f64 {

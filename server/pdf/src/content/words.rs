@@ -30,6 +30,17 @@ pub struct PageGlyph {
 }
 
 impl PageGlyph {
+    /// Returns the part of the glyph that a lower-case letter or an underscore occupies.
+    pub fn get_core_bounds(&self) -> Bounds {
+        let top = self.baseline - ASCENT / 2.0 * self.font_size;
+        Bounds::new(
+            self.left,
+            top,
+            self.right,
+            self.baseline + UNDERSCORE_DEPTH * self.font_size,
+        )
+    }
+
     fn is_followed_by(&self, next: &Self, max_gap: f64) -> bool {
         let gap = (next.left - self.right) / self.font_size;
         (next.baseline - self.baseline).abs() <= MAX_BASELINE_SHIFT * self.font_size
@@ -57,7 +68,7 @@ pub fn assemble_words(glyphs: &[PageGlyph]) -> (Vec<Word>, Vec<Bounds>) {
         let glyph_count = if first.character.is_whitespace() {
             1
         } else if let Some(glyph_count) = measure_leader(remaining) {
-            let y = first.baseline + UNDERSCORE_DEPTH * first.font_size;
+            let y = first.get_core_bounds().bottom;
             rules.push(Bounds::new(
                 first.left,
                 y,
