@@ -9,4 +9,5 @@ export const MAX_VERIFIED_COPY_BYTES = 200 * MEBIBYTE;
 export const MAX_CAPTURE_PAGE_COUNT = 30;
 export const MAX_PARTY_COUNT = 20;
 export const MAX_COPY_RECIPIENT_COUNT = 10;
-export const MAX_REASON_LENGTH = 500;
+export const MAX_NAME_LENGTH = 120;
+export const MAX_TEXT_LENGTH = 500;

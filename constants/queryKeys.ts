@@ -10,5 +10,6 @@ export const queryKeys = {
   fields: (documentId: string) => ["fields", documentId] as const,
   pages: (documentId: string) => ["pages", documentId] as const,
   detection: (documentId: string) => ["detection", documentId] as const,
+  signBy: (documentId: string) => ["signBy", documentId] as const,
   contacts: (search: string) => ["contacts", search] as const,
 };

@@ -1,4 +1,5 @@
-import { useRef, useState } from "react";
+import { useAfterClose } from "./useAfterClose";
+import { useSheet } from "./useSheet";
 
 /** The props that connect a `ConfirmSheet` to `useConfirmation`. */
 export type ConfirmationSheetProps = {
@@ -15,22 +16,15 @@ type Confirmation = {
 };
 
 export function useConfirmation(): Confirmation {
-  const [request, setRequest] = useState<{ action: () => void } | null>(null);
-  const confirmedAction = useRef<() => void>(undefined);
+  const sheet = useSheet<{ action: () => void }>();
+  const { closeThenRun, handleClosed } = useAfterClose(sheet.props.onClose);
 
   return {
-    requestConfirmation: (action) => setRequest({ action }),
+    requestConfirmation: (action) => sheet.open({ action }),
     sheetProps: {
-      isVisible: request !== null,
-      onClose: () => setRequest(null),
-      onConfirm: () => {
-        confirmedAction.current ??= request?.action;
-        setRequest(null);
-      },
-      onClosed: () => {
-        confirmedAction.current?.();
-        confirmedAction.current = undefined;
-      },
+      ...sheet.props,
+      onConfirm: () => closeThenRun(sheet.subject?.action),
+      onClosed: handleClosed,
     },
   };
 }

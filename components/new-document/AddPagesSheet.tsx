@@ -1,11 +1,12 @@
 import { useNavigation } from "@react-navigation/native";
-import { type ReactElement, useRef } from "react";
+import type { ReactElement } from "react";
 import AppText from "@/components/common/AppText";
 import Banner from "@/components/common/Banner";
 import BottomSheet from "@/components/common/BottomSheet";
 import OfflineBanner from "@/components/common/OfflineBanner";
 import { usePacket } from "@/hooks/new-document/usePacket";
 import { usePacketUpload } from "@/hooks/new-document/usePacketUpload";
+import { useAfterClose } from "@/hooks/useAfterClose";
 import type { RootNavigation } from "@/navigation/routes";
 import { formatCount } from "@/services/formatCount";
 import PacketActions from "./PacketActions";
@@ -29,19 +30,18 @@ export default function AddPagesSheet({
   const navigation = useNavigation<RootNavigation>();
   const packet = usePacket();
   const upload = usePacketUpload();
-  const actionAfterClose = useRef<() => void>(undefined);
+  const afterClose = useAfterClose(onClose);
   const hasFiles = packet.files.length > 0;
 
   function closeSheet(nextAction?: () => void): void {
     upload.cancelUpload();
-    actionAfterClose.current = nextAction;
-    onClose();
+    afterClose.closeThenRun(nextAction);
   }
 
   function handleClosed(): void {
     packet.clearFiles();
     upload.resetUpload();
-    actionAfterClose.current?.();
+    afterClose.handleClosed();
   }
 
   async function handleSubmit(): Promise<void> {

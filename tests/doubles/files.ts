@@ -19,6 +19,10 @@ export function createFilesDouble() {
     return uri;
   }
 
+  function createLocalFile(name: string) {
+    return { uri: createTemporaryFile(name, name), name, size: name.length };
+  }
+
   function readContent(uri: string) {
     const content = contents.get(uri);
     if (content === undefined) throw new Error(`No file exists at ${uri}`);
@@ -68,7 +72,13 @@ export function createFilesDouble() {
     ),
   } satisfies Files;
 
-  return { ...files, contents, createTemporaryFile, readContent };
+  return {
+    ...files,
+    contents,
+    createTemporaryFile,
+    createLocalFile,
+    readContent,
+  };
 }
 
 export type FilesDouble = ReturnType<typeof createFilesDouble>;
