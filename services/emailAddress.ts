@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 
 const MAX_ADDRESS_LENGTH = 254;
 /** Zero-width and direction marks, which contact apps add to copied text. */

@@ -1,4 +1,5 @@
-import { type ReactElement, useRef } from "react";
+import type { ReactElement } from "react";
+import { useAfterClose } from "@/hooks/useAfterClose";
 import BottomSheet, { type BottomSheetProps } from "./BottomSheet";
 import MenuRow from "./MenuRow";
 import RowGroup from "./RowGroup";
@@ -18,12 +19,7 @@ export default function MenuSheet({
   items,
   ...sheetProps
 }: MenuSheetProps): ReactElement {
-  const selectedAction = useRef<(() => void) | null>(null);
-
-  function handleClosed(): void {
-    selectedAction.current?.();
-    selectedAction.current = null;
-  }
+  const { closeThenRun, handleClosed } = useAfterClose(sheetProps.onClose);
 
   return (
     <BottomSheet {...sheetProps} onClosed={handleClosed}>
@@ -33,10 +29,7 @@ export default function MenuSheet({
             key={labelProps.label}
             {...labelProps}
             hasChevron={false}
-            onPress={() => {
-              selectedAction.current = onSelect;
-              sheetProps.onClose();
-            }}
+            onPress={() => closeThenRun(onSelect)}
           />
         ))}
       </RowGroup>

@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import type { ReactElement } from "react";
 import { useForm, useWatch } from "react-hook-form";
-import { z } from "zod";
+import * as z from "zod";
 import type { Party } from "@/api/generated/types.gen";
 import ConfirmSheet from "@/components/common/ConfirmSheet";
 import FormTextField from "@/components/common/FormTextField";

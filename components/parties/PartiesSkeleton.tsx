@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import Card from "@/components/common/Card";
 import Skeleton from "@/components/common/Skeleton";
 
@@ -16,9 +17,14 @@ function PartyCardSkeleton(): ReactElement {
 
 export default function PartiesSkeleton(): ReactElement {
   return (
-    <>
+    <View
+      accessible
+      role="progressbar"
+      aria-label="Loading the parties"
+      className="gap-3"
+    >
       <PartyCardSkeleton />
       <PartyCardSkeleton />
-    </>
+    </View>
   );
 }

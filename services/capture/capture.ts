@@ -1,5 +1,5 @@
 import { format } from "date-fns/format";
-import { z } from "zod";
+import * as z from "zod";
 
 export const captureSchema = z.object({
   /** Also the upload's idempotency key. */

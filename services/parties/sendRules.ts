@@ -1,4 +1,4 @@
-import { z } from "zod";
+import * as z from "zod";
 import type { Party, SendProblem } from "@/api/generated/types.gen";
 import { emailAddressSchema, parseMailbox } from "@/services/emailAddress";
 import type { DraftField } from "@/services/fields/draft";

@@ -3,7 +3,7 @@ import { addHours } from "date-fns/addHours";
 import { roundToNearestMinutes } from "date-fns/roundToNearestMinutes";
 import { setHours } from "date-fns/setHours";
 import { startOfDay } from "date-fns/startOfDay";
-import { z } from "zod";
+import * as z from "zod";
 
 const LINK_LIFETIME_DAYS = 14;
 const EVENING_HOUR = 21;
