@@ -5,18 +5,22 @@ import ErrorState from "@/components/common/ErrorState";
 import { shadows } from "@/constants/theme";
 import PageSkeleton from "./PageSkeleton";
 
-export type PagesPlaceholderProps = { query: UseQueryResult };
+export type PagesPlaceholderProps = {
+  query: UseQueryResult;
+  onRetry: () => void;
+};
 
 /** The loading, offline and error states of a viewer whose pages are not known yet. */
 export default function PagesPlaceholder({
   query,
+  onRetry,
 }: PagesPlaceholderProps): ReactElement {
   if (query.isError || query.isPaused) {
     return (
       <ErrorState
         title="Couldn’t load the pages"
         error={query.error}
-        onRetry={query.refetch}
+        onRetry={onRetry}
       />
     );
   }

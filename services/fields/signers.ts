@@ -47,6 +47,10 @@ export function getSignerRole({
   return role === null ? null : { role, roleIndex: roleIndex ?? 1, roleLabel };
 }
 
+function compareRoles(a: SignerRole, b: SignerRole): number {
+  return ROLE_ORDER[a.role] - ROLE_ORDER[b.role] || a.roleIndex - b.roleIndex;
+}
+
 function formatUniqueLabel(role: SignerRole, roles: SignerRole[]): string {
   const label = formatRole(role);
   const duplicates = roles.filter((other) => formatRole(other) === label);
@@ -65,10 +69,7 @@ export function listSigners(fields: DraftField[]): Signer[] {
   );
   const roles = [...rolesByKey.values()]
     .filter((role) => role !== null)
-    .sort(
-      (a, b) =>
-        ROLE_ORDER[a.role] - ROLE_ORDER[b.role] || a.roleIndex - b.roleIndex,
-    );
+    .sort(compareRoles);
   return roles.map((role) => ({
     ...role,
     key: getSignerKey(role),
@@ -97,6 +98,19 @@ export function listAddableSigners(signers: Signer[]): SignerRole[] {
     createRole("seller", null),
     ...OTHER_ROLE_LABELS.map((label) => createRole("other", label)),
   ];
+}
+
+/** Lists the signers and, since most deals have them, two buyers and two sellers. */
+export function listAssignableSigners(signers: Signer[]): Signer[] {
+  const suggestions = listAddableSigners(signers)
+    .filter(({ role, roleIndex }) => role !== "other" && roleIndex <= 2)
+    .map((role) => ({
+      ...role,
+      key: getSignerKey(role),
+      label: formatRole(role),
+      isEnabled: false,
+    }));
+  return [...signers, ...suggestions].sort(compareRoles);
 }
 
 /** Chooses the signer of a new field: `preferred` if enabled, else the first who is. */

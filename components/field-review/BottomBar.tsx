@@ -1,0 +1,41 @@
+import type { ReactElement, ReactNode } from "react";
+import { View } from "react-native";
+import type { AddFieldsNearby } from "@/hooks/field-review/useAddFieldsNearby";
+import type { Editor } from "@/hooks/field-review/useEditor";
+import { isField } from "@/services/fields/draft";
+import PageStatus from "./PageStatus";
+import FieldPanel from "./panels/FieldPanel";
+import MarkupPanel from "./panels/MarkupPanel";
+import MultiSelectPanel from "./panels/MultiSelectPanel";
+import Toolbar from "./Toolbar";
+
+const BAR_CLASS = "gap-2 border-t border-border bg-screen px-4 pb-3 pt-2";
+
+export type BottomBarProps = {
+  editor: Editor;
+  nearbyFields: AddFieldsNearby;
+  /** Shown until the fields have loaded. */
+  placeholder: ReactNode;
+};
+
+export default function BottomBar({
+  editor,
+  nearbyFields,
+  placeholder,
+}: BottomBarProps): ReactElement {
+  const { box, multipleBoxes } = editor.selection;
+  if (!editor.isLoaded) return <View className={BAR_CLASS}>{placeholder}</View>;
+  if (multipleBoxes)
+    return <MultiSelectPanel editor={editor} boxes={multipleBoxes} />;
+  if (box && isField(box)) return <FieldPanel editor={editor} field={box} />;
+  if (box)
+    return (
+      <MarkupPanel editor={editor} markup={box} nearbyFields={nearbyFields} />
+    );
+  return (
+    <View className={BAR_CLASS}>
+      <PageStatus editor={editor} />
+      <Toolbar editor={editor} isBusy={nearbyFields.isPending} />
+    </View>
+  );
+}

@@ -1,0 +1,28 @@
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import SectionLabel from "@/components/common/SectionLabel";
+
+export type ChipRowProps = {
+  label: string;
+  children: ReactNode;
+};
+
+/** A labelled row that scrolls to the screen's edges. Its parent has 16 pt of padding. */
+export default function ChipRow({
+  label,
+  children,
+}: ChipRowProps): ReactElement {
+  return (
+    <View className="gap-1.5">
+      <SectionLabel>{label}</SectionLabel>
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        className="-mx-4"
+        contentContainerClassName="grow gap-1.5 px-4"
+      >
+        {children}
+      </ScrollView>
+    </View>
+  );
+}

@@ -1,0 +1,85 @@
+import Undo2 from "lucide-react-native/icons/undo-2";
+import type { ReactElement } from "react";
+import type { Document, PageImage } from "@/api/generated/types.gen";
+import IconButton from "@/components/common/IconButton";
+import Screen from "@/components/common/Screen";
+import ScreenHeader from "@/components/common/ScreenHeader";
+import { useAddFieldsNearby } from "@/hooks/field-review/useAddFieldsNearby";
+import { useEditor } from "@/hooks/field-review/useEditor";
+import { useRouteActions } from "@/hooks/field-review/useRouteActions";
+import { useDetection, useSkipDetection } from "@/hooks/queries/useDetection";
+import BottomBar from "./BottomBar";
+import DetectionStatus from "./DetectionStatus";
+import BoxCanvas from "./overlay/BoxCanvas";
+import TopBar from "./TopBar";
+import UnsavedEditsGuard from "./UnsavedEditsGuard";
+
+export const FIELD_REVIEW_TITLE = "Review fields";
+
+export type FieldEditorProps = {
+  document: Document;
+  pages: PageImage[];
+  onRenewUrls: () => void;
+};
+
+export default function FieldEditor({
+  document,
+  pages,
+  onRenewUrls,
+}: FieldEditorProps): ReactElement {
+  const detection = useDetection(document.id, pages.length);
+  const skip = useSkipDetection(document.id);
+  const editor = useEditor(document.id, pages, detection.data !== undefined);
+  const nearbyFields = useAddFieldsNearby(editor);
+  useRouteActions(editor, nearbyFields);
+
+  const undoButton = (
+    <IconButton
+      icon={Undo2}
+      label="Undo"
+      isDisabled={!editor.isLoaded || !editor.canUndo}
+      onPress={editor.undoEdit}
+    />
+  );
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <ScreenHeader
+          title={FIELD_REVIEW_TITLE}
+          subtitle={document.title}
+          actions={undoButton}
+        />
+      }
+    >
+      <BoxCanvas
+        editor={editor}
+        onRenewUrls={onRenewUrls}
+        topBar={
+          <TopBar
+            editor={editor}
+            hasDigitalSignature={document.files.some(
+              (file) => file.hasDigitalSignature,
+            )}
+            isDetectionSkipped={skip.isSuccess}
+          />
+        }
+        bottomBar={
+          <BottomBar
+            editor={editor}
+            nearbyFields={nearbyFields}
+            placeholder={
+              <DetectionStatus
+                detection={detection}
+                skip={skip}
+                isDetecting={document.status !== "ready"}
+              />
+            }
+          />
+        }
+      />
+      <UnsavedEditsGuard editor={editor} />
+    </Screen>
+  );
+}

@@ -1,0 +1,70 @@
+import ScanSearch from "lucide-react-native/icons/scan-search";
+import type { ReactElement } from "react";
+import { Pressable, View } from "react-native";
+import AppText from "@/components/common/AppText";
+import StatusChip from "@/components/common/StatusChip";
+import PageStrip from "@/components/page-viewer/PageStrip";
+import type { PageSummary } from "@/components/page-viewer/PageStripItem";
+import type { Editor } from "@/hooks/field-review/useEditor";
+import {
+  findNextFieldToReview,
+  isField,
+  needsReview,
+} from "@/services/fields/draft";
+import { getBoxColor } from "@/services/fields/labels";
+import { formatCount } from "@/services/formatCount";
+import MoreMenu from "./MoreMenu";
+
+const SAVE_LABELS = { saved: "Saved", saving: "Saving…", failed: "Not saved" };
+
+export type PageStatusProps = { editor: Editor };
+
+export default function PageStatus({ editor }: PageStatusProps): ReactElement {
+  const { draft, boxes, viewer, selection, saveState } = editor;
+  const page = viewer.visiblePages.current;
+  const firstFieldToReview = findNextFieldToReview(draft);
+
+  function getPageSummary(summaryPage: number): PageSummary {
+    const fields = boxes.filter(
+      (box) => box.page === summaryPage && isField(box),
+    );
+    return {
+      colors: [...new Set(fields.map(getBoxColor))],
+      description:
+        fields.length > 0 ? formatCount(fields.length, "field") : "no fields",
+    };
+  }
+
+  return (
+    <View className="gap-0.5">
+      <View className="flex-row justify-between gap-2">
+        <AppText variant="secondary" numberOfLines={1} className="shrink">
+          Page {page} of {viewer.pages.length} ·{" "}
+          {getPageSummary(page).description}
+        </AppText>
+        {editor.canUndo && (
+          <AppText variant="secondary">{SAVE_LABELS[saveState.status]}</AppText>
+        )}
+      </View>
+      <View className="-ml-1 -mr-2 flex-row items-center">
+        <View className="flex-1">
+          <PageStrip viewer={viewer} getPageSummary={getPageSummary} />
+        </View>
+        {firstFieldToReview && (
+          <Pressable
+            role="button"
+            onPress={() => selection.selectBox(firstFieldToReview)}
+            className="min-h-12 justify-center pl-2 active:opacity-60"
+          >
+            <StatusChip
+              tone="warning"
+              icon={ScanSearch}
+              label={`${draft.fields.filter(needsReview).length} to check`}
+            />
+          </Pressable>
+        )}
+        <MoreMenu editor={editor} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,54 @@
+import Plus from "lucide-react-native/icons/plus";
+import UserPlus from "lucide-react-native/icons/user-plus";
+import type { ReactElement } from "react";
+import Chip from "@/components/common/Chip";
+import { colors } from "@/constants/theme";
+import type { Editor } from "@/hooks/field-review/useEditor";
+import {
+  listSections,
+  setSectionEnabled,
+  setSignerEnabled,
+} from "@/services/fields/participation";
+import { getRoleColor } from "@/services/roles";
+import ChipRow from "./ChipRow";
+
+export type WhoSignsProps = { editor: Editor; onAddSigner: () => void };
+
+export default function WhoSigns({
+  editor: { draft, signers, applyEdit },
+  onAddSigner,
+}: WhoSignsProps): ReactElement {
+  return (
+    <ChipRow label="Who signs?">
+      {signers.map((signer) => (
+        <Chip
+          key={signer.key}
+          role="checkbox"
+          label={signer.label}
+          icon={Plus}
+          color={getRoleColor(signer)}
+          isSelected={signer.isEnabled}
+          onPress={() =>
+            applyEdit((current) =>
+              setSignerEnabled(current, signer, !signer.isEnabled),
+            )
+          }
+        />
+      ))}
+      {listSections(draft.fields).map(({ name, isEnabled }) => (
+        <Chip
+          key={name}
+          role="checkbox"
+          label={`${name} section`}
+          icon={Plus}
+          color={colors.text}
+          isSelected={isEnabled}
+          onPress={() =>
+            applyEdit((current) => setSectionEnabled(current, name, !isEnabled))
+          }
+        />
+      ))}
+      <Chip label="Add signer" icon={UserPlus} onPress={onAddSigner} />
+    </ChipRow>
+  );
+}

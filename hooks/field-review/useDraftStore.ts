@@ -1,0 +1,101 @@
+import { useEffect, useEffectEvent, useRef, useState } from "react";
+import type { FieldList } from "@/api/generated/types.gen";
+import { useFields } from "@/hooks/queries/useFields";
+import { useToast } from "@/hooks/useToast";
+import {
+  countBoxes,
+  createDraft,
+  type Draft,
+  MAX_BOX_COUNT,
+} from "@/services/fields/draft";
+import { normalizeDraft } from "@/services/fields/edits";
+import {
+  createHistory,
+  type History,
+  recordChange,
+  undoChange,
+} from "@/services/fields/history";
+import type { SaveState } from "@/services/fields/saveQueue";
+import { useAutosave } from "./useAutosave";
+
+const UNLOADED_HISTORY = createHistory<Draft>({ fields: [], markups: [] });
+const LIMIT_MESSAGE = `A document can have up to ${MAX_BOX_COUNT} fields and markups.`;
+
+export type DraftStore = {
+  draft: Draft;
+  isLoaded: boolean;
+  canUndo: boolean;
+  saveState: SaveState;
+  /** Applies `edit` to the newest draft and saves it. Returns false if it was refused. */
+  applyEdit: (edit: (draft: Draft) => Draft, mergeKey?: string) => boolean;
+  undoEdit: () => void;
+  /** Resolves to whether every edit is saved. */
+  flushEdits: () => Promise<boolean>;
+};
+
+export function useDraftStore(
+  documentId: string,
+  hasDetectionEnded: boolean,
+): DraftStore {
+  const showToast = useToast();
+  const { data: fieldList } = useFields(documentId, {
+    enabled: hasDetectionEnded,
+    staleTime: Number.POSITIVE_INFINITY,
+  });
+  const [history, setHistory] = useState(UNLOADED_HISTORY);
+  // An edit can arrive before the previous one has rendered, or after a request.
+  const newestHistory = useRef(history);
+  const savedJson = useRef<string | null>(null);
+  const { queue, saveState } = useAutosave(documentId, (saved) => {
+    savedJson.current = JSON.stringify(createDraft(saved));
+  });
+
+  function replaceHistory(next: History<Draft>): void {
+    newestHistory.current = next;
+    setHistory(next);
+  }
+
+  // Detection and the Parties screen also change the fields.
+  const adoptExternalChange = useEffectEvent((cached: FieldList) => {
+    const saved = createDraft(cached);
+    const json = JSON.stringify(saved);
+    if (json === savedJson.current || queue.hasUnsavedValue()) return;
+    savedJson.current = json;
+    const draft = normalizeDraft(saved);
+    replaceHistory(createHistory(draft));
+    if (JSON.stringify(draft) !== json) queue.enqueue(draft);
+  });
+
+  useEffect(() => {
+    if (hasDetectionEnded && fieldList) adoptExternalChange(fieldList);
+  }, [hasDetectionEnded, fieldList]);
+
+  function applyEdit(
+    edit: (draft: Draft) => Draft,
+    mergeKey?: string,
+  ): boolean {
+    const draft = normalizeDraft(edit(newestHistory.current.present));
+    if (countBoxes(draft) > MAX_BOX_COUNT) {
+      showToast({ tone: "error", message: LIMIT_MESSAGE });
+      return false;
+    }
+    replaceHistory(recordChange(newestHistory.current, draft, mergeKey));
+    queue.enqueue(draft);
+    return true;
+  }
+
+  function undoEdit(): void {
+    replaceHistory(undoChange(newestHistory.current));
+    queue.enqueue(newestHistory.current.present);
+  }
+
+  return {
+    draft: history.present,
+    isLoaded: hasDetectionEnded && history !== UNLOADED_HISTORY,
+    canUndo: history.past.length > 0,
+    saveState,
+    applyEdit,
+    undoEdit,
+    flushEdits: () => queue.flush(),
+  };
+}

@@ -1,0 +1,49 @@
+import { useMemo } from "react";
+import type { PageImage } from "@/api/generated/types.gen";
+import {
+  type PageViewerState,
+  usePageViewer,
+} from "@/hooks/page-viewer/usePageViewer";
+import { type Box, listVisibleBoxes } from "@/services/fields/draft";
+import { listSigners, type Signer } from "@/services/fields/signers";
+import { type DraftStore, useDraftStore } from "./useDraftStore";
+import { type Selection, useSelection } from "./useSelection";
+import { useSelectionCamera } from "./useSelectionCamera";
+
+/** The state that the parts of Field review share. */
+export type Editor = DraftStore & {
+  documentId: string;
+  /** The markups and enabled fields, in reading order. */
+  boxes: Box[];
+  signers: Signer[];
+  selection: Selection;
+  viewer: PageViewerState;
+  getPage: (page: number) => PageImage;
+};
+
+export function useEditor(
+  documentId: string,
+  pages: PageImage[],
+  hasDetectionEnded: boolean,
+): Editor {
+  const store = useDraftStore(documentId, hasDetectionEnded);
+  const { draft } = store;
+  // After pages are added, their fields can arrive before the new page list.
+  const boxes = useMemo(
+    () => listVisibleBoxes(draft).filter((box) => box.page <= pages.length),
+    [draft, pages.length],
+  );
+  const signers = useMemo(() => listSigners(draft.fields), [draft]);
+  const selection = useSelection(boxes);
+  const viewer = usePageViewer(pages);
+  useSelectionCamera(viewer, selection);
+
+  function getPage(page: number): PageImage {
+    const image = pages[page - 1];
+    if (!image)
+      throw new RangeError(`page ${page} is outside 1..${pages.length}`);
+    return image;
+  }
+
+  return { ...store, documentId, boxes, signers, selection, viewer, getPage };
+}

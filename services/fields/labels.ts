@@ -1,0 +1,84 @@
+import type { FieldType, MarkupType } from "@/api/generated/types.gen";
+import { colors } from "@/constants/theme";
+import { getRoleColor } from "@/services/roles";
+import { type Box, isField, isUncertain } from "./draft";
+import type { Size } from "./geometry";
+import { getSignerRole } from "./signers";
+import { measureLine } from "./textMetrics";
+
+export const FIELD_TYPE_LABELS: Record<FieldType, string> = {
+  signature: "Signature",
+  initials: "Initials",
+  date: "Date",
+  text: "Text",
+  checkbox: "Checkbox",
+};
+
+export const MARKUP_TYPE_LABELS: Record<MarkupType, string> = {
+  strike: "Strike-through",
+  text: "Your text",
+  check: "Check mark",
+};
+
+export type Caption = { text: string; fontSize: number; hasIcon: boolean };
+
+const MAX_CAPTION_FONT_SIZE = 13;
+const CAPTION_HEIGHT_RATIO = 0.62;
+const SEMIBOLD_WIDTH_RATIO = 1.08;
+const PADDING_EM = 0.3;
+const ICON_WIDTH_EM = 2;
+
+export function getBoxColor(box: Box): string {
+  if (!isField(box)) return colors.ink;
+  const role = getSignerRole(box);
+  return role ? getRoleColor(role) : colors.muted;
+}
+
+/** The accessible name of a box: "Initials for Buyer 1, page 3". */
+export function describeBox(box: Box, signerLabel: string | undefined): string {
+  if (!isField(box)) {
+    const text = box.text ? ` “${box.text}”` : "";
+    return `${MARKUP_TYPE_LABELS[box.type]}${text}, page ${box.page}`;
+  }
+  const signer = signerLabel ? `for ${signerLabel}` : "with no signer";
+  const doubt = isUncertain(box) ? ", needs checking" : "";
+  return `${FIELD_TYPE_LABELS[box.type]} ${signer}, page ${box.page}${doubt}`;
+}
+
+/** Longest first: "Buyer 1 signs", "Buyer 1", "B1". */
+function listCaptions(
+  type: FieldType,
+  signerLabel: string | undefined,
+): string[] {
+  if (!signerLabel) return ["No signer", "?"];
+  const abbreviation =
+    signerLabel.charAt(0) + (signerLabel.match(/\d+$/)?.[0] ?? "");
+  return [
+    `${signerLabel} ${type === "signature" ? "signs" : type}`,
+    type === "date" || type === "text"
+      ? `${abbreviation} ${type}`
+      : signerLabel,
+    abbreviation,
+  ];
+}
+
+/** Chooses the longest caption that fits a field of `size` screen points. */
+export function fitCaption(
+  type: FieldType,
+  signerLabel: string | undefined,
+  size: Size,
+): Caption {
+  const fontSize = Math.min(
+    size.h * CAPTION_HEIGHT_RATIO,
+    MAX_CAPTION_FONT_SIZE,
+  );
+  const getSpareEm = (caption: string): number =>
+    size.w / fontSize -
+    PADDING_EM -
+    measureLine(caption) * SEMIBOLD_WIDTH_RATIO;
+  const text =
+    listCaptions(type, signerLabel).find(
+      (caption) => getSpareEm(caption) >= 0,
+    ) ?? "";
+  return { text, fontSize, hasIcon: getSpareEm(text) >= ICON_WIDTH_EM };
+}
