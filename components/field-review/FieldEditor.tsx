@@ -10,6 +10,7 @@ import { useRouteActions } from "@/hooks/field-review/useRouteActions";
 import { useDetection, useSkipDetection } from "@/hooks/queries/useDetection";
 import BottomBar from "./BottomBar";
 import DetectionStatus from "./DetectionStatus";
+import EditorSheets from "./EditorSheets";
 import BoxCanvas from "./overlay/BoxCanvas";
 import TopBar from "./TopBar";
 import UnsavedEditsGuard from "./UnsavedEditsGuard";
@@ -27,7 +28,7 @@ export default function FieldEditor({
   pages,
   onRenewUrls,
 }: FieldEditorProps): ReactElement {
-  const detection = useDetection(document.id, pages.length);
+  const detection = useDetection(document.id, document.pageCount);
   const skip = useSkipDetection(document.id);
   const editor = useEditor(document.id, pages, detection.data !== undefined);
   const nearbyFields = useAddFieldsNearby(editor);
@@ -79,6 +80,7 @@ export default function FieldEditor({
           />
         }
       />
+      <EditorSheets editor={editor} />
       <UnsavedEditsGuard editor={editor} />
     </Screen>
   );

@@ -1,7 +1,9 @@
+import Ellipsis from "lucide-react-native/icons/ellipsis";
 import ScanSearch from "lucide-react-native/icons/scan-search";
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import AppText from "@/components/common/AppText";
+import IconButton from "@/components/common/IconButton";
 import StatusChip from "@/components/common/StatusChip";
 import PageStrip from "@/components/page-viewer/PageStrip";
 import type { PageSummary } from "@/components/page-viewer/PageStripItem";
@@ -13,7 +15,6 @@ import {
 } from "@/services/fields/draft";
 import { getBoxColor } from "@/services/fields/labels";
 import { formatCount } from "@/services/formatCount";
-import MoreMenu from "./MoreMenu";
 
 const SAVE_LABELS = { saved: "Saved", saving: "Saving…", failed: "Not saved" };
 
@@ -63,7 +64,12 @@ export default function PageStatus({ editor }: PageStatusProps): ReactElement {
             />
           </Pressable>
         )}
-        <MoreMenu editor={editor} />
+        <IconButton
+          icon={Ellipsis}
+          label="More"
+          variant="plain"
+          onPress={() => editor.setOpenSheet("more")}
+        />
       </View>
     </View>
   );

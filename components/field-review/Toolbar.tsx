@@ -1,14 +1,14 @@
 import { useNavigation } from "@react-navigation/native";
 import PenLine from "lucide-react-native/icons/pen-line";
 import Plus from "lucide-react-native/icons/plus";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import Button from "@/components/common/Button";
 import { useAddBox } from "@/hooks/field-review/useAddBox";
 import type { Editor } from "@/hooks/field-review/useEditor";
 import { useSavedAction } from "@/hooks/field-review/useSavedAction";
 import type { RootNavigation } from "@/navigation/routes";
-import MarkupSheet from "./MarkupSheet";
+
 import ToolButton from "./ToolButton";
 
 const TOOL_CLASS = "grow rounded-2xl bg-accentTint";
@@ -24,8 +24,8 @@ export default function Toolbar({
   isBusy,
 }: ToolbarProps): ReactElement {
   const navigation = useNavigation<RootNavigation>();
-  const [isMarkupSheetVisible, setIsMarkupSheetVisible] = useState(false);
-  const { addField, addMarkup } = useAddBox(editor);
+
+  const { addField } = useAddBox(editor);
   const addParties = useSavedAction(editor, () =>
     navigation.navigate("Parties", { documentId: editor.documentId }),
   );
@@ -44,18 +44,13 @@ export default function Toolbar({
         label="Mark up"
         color="accent"
         className={TOOL_CLASS}
-        onPress={() => setIsMarkupSheetVisible(true)}
+        onPress={() => editor.setOpenSheet("markup")}
       />
       <Button
         label="Add parties"
         className="w-[46%] shrink"
         isLoading={addParties.isWaiting || isBusy}
         onPress={addParties.runAction}
-      />
-      <MarkupSheet
-        isVisible={isMarkupSheetVisible}
-        onClose={() => setIsMarkupSheetVisible(false)}
-        onSelect={addMarkup}
       />
     </View>
   );

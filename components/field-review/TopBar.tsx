@@ -6,7 +6,6 @@ import { View } from "react-native";
 import Banner from "@/components/common/Banner";
 import Skeleton from "@/components/common/Skeleton";
 import type { Editor } from "@/hooks/field-review/useEditor";
-import AddSignerSheet from "./AddSignerSheet";
 import ChipRow from "./ChipRow";
 import SaveNotice from "./SaveNotice";
 import WhoSigns from "./WhoSigns";
@@ -25,7 +24,6 @@ export default function TopBar({
   isDetectionSkipped,
 }: TopBarProps): ReactElement {
   const [isNoticeDismissed, setIsNoticeDismissed] = useState(false);
-  const [isAddingSigner, setIsAddingSigner] = useState(false);
   const { box, intent, multipleBoxes } = editor.selection;
 
   if (!editor.isLoaded) {
@@ -56,7 +54,7 @@ export default function TopBar({
 
   return (
     <View className="gap-1 px-4 pb-1">
-      <WhoSigns editor={editor} onAddSigner={() => setIsAddingSigner(true)} />
+      <WhoSigns editor={editor} />
       <SaveNotice editor={editor} />
       {editor.draft.fields.length === 0 &&
         (isDetectionSkipped || editor.canUndo ? (
@@ -75,11 +73,6 @@ export default function TopBar({
           action={{ label: "OK", onPress: () => setIsNoticeDismissed(true) }}
         />
       )}
-      <AddSignerSheet
-        editor={editor}
-        isVisible={isAddingSigner}
-        onClose={() => setIsAddingSigner(false)}
-      />
     </View>
   );
 }

@@ -1,11 +1,8 @@
-import {
-  type NavigationAction,
-  useNavigation,
-  usePreventRemove,
-} from "@react-navigation/native";
-import { type ReactElement, useRef, useState } from "react";
+import { useNavigation, usePreventRemove } from "@react-navigation/native";
+import type { ReactElement } from "react";
 import ConfirmSheet from "@/components/common/ConfirmSheet";
 import type { Editor } from "@/hooks/field-review/useEditor";
+import { useConfirmation } from "@/hooks/useConfirmation";
 
 export type UnsavedEditsGuardProps = { editor: Editor };
 
@@ -14,38 +11,28 @@ export default function UnsavedEditsGuard({
   editor: { saveState, flushEdits },
 }: UnsavedEditsGuardProps): ReactElement {
   const navigation = useNavigation();
-  const [isAsking, setIsAsking] = useState(false);
-  const pendingAction = useRef<NavigationAction | null>(null);
-
-  // Back can be pressed again during a slow save, but must go back only once.
-  function dispatchPendingAction(): void {
-    const action = pendingAction.current;
-    pendingAction.current = null;
-    if (action) navigation.dispatch(action);
-  }
+  const { requestConfirmation, sheetProps } = useConfirmation();
 
   usePreventRemove(saveState.status !== "saved", async ({ data }) => {
-    pendingAction.current = data.action;
-    if (await flushEdits()) dispatchPendingAction();
-    else setIsAsking(true);
-  });
+    const leaveScreen = (): void => navigation.dispatch(data.action);
+    // Later screens open only after a save, and may reset the stack.
+    if (!navigation.isFocused()) return leaveScreen();
 
-  function handleStay(): void {
-    pendingAction.current = null;
-    setIsAsking(false);
-  }
+    const isSaved = await flushEdits();
+    // Back can be pressed twice during a slow save, but must go back once.
+    if (!navigation.isFocused()) return;
+    if (isSaved) leaveScreen();
+    else requestConfirmation(leaveScreen);
+  });
 
   return (
     <ConfirmSheet
-      isVisible={isAsking && saveState.status !== "saved"}
+      {...sheetProps}
       title="Leave without saving?"
-      message="Your latest changes to the fields aren’t saved yet. If you leave now, they’re lost."
+      message="Your latest changes aren’t saved yet. If you leave now, they’re lost."
       confirmLabel="Discard changes"
       cancelLabel="Stay"
       isDestructive
-      onConfirm={() => setIsAsking(false)}
-      onClose={handleStay}
-      onClosed={dispatchPendingAction}
     />
   );
 }

@@ -12,11 +12,10 @@ import {
 import { getRoleColor } from "@/services/roles";
 import ChipRow from "./ChipRow";
 
-export type WhoSignsProps = { editor: Editor; onAddSigner: () => void };
+export type WhoSignsProps = { editor: Editor };
 
 export default function WhoSigns({
-  editor: { draft, signers, applyEdit },
-  onAddSigner,
+  editor: { draft, signers, applyEdit, setOpenSheet },
 }: WhoSignsProps): ReactElement {
   return (
     <ChipRow label="Who signs?">
@@ -48,7 +47,11 @@ export default function WhoSigns({
           }
         />
       ))}
-      <Chip label="Add signer" icon={UserPlus} onPress={onAddSigner} />
+      <Chip
+        label="Add signer"
+        icon={UserPlus}
+        onPress={() => setOpenSheet("signer")}
+      />
     </ChipRow>
   );
 }

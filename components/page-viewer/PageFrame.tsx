@@ -9,6 +9,7 @@ import { colors, shadows } from "@/constants/theme";
 import { type Camera, convertToScreen } from "@/services/page-viewer/camera";
 
 export type PageFrameProps = {
+  page: number;
   frame: Rect;
   camera: DerivedValue<Camera>;
   children: ReactNode;
@@ -16,6 +17,7 @@ export type PageFrameProps = {
 
 /** One transform moves a page's image and its overlay, so they cannot drift apart. */
 export default function PageFrame({
+  page,
   frame,
   camera,
   children,
@@ -33,6 +35,7 @@ export default function PageFrame({
 
   return (
     <Animated.View
+      testID={`page-${page}`}
       style={[styles.page, { width: frame.w, height: frame.h }, cameraStyle]}
     >
       {children}

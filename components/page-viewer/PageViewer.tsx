@@ -51,7 +51,12 @@ export default function PageViewer({
           {mountedPages.map((page) => {
             const frame = getPageFrame(viewer.scene.layout, page.page);
             return (
-              <PageFrame key={page.page} frame={frame} camera={viewer.camera}>
+              <PageFrame
+                key={page.page}
+                page={page.page}
+                frame={frame}
+                camera={viewer.camera}
+              >
                 <PageImageView
                   image={page}
                   size={frame}

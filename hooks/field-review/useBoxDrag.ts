@@ -49,7 +49,7 @@ export function useBoxDrag({
   const frame = box && getPageFrame(scene.layout, box.page);
   const isAspectLocked = box !== undefined && hasLockedAspect(box);
 
-  // biome-ignore lint/correctness/useExhaustiveDependencies: clearing before the dropped box renders would make it jump back
+  // Clearing before the dropped box has rendered would make it jump back.
   useEffect(() => drag.set(null), [box, drag]);
 
   function startDrag(origin: Point): boolean {

@@ -33,10 +33,18 @@ export type DraftStore = {
   flushEdits: () => Promise<boolean>;
 };
 
-export function useDraftStore(
-  documentId: string,
-  hasDetectionEnded: boolean,
-): DraftStore {
+type DraftStoreOptions = {
+  documentId: string;
+  hasDetectionEnded: boolean;
+  /** Loading can save, and a save between two uploads would cancel a detection. */
+  isAddingPages: boolean;
+};
+
+export function useDraftStore({
+  documentId,
+  hasDetectionEnded,
+  isAddingPages,
+}: DraftStoreOptions): DraftStore {
   const showToast = useToast();
   const { data: fieldList } = useFields(documentId, {
     enabled: hasDetectionEnded,
@@ -66,9 +74,10 @@ export function useDraftStore(
     if (JSON.stringify(draft) !== json) queue.enqueue(draft);
   });
 
+  const canAdopt = hasDetectionEnded && !isAddingPages;
   useEffect(() => {
-    if (hasDetectionEnded && fieldList) adoptExternalChange(fieldList);
-  }, [hasDetectionEnded, fieldList]);
+    if (canAdopt && fieldList) adoptExternalChange(fieldList);
+  }, [canAdopt, fieldList]);
 
   function applyEdit(
     edit: (draft: Draft) => Draft,

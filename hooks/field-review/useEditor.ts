@@ -1,4 +1,4 @@
-import { useMemo } from "react";
+import { useMemo, useState } from "react";
 import type { PageImage } from "@/api/generated/types.gen";
 import {
   type PageViewerState,
@@ -10,6 +10,8 @@ import { type DraftStore, useDraftStore } from "./useDraftStore";
 import { type Selection, useSelection } from "./useSelection";
 import { useSelectionCamera } from "./useSelectionCamera";
 
+type SheetName = "more" | "signer" | "markup" | "pages";
+
 /** The state that the parts of Field review share. */
 export type Editor = DraftStore & {
   documentId: string;
@@ -18,6 +20,8 @@ export type Editor = DraftStore & {
   signers: Signer[];
   selection: Selection;
   viewer: PageViewerState;
+  openSheet: SheetName | null;
+  setOpenSheet: (sheet: SheetName | null) => void;
   getPage: (page: number) => PageImage;
 };
 
@@ -26,7 +30,12 @@ export function useEditor(
   pages: PageImage[],
   hasDetectionEnded: boolean,
 ): Editor {
-  const store = useDraftStore(documentId, hasDetectionEnded);
+  const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
+  const store = useDraftStore({
+    documentId,
+    hasDetectionEnded,
+    isAddingPages: openSheet === "pages",
+  });
   const { draft } = store;
   // After pages are added, their fields can arrive before the new page list.
   const boxes = useMemo(
@@ -45,5 +54,15 @@ export function useEditor(
     return image;
   }
 
-  return { ...store, documentId, boxes, signers, selection, viewer, getPage };
+  return {
+    ...store,
+    documentId,
+    boxes,
+    signers,
+    selection,
+    viewer,
+    openSheet,
+    setOpenSheet,
+    getPage,
+  };
 }

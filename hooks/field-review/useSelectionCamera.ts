@@ -39,7 +39,7 @@ export function useSelectionCamera(
   });
 
   const text = box && "text" in box ? box.text : null;
-  // biome-ignore lint/correctness/useExhaustiveDependencies: these changes move the camera, while dragging the box must not
+  // The position of the box is not a dependency: a drop must not move the camera.
   useEffect(
     () => updateCamera(),
     [box?.id, text, isPositioning, scene.viewport],
