@@ -4,6 +4,7 @@ import type { Document, PageImage } from "@/api/generated/types.gen";
 import IconButton from "@/components/common/IconButton";
 import Screen from "@/components/common/Screen";
 import ScreenHeader from "@/components/common/ScreenHeader";
+import UnsavedChangesGuard from "@/components/common/UnsavedChangesGuard";
 import { useAddFieldsNearby } from "@/hooks/field-review/useAddFieldsNearby";
 import { useEditor } from "@/hooks/field-review/useEditor";
 import { useRouteActions } from "@/hooks/field-review/useRouteActions";
@@ -13,7 +14,6 @@ import DetectionStatus from "./DetectionStatus";
 import EditorSheets from "./EditorSheets";
 import BoxCanvas from "./overlay/BoxCanvas";
 import TopBar from "./TopBar";
-import UnsavedEditsGuard from "./UnsavedEditsGuard";
 
 export const FIELD_REVIEW_TITLE = "Review fields";
 
@@ -81,7 +81,10 @@ export default function FieldEditor({
         }
       />
       <EditorSheets editor={editor} />
-      <UnsavedEditsGuard editor={editor} />
+      <UnsavedChangesGuard
+        hasUnsavedChanges={editor.saveState.status !== "saved"}
+        saveChanges={editor.flushEdits}
+      />
     </Screen>
   );
 }
