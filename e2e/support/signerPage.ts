@@ -36,6 +36,12 @@ export class SignerPage {
     return this.document.getByRole("button", { name });
   }
 
+  getPageImage(pageNumber: number): Locator {
+    return this.document
+      .getByRole("group", { name: `Page ${pageNumber} of` })
+      .locator(".page-image");
+  }
+
   async giveConsent(): Promise<void> {
     await this.consentBox.tap();
     await this.getButton("Review and sign").tap();
