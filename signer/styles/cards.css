@@ -61,6 +61,10 @@
   text-align: center;
 }
 
+.hero .muted {
+  text-wrap: balance;
+}
+
 .hero-badge {
   --icon-size: 40px;
   display: grid;

@@ -209,6 +209,10 @@
     padding-top: 12px;
   }
 
+  .adopt-footer {
+    align-self: end;
+  }
+
   .draw-editor {
     width: min(100%, (var(--viewport-height, 100dvh) - 84px) * 16 / 9);
     margin: 0 auto;

@@ -1,26 +1,16 @@
 import type { Field, PageImage } from "@/api/generated/types.gen";
-import {
-  clamp,
-  getCenter,
-  getDistanceToBounds,
-  getEnclosingBounds,
-} from "../geometry";
+import { getCenter, getDistanceToBounds } from "../geometry";
 import type { SigningForm } from "../signing/signingForm";
 import { createElement } from "../ui/dom";
 import { Camera } from "./camera";
 import { FieldView } from "./fieldView";
+import { frameFields, getReadableWidth } from "./framing";
 import { findTargetsAt } from "./hitTest";
 import { PageLoader } from "./pageLoader";
 import { PageView } from "./pageView";
 import { addZoomGestures } from "./zoomGestures";
 
-/** Shows 10 pt contract text at 13.5 px. */
-const READABLE_PIXELS_PER_POINT = 1.35;
-const MIN_READABLE_WIDTH = 800;
-const MAX_READABLE_WIDTH = 1400;
 const MIN_ZOOM_STEP = 1.6;
-/** The largest share of the viewport that revealed fields may take. */
-const MAX_FIELD_SHARE = { width: 0.9, height: 0.7 };
 /** Fields are revealed below the middle, because their clause is usually above them. */
 const FIELD_POSITION = 0.58;
 /** Below this page width, a tap that touches several hit areas cannot be trusted. */
@@ -132,27 +122,20 @@ export class Viewer {
   /** Zooms until the text is readable, showing those `fields` that share the first one's page. */
   revealFields(fields: Field[]): void {
     this.revealedFields = fields;
-    const pageNumber = fields[0]?.page ?? 1;
-    const corners = this.fieldViews
-      .filter(
-        ({ field }) => field.page === pageNumber && fields.includes(field),
-      )
-      .map(({ box }) => box.getBoundingClientRect())
-      .flatMap((box) => [box, { x: box.right, y: box.bottom }]);
-    const bounds = getEnclosingBounds(corners);
-    const maxScale = Math.min(
-      (this.viewport.clientWidth * MAX_FIELD_SHARE.width) /
-        (bounds.right - bounds.left),
-      (this.viewport.clientHeight * MAX_FIELD_SHARE.height) /
-        (bounds.bottom - bounds.top),
+    const { page, element } = this.getPage(fields[0]?.page ?? 1);
+    const { center, pageWidth } = frameFields(
+      fields.filter((field) => field.page === page.page),
+      page,
+      { width: this.viewport.clientWidth, height: this.viewport.clientHeight },
     );
+    const { left, top, width, height } = element.getBoundingClientRect();
     this.camera.moveTo(
-      this.camera.getPosition(getCenter(bounds)),
+      this.camera.getPosition({
+        x: left + center.x * width,
+        y: top + center.y * height,
+      }),
       this.camera.getClientPoint(0.5, FIELD_POSITION),
-      Math.min(
-        this.getReadableWidth(pageNumber),
-        this.camera.pageWidth * maxScale,
-      ),
+      pageWidth,
     );
   }
 
@@ -171,7 +154,7 @@ export class Viewer {
     this.releaseCamera();
     const anchor = camera.getClientPoint(0.1, 0.5);
     const zoomedWidth = Math.max(
-      this.getReadableWidth(this.getCurrentPageNumber()),
+      getReadableWidth(this.getPage(this.getCurrentPageNumber()).page),
       camera.pageWidth * MIN_ZOOM_STEP,
     );
     camera.moveTo(
@@ -193,15 +176,6 @@ export class Viewer {
         `pageNumber ${pageNumber} is outside 1..${this.pages.length}`,
       );
     return page;
-  }
-
-  private getReadableWidth(pageNumber: number): number {
-    const { width } = this.getPage(pageNumber).page;
-    return clamp(
-      width * READABLE_PIXELS_PER_POINT,
-      MIN_READABLE_WIDTH,
-      MAX_READABLE_WIDTH,
-    );
   }
 
   private addField(field: Field): FieldView {
