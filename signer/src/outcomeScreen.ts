@@ -17,7 +17,7 @@ export function showOutcomeScreen(session: SignerSession): void {
       createHero(describeOutcome(session), session.title),
       createDownloadLink(session),
     ),
-    ...(session.isInPerson ? [] : createDetails(session)),
+    ...(session.isInApp ? [] : createDetails(session)),
   );
   // Polling mostly returns the same status, which must not move the focus.
   if (main.textContent === content.textContent) return;
@@ -82,10 +82,10 @@ function describeOutcome({
 function createDownloadLink({
   state,
   waitingFor,
-  isInPerson,
+  isInApp,
 }: SignerSession): Child {
   const isSealing = state === "waiting" && waitingFor.length === 0;
-  if (isInPerson || isSealing || state === "declined") return null;
+  if (isInApp || isSealing || state === "declined") return null;
   const [variant, label] =
     state === "completed"
       ? ["primary", "Download sealed PDF"]

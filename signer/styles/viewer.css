@@ -97,6 +97,7 @@
 }
 
 .is-filled .field-box {
+  align-items: flex-end;
   justify-content: flex-start;
   color: var(--ink);
   font-weight: 400;
@@ -109,7 +110,6 @@
 }
 
 .field-date .field-box {
-  align-items: flex-end;
   background: none;
   outline: 0;
 }

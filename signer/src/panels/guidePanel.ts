@@ -213,6 +213,14 @@ export class GuidePanel {
 
   private setSubmitting(isSubmitting: boolean): void {
     this.isSubmitting = isSubmitting;
+    // An edit during a slow request would be displayed but not signed.
+    for (const element of [
+      this.controlSlot,
+      this.mainButton,
+      this.guide.viewer.element,
+    ]) {
+      element.inert = isSubmitting;
+    }
     this.updateButtons();
   }
 }

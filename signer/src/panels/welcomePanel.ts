@@ -24,7 +24,7 @@ export function createWelcomePanel(
   stepCount: number,
   onStart: () => void,
 ): WelcomePanel {
-  const { sender, isInPerson } = store.session;
+  const { sender, isInApp } = store.session;
   const error = createErrorMessage();
   const consent = createOption(
     { className: "option" },
@@ -60,7 +60,7 @@ export function createWelcomePanel(
     createElement(
       "div",
       { class: "welcome-links" },
-      !isInPerson &&
+      !isInApp &&
         createElement(
           "a",
           { class: "button button-text", href: downloadUrl, download: "" },

@@ -11,7 +11,7 @@ export function openMenuSheet(
   store: SessionStore,
   onReadFromStart: () => void,
 ): void {
-  const { sender, isInPerson } = store.session;
+  const { sender, isInApp } = store.session;
 
   function createItem(
     icon: IconName,
@@ -37,7 +37,7 @@ export function openMenuSheet(
       "div",
       {},
       createItem("book-open", "Read from the start", onReadFromStart),
-      !isInPerson &&
+      !isInApp &&
         createElement(
           "a",
           { class: "menu-item", href: downloadUrl, download: "" },

@@ -46,10 +46,10 @@ export function clearProgress(session: SignerSession): void {
  * null on the agent's device, and if storage is blocked or full: signing then works from memory.
  */
 function accessStorage<Result>(
-  { signer, disclosureVersion, isInPerson }: SignerSession,
+  { signer, disclosureVersion, isInApp }: SignerSession,
   operation: (storage: Storage, key: string) => Result,
 ): Result | null {
-  if (isInPerson) return null;
+  if (isInApp) return null;
   try {
     return operation(
       localStorage,

@@ -4,7 +4,7 @@ import type { SigningForm } from "../signing/signingForm";
 import { createIcon } from "../ui/components";
 import { type Child, createElement, setChildren } from "../ui/dom";
 
-const MAX_FONT_SIZE_PT = 11;
+const MAX_FONT_SIZE_PT = 10.5;
 const AVERAGE_GLYPH_WIDTH_EM = 0.58;
 const LINE_HEIGHT_EM = 1.2;
 /** The share of a box that wrapped text covers, given its ragged line ends. */
