@@ -60,7 +60,7 @@ export class DocumentScreen {
     main.style.setProperty("--party-tint", color + TINT_ALPHA);
     const panel = form.hasConsented ? this.guidePanel : this.welcomePanel;
     setChildren(main, panel.element, viewer.element);
-    viewer.element.append(createOfflineBanner());
+    viewer.element.append(createOfflineBanner(store));
     trackVisualViewport();
     this.render();
 
@@ -74,7 +74,7 @@ export class DocumentScreen {
       this.render();
     });
     store.subscribe(({ state, pages }) => {
-      if (state !== "signing") return;
+      if (state !== "signing" || store.isOffline) return;
       viewer.updatePages(pages);
       this.render();
     });
@@ -119,22 +119,19 @@ export class DocumentScreen {
   }
 }
 
-function createOfflineBanner(): HTMLElement {
-  const element = createElement("div", {
+function createOfflineBanner(store: SessionStore): HTMLElement {
+  const banner = createBanner(
+    "warning",
+    "wifi-off",
+    "You’re offline. Reconnect to finish.",
+  );
+  const liveRegion = createElement("div", {
     class: "offline-banner",
     "aria-live": "polite",
   });
-  const update = (): void =>
-    setChildren(
-      element,
-      !navigator.onLine &&
-        createBanner(
-          "warning",
-          "wifi-off",
-          "You’re offline. Reconnect to finish.",
-        ),
-    );
-  addEventListener("online", update);
-  addEventListener("offline", update);
-  return element;
+  store.subscribe(() => {
+    if (!store.isOffline) banner.remove();
+    else if (!banner.isConnected) liveRegion.append(banner);
+  });
+  return liveRegion;
 }

@@ -15,6 +15,8 @@ type Listener = (session: SignerSession) => void;
 export class SessionStore {
   /** The session in the HTML has a `dateText` that ignores the signer's time zone. */
   isLocalized = false;
+  /** Whether the last request got no response. `navigator.onLine` stays true on a weak signal. */
+  isOffline = false;
   private readonly listeners: Listener[] = [];
   private timer: number | undefined;
 
@@ -30,6 +32,7 @@ export class SessionStore {
   startPolling(): void {
     const refresh = (): void => void this.refresh();
     addEventListener("online", refresh);
+    addEventListener("offline", refresh);
     document.addEventListener("visibilitychange", refresh);
     refresh();
   }
@@ -39,9 +42,7 @@ export class SessionStore {
     try {
       this.setSession(await request);
     } catch (error) {
-      const isLinkInvalid =
-        error instanceof RefusalError && error.isLinkInvalid;
-      if (isLinkInvalid && !this.isFinal()) this.onLinkInvalid();
+      this.handleFailure(error);
       throw error;
     }
   }
@@ -51,8 +52,22 @@ export class SessionStore {
     if (session.state === "signing" && this.session.state !== "signing") return;
     this.session = session;
     this.isLocalized = true;
-    for (const listener of this.listeners) listener(session);
+    this.isOffline = false;
+    this.notifyListeners();
     this.scheduleRefresh(getRefreshInterval(session));
+  }
+
+  private handleFailure(error: unknown): void {
+    if (this.isFinal()) return;
+    const isRefusal = error instanceof RefusalError;
+    if (isRefusal && error.isLinkInvalid) this.onLinkInvalid();
+    this.isOffline = !isRefusal;
+    this.notifyListeners();
+    this.scheduleRefresh(RETRY_INTERVAL_MS);
+  }
+
+  private notifyListeners(): void {
+    for (const listener of this.listeners) listener(this.session);
   }
 
   private isFinal(): boolean {
@@ -62,11 +77,8 @@ export class SessionStore {
 
   private async refresh(): Promise<void> {
     if (document.hidden || this.isFinal()) return;
-    try {
-      await this.update(reportView());
-    } catch {
-      this.scheduleRefresh(RETRY_INTERVAL_MS);
-    }
+    // `update` has already scheduled the retry.
+    await this.update(reportView()).catch(() => undefined);
   }
 
   private scheduleRefresh(delayMs: number): void {

@@ -55,6 +55,10 @@ export class DrawEditor implements InkEditor {
     );
     // On `beginStroke`, removing an error message would move the pad under the finger.
     this.pad.addEventListener("endStroke", onInput);
+    // Chromium otherwise takes a fast stroke for a fling, and drops the tap that follows it.
+    this.canvas.addEventListener("touchstart", (event) =>
+      event.preventDefault(),
+    );
     new ResizeObserver(() => this.resizeCanvas()).observe(this.canvas);
   }
 
