@@ -1,6 +1,10 @@
 //! A PDF opened for rendering and extraction.
 
+use std::sync::Arc;
+
 use hayro::hayro_interpret::InterpreterSettings;
+use hayro::hayro_interpret::font::{FontData, FontQuery};
+use hayro::hayro_interpret::hayro_cmap::CidFamily;
 use hayro::hayro_interpret::util::TransformExt;
 use hayro::hayro_syntax::Pdf;
 use hayro::hayro_syntax::page::Page;
@@ -10,6 +14,7 @@ use hayro::vello_cpu::{Pixmap, RasterizerSettings, RenderContext, Resources, Tar
 use hayro::{RenderCache, RenderSettings};
 use image::GrayImage;
 
+use crate::text::find_font;
 use crate::{PageSize, PdfError};
 
 /// Bounds the memory that a render of a very tall or very wide page needs.
@@ -86,6 +91,35 @@ impl ParsedPdf {
     }
 }
 
+/// hayro substitutes only Latin fonts, so Chinese, Japanese or Korean text in a font that is not
+/// embedded would be missing from the image.
+fn create_interpreter_settings() -> InterpreterSettings {
+    let defaults = InterpreterSettings::default();
+    let resolve_standard_font = defaults.font_resolver.clone();
+    InterpreterSettings {
+        font_resolver: Arc::new(move |query| {
+            resolve_cjk_font(query).or_else(|| resolve_standard_font(query))
+        }),
+        ..defaults
+    }
+}
+
+fn resolve_cjk_font(query: &FontQuery) -> Option<(FontData, u32)> {
+    let FontQuery::Fallback(fallback) = query else {
+        return None;
+    };
+    match fallback.character_collection.as_ref()?.family {
+        CidFamily::AdobeGB1
+        | CidFamily::AdobeCNS1
+        | CidFamily::AdobeJapan1
+        | CidFamily::AdobeKorea1 => {
+            let font = find_font('一')?;
+            Some((font.data.into_raw_parts().0, font.index))
+        }
+        _ => None,
+    }
+}
+
 /// Paints `page` so that it fills `context`.
 fn paint_page<'a>(page: &'a Page<'a>, context: &mut RenderContext) {
     let (width, height) = page.render_dimensions();
@@ -96,7 +130,7 @@ fn paint_page<'a>(page: &'a Page<'a>, context: &mut RenderContext) {
     hayro::render_into(
         page,
         &RenderCache::new(),
-        &InterpreterSettings::default(),
+        &create_interpreter_settings(),
         &RenderSettings {
             force_image_interpolation: true,
             ..RenderSettings::default()

@@ -36,7 +36,7 @@ fn serve_request() -> anyhow::Result<Vec<u8>> {
     let mut request_line = String::new();
     io::stdin().read_line(&mut request_line)?;
     let request: Request = serde_json::from_str(&request_line)?;
-    std::thread::spawn(exit_with_server);
+    std::thread::spawn(move || exit_with_server(&request.temporary_directory));
     rayon::ThreadPoolBuilder::new()
         .num_threads(count_cores().min(MAX_THREAD_COUNT))
         .build_global()?;
@@ -45,8 +45,9 @@ fn serve_request() -> anyhow::Result<Vec<u8>> {
 }
 
 /// Standard input closes when the server exits, even if it was killed.
-fn exit_with_server() {
+fn exit_with_server(temporary_directory: &Path) {
     io::copy(&mut io::stdin(), &mut io::sink()).ok();
+    fs::remove_dir_all(temporary_directory).ok();
     // The server made this process the leader of a group that holds only its own children.
     kill_process_group(getpid(), Signal::KILL).ok();
 }

@@ -127,8 +127,10 @@ impl PdfWorker {
             .acquire()
             .await
             .map_err(PdfWorkerError::from_failure)?;
+        let temporary_directory = tempfile::tempdir().map_err(PdfWorkerError::from_failure)?;
         let request = Request {
             limits: self.limits,
+            temporary_directory: temporary_directory.path().to_owned(),
             operation,
         };
         tokio::time::timeout(

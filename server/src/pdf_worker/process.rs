@@ -39,9 +39,7 @@ pub(super) async fn run_request(
 async fn run_process(executable: &Path, request: &Request) -> io::Result<(ExitStatus, Vec<u8>)> {
     let mut request_line = serde_json::to_vec(request)?;
     request_line.push(b'\n');
-    // Owned here, so that the page crops of a killed OCR run are removed too.
-    let temporary_directory = tempfile::tempdir()?;
-    let mut group = ProcessGroup::spawn(executable, temporary_directory.path())?;
+    let mut group = ProcessGroup::spawn(executable, &request.temporary_directory)?;
     let (Some(mut stdin), Some(mut stdout)) =
         (group.leader.stdin.take(), group.leader.stdout.take())
     else {

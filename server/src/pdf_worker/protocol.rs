@@ -69,6 +69,8 @@ pub struct NormalizeRequest {
 #[derive(Serialize, Deserialize)]
 pub(super) struct Request {
     pub limits: WorkerLimits,
+    /// Holds the page crops of an OCR run. Whichever side outlives the other removes it.
+    pub temporary_directory: PathBuf,
     pub operation: Operation,
 }
 

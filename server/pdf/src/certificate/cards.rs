@@ -49,7 +49,9 @@ pub(super) fn add_column(
 ) {
     let mut bottom = 0.0;
     for &(text, style) in paragraphs.iter().filter(|(text, _)| !text.is_empty()) {
-        bottom = row.draw_text(wrap_paragraph(text, style, width), (left, bottom));
+        let block = wrap_paragraph(text, style, width);
+        let indent = style.alignment.compute_offset(width - block.size.width);
+        bottom = row.draw_text(block, (left + indent, bottom));
     }
     row.size.height = row.size.height.max(bottom);
 }

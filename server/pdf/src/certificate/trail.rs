@@ -9,18 +9,22 @@ use super::theme::{
 };
 use super::{Certificate, CertificateEvent, format_time};
 use crate::drawing::{Color, Drawing};
-use crate::text::Alignment;
+use crate::text::{Alignment, TextStyle};
 
 const DOT_RADIUS: f64 = 2.25;
 const CONNECTOR_WIDTH: f64 = 1.0;
 const TIME_LEFT: f64 = 13.0;
 const DESCRIPTION_LEFT: f64 = 142.0;
-const IP_ADDRESS_WIDTH: f64 = 136.0;
+const IP_ADDRESS_WIDTH: f64 = 128.0;
 const HASH_TILE_PADDING: f64 = 8.0;
 
 pub(super) fn create_trail_card(certificate: &Certificate) -> Card {
     let (outcome_color, _) = get_outcome_colors(certificate.outcome);
-    let mut rows = Vec::new();
+    let mut rows = vec![create_table_row([
+        ("Time", LABEL),
+        ("Event", LABEL),
+        ("IP address", LABEL),
+    ])];
     for (index, event) in certificate.events.iter().enumerate() {
         let is_last = index + 1 == certificate.events.len();
         let mut row = create_event_row(event);
@@ -39,31 +43,32 @@ pub(super) fn create_trail_card(certificate: &Certificate) -> Card {
 }
 
 fn create_event_row(event: &CertificateEvent) -> Drawing {
-    let ip_address_left = ROW_WIDTH - IP_ADDRESS_WIDTH;
-    let description_width = ip_address_left - COLUMN_GAP - DESCRIPTION_LEFT;
     let origin = match event.ip.as_str() {
-        "" => "Curbsign server".to_owned(),
-        address => format!("IP {address}"),
+        "" => "Curbsign server",
+        address => address,
     };
+    create_table_row([
+        (&format_time(event.at), SECONDARY),
+        (&event.description, BODY),
+        (origin, SECONDARY),
+    ])
+}
+
+fn create_table_row(
+    [time, description, (origin, origin_style)]: [(&str, TextStyle); 3],
+) -> Drawing {
+    let origin = (origin, origin_style.with_alignment(Alignment::Right));
+    let origin_left = ROW_WIDTH - IP_ADDRESS_WIDTH;
+    let description_width = origin_left - COLUMN_GAP - DESCRIPTION_LEFT;
     let mut row = create_row();
-    add_column(
-        &mut row,
-        TIME_LEFT,
-        DESCRIPTION_LEFT - TIME_LEFT,
-        &[(&format_time(event.at), SECONDARY)],
-    );
+    add_column(&mut row, TIME_LEFT, DESCRIPTION_LEFT - TIME_LEFT, &[time]);
     add_column(
         &mut row,
         DESCRIPTION_LEFT,
         description_width,
-        &[(&event.description, BODY)],
+        &[description],
     );
-    add_column(
-        &mut row,
-        ip_address_left,
-        IP_ADDRESS_WIDTH,
-        &[(&origin, SECONDARY.with_alignment(Alignment::Right))],
-    );
+    add_column(&mut row, origin_left, IP_ADDRESS_WIDTH, &[origin]);
     row
 }
 

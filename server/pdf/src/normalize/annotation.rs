@@ -5,7 +5,7 @@ use lopdf::Stream;
 
 use super::Refusal;
 use super::appearance::Appearance;
-use super::boxed_markup::draw_boxed_markup;
+use super::boxed_markup::{draw_boxed_markup, read_contents};
 use super::field::Field;
 use super::field_drawing::draw_field;
 use super::geometric_markup::draw_geometric_markup;
@@ -82,8 +82,9 @@ fn place_markup(
 ) -> Result<Option<(Artwork, Affine)>, Refusal> {
     let rect = annotation.get_rect("Rect");
     let is_free_text = annotation.get_name("Subtype") == Some(b"FreeText");
-    let appearance = Appearance::find(annotation, annotation.get_name("AS"))
-        .filter(|appearance| !is_free_text || appearance.can_show_text());
+    let appearance = Appearance::find(annotation, annotation.get_name("AS")).filter(|appearance| {
+        !is_free_text || appearance.can_show_value(&read_contents(annotation).unwrap_or_default())
+    });
     if let (Some(appearance), Some(rect)) = (appearance, rect) {
         return Ok(Some(place_appearance(&appearance, rect)));
     }

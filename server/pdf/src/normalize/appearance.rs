@@ -7,6 +7,9 @@ use lopdf::{Object, Stream};
 use super::node::{Node, has_area};
 use crate::objects::convert_to_form;
 
+const MAX_FORM_DEPTH: u32 = 3;
+const FONT_FILE_KEYS: [&str; 3] = ["FontFile", "FontFile2", "FontFile3"];
+
 pub(super) struct Appearance<'a> {
     node: Node<'a>,
     stream: &'a Stream,
@@ -57,18 +60,10 @@ impl<'a> Appearance<'a> {
         convert_to_form(self.stream.clone(), self.bounds, resources.into())
     }
 
-    /// Whether the stream draws something that can be a value, in a font that it can use. Form
-    /// fillers leave appearances that are empty, name a missing font or have font size 0.
-    pub(super) fn can_show_text(&self) -> bool {
-        let operations = self.parse_operations();
-        let has_unusable_font = operations
-            .iter()
-            .any(|operation| operation.operator == "Tf" && !self.is_font_usable(operation));
-        // Nested forms, images and curves can all be text.
-        let has_artwork = operations
-            .iter()
-            .any(|operation| matches!(operation.operator.as_str(), "Do" | "BI" | "c"));
-        !has_unusable_font && (has_artwork || !collect_strings(&operations).trim().is_empty())
+    /// Whether the stream draws text in fonts that can show `value`. Form fillers leave
+    /// appearances that are empty, name a missing font, have font size 0 or lack the script.
+    pub(super) fn can_show_value(&self, value: &str) -> bool {
+        value.trim().is_empty() || self.has_legible_content(value, MAX_FORM_DEPTH)
     }
 
     /// Returns the strings that the stream shows, read as ASCII.
@@ -86,14 +81,46 @@ impl<'a> Appearance<'a> {
             .unwrap_or_default()
     }
 
-    fn is_font_usable(&self, set_font: &Operation) -> bool {
-        let [Object::Name(name), size] = set_font.operands.as_slice() else {
+    fn has_legible_content(&self, value: &str, remaining_depth: u32) -> bool {
+        let operations = self.parse_operations();
+        let mut has_content = !collect_strings(&operations).trim().is_empty();
+        for operation in &operations {
+            match (operation.operator.as_str(), operation.operands.as_slice()) {
+                ("Tf", operands) if !self.is_font_usable(operands, value) => return false,
+                ("Do", [Object::Name(name)]) if !has_content && remaining_depth > 0 => {
+                    has_content = self.find_xobject(name).is_some_and(|xobject| {
+                        xobject.node.get_name("Subtype") == Some(b"Image")
+                            || xobject.has_legible_content(value, remaining_depth - 1)
+                    });
+                }
+                _ => {}
+            }
+        }
+        has_content
+    }
+
+    fn find_xobject(&self, name: &[u8]) -> Option<Self> {
+        let xobjects = self.node.get_node("Resources")?.get_node("XObject")?;
+        let object = xobjects.resolve_object(xobjects.dictionary.get(name).ok()?)?;
+        Some(Self {
+            node: xobjects.resolve_node(object)?,
+            stream: object.as_stream().ok()?,
+            bounds: self.bounds,
+        })
+    }
+
+    fn is_font_usable(&self, operands: &[Object], value: &str) -> bool {
+        let [Object::Name(name), size] = operands else {
             return false;
         };
+        let font = self
+            .find_fonts()
+            .and_then(|fonts| fonts.resolve_node(fonts.dictionary.get(name).ok()?));
+        let is_latin_1 = value
+            .chars()
+            .all(|character| u8::try_from(character).is_ok());
         size.as_float_f64().is_ok_and(|size| size != 0.0)
-            && self
-                .find_fonts()
-                .is_some_and(|fonts| fonts.dictionary.has(name))
+            && font.is_some_and(|font| is_latin_1 || is_embedded(font))
     }
 
     fn find_fonts(&self) -> Option<Node<'a>> {
@@ -107,6 +134,20 @@ impl<'a> Appearance<'a> {
     fn find_default_resources(&self) -> Option<Node<'a>> {
         self.node.get_acro_form()?.get_node("DR")
     }
+}
+
+fn is_embedded(font: Node<'_>) -> bool {
+    let descendant = font.get_items("DescendantFonts").first();
+    let base_font = descendant
+        .and_then(|item| font.resolve_node(item))
+        .unwrap_or(font);
+    base_font
+        .get_node("FontDescriptor")
+        .is_some_and(|descriptor| {
+            FONT_FILE_KEYS
+                .iter()
+                .any(|key| descriptor.get(key).is_some())
+        })
 }
 
 fn collect_strings(operations: &[Operation]) -> String {

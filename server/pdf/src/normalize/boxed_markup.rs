@@ -1,12 +1,13 @@
 //! Draws free text, notes and stamps that have no appearance stream.
 
-use hayro::kurbo::{Line, Point, Rect, Stroke};
+use hayro::kurbo::{Affine, Insets, Line, Point, Rect, Stroke};
 
 use super::Refusal;
 use super::field_drawing::{draw_centered_text, draw_paragraphs};
+use super::geometric_markup::{convert_to_points, map_user_space};
 use super::node::Node;
 use super::style::{read_border, read_paint, read_rich_text, read_text_style};
-use crate::drawing::{Color, Drawing, create_polygon, map_unit_square};
+use crate::drawing::{Color, Drawing, create_polygon, create_polyline, map_unit_square};
 use crate::text::TextStyle;
 
 const DEFAULT_NOTE_COLOR: Color = Color::from_hex(0xffd84d);
@@ -26,10 +27,7 @@ pub(super) fn draw_boxed_markup(
     drawing: &mut Drawing,
     annotation: Node<'_>,
 ) -> Result<(), Refusal> {
-    let contents = annotation
-        .get_text("Contents")
-        .filter(|text| !text.trim().is_empty())
-        .or_else(|| read_rich_text(annotation, "RC"));
+    let contents = read_contents(annotation);
     match annotation.get_name("Subtype").unwrap_or_default() {
         b"FreeText" => draw_free_text(drawing, annotation, &contents.unwrap_or_default()),
         b"Text" | b"FileAttachment" | b"Sound" => draw_note_icon(drawing, annotation),
@@ -53,7 +51,31 @@ pub(super) fn draw_boxed_markup(
     Ok(())
 }
 
+pub(super) fn read_contents(annotation: Node<'_>) -> Option<String> {
+    let plain_text = annotation
+        .get_text("Contents")
+        .filter(|text| !text.trim().is_empty());
+    plain_text.or_else(|| read_rich_text(annotation, "RC"))
+}
+
+/// The rectangle of a callout also spans its line, so `/RD` says which part is the text box.
 fn draw_free_text(drawing: &mut Drawing, annotation: Node<'_>, text: &str) {
+    let margins = annotation
+        .get_numbers("RD")
+        .and_then(|numbers| numbers.try_into().ok());
+    let [left, bottom, right, top]: [f64; 4] = margins.unwrap_or_default();
+    let bounds = drawing.size.to_rect() - Insets::new(left, top, right, bottom);
+    let mut text_box = Drawing::new(bounds.size());
+    draw_text_box(&mut text_box, annotation, text);
+    drawing.append_drawing(text_box, Affine::translate((left, top)));
+    if let (Some(rect), Some(_)) = (annotation.get_rect("Rect"), annotation.get("CL")) {
+        let callout = create_polyline(convert_to_points(annotation.get_numbers("CL")));
+        let color = read_text_style(annotation).color;
+        drawing.stroke_shape(map_user_space(rect) * callout, Stroke::default(), color);
+    }
+}
+
+fn draw_text_box(drawing: &mut Drawing, annotation: Node<'_>, text: &str) {
     let style = read_text_style(annotation);
     let bounds = drawing.size.to_rect();
     // Some writers put the text colour in /C, which as a background would hide the text.

@@ -1,5 +1,6 @@
 //! Interprets every new page once, so that nobody signs a page image that omits sealed content.
 
+use std::collections::HashSet;
 use std::ops::Range;
 use std::panic::{self, AssertUnwindSafe};
 use std::sync::{Arc, Mutex};
@@ -7,10 +8,12 @@ use std::sync::{Arc, Mutex};
 use hayro::hayro_interpret::font::GlyphRun;
 use hayro::hayro_interpret::util::RectExt;
 use hayro::hayro_interpret::{
-    BlendMode, ClipPath, Context, Device, DrawMode, DrawProps, Image, ImageDrawProps,
+    BlendMode, CacheKey, ClipPath, Context, Device, DrawMode, DrawProps, Image, ImageDrawProps,
     InterpreterCache, InterpreterSettings, InterpreterWarning, SoftMask, interpret_page,
 };
 use hayro::hayro_syntax::Pdf;
+use hayro::hayro_syntax::object::Stream;
+use hayro::hayro_syntax::object::stream::ImageDecodeParams;
 use hayro::hayro_syntax::page::Page;
 use hayro::kurbo::{Affine, BezPath};
 use rayon::prelude::*;
@@ -59,15 +62,13 @@ fn interpret_pages(pages: &[Page<'_>]) {
     let cache = InterpreterCache::new();
     let settings = InterpreterSettings {
         warning_sink: Arc::new(|warning| {
-            if matches!(
-                warning,
-                InterpreterWarning::UnsupportedFont | InterpreterWarning::ImageDecodeFailure
-            ) {
+            if matches!(warning, InterpreterWarning::UnsupportedFont) {
                 abort_interpretation();
             }
         }),
         ..InterpreterSettings::default()
     };
+    let mut device = CheckingDevice::default();
     for page in pages {
         let bounds = page.intersected_crop_box().to_kurbo();
         let mut context = Context::new(
@@ -77,8 +78,28 @@ fn interpret_pages(pages: &[Page<'_>]) {
             page.xref(),
             settings.clone(),
         );
-        interpret_page(page, &mut context, &mut CheckingDevice { clip_count: 0 });
+        device.page_clip_count = 0;
+        interpret_page(page, &mut context, &mut device);
     }
+}
+
+/// Runs the image's filters, and skips the colour conversion, which costs far more.
+fn can_decode_image(stream: &Stream<'_>) -> bool {
+    let get_number = |key: &str, inline_key: &str| -> Option<u32> {
+        stream
+            .dict()
+            .get(key)
+            .or_else(|| stream.dict().get(inline_key))
+    };
+    let parameters = ImageDecodeParams {
+        width: get_number("Width", "W").unwrap_or_default(),
+        height: get_number("Height", "H").unwrap_or_default(),
+        target_dimension: Some(IMAGE_SIZE_HINT_PX),
+        ..ImageDecodeParams::default()
+    };
+    let pixel_count = u64::from(parameters.width) * u64::from(parameters.height);
+    let _guard = (pixel_count > LARGE_IMAGE_PIXEL_COUNT).then(|| LARGE_IMAGE_LOCK.lock());
+    stream.decoded_image(&parameters).is_ok()
 }
 
 /// hayro's callbacks cannot return an error, so unwinding is the only way to stop it.
@@ -86,24 +107,27 @@ fn abort_interpretation() -> ! {
     panic::resume_unwind(Box::new(Refusal::Undrawable))
 }
 
-/// Decodes images, which reports failures to the warning sink, and draws nothing.
+/// Draws nothing, and aborts at the first thing that a render could not draw.
+#[derive(Default)]
 struct CheckingDevice {
-    clip_count: u32,
+    page_clip_count: u32,
+    checked_image_keys: HashSet<u128>,
 }
 
 impl<'a> Device<'a> for CheckingDevice {
     fn draw_image(&mut self, image: Image<'a, '_>, _: ImageDrawProps<'a>) {
-        let pixel_count = u64::from(image.width()) * u64::from(image.height());
-        let _guard = (pixel_count > LARGE_IMAGE_PIXEL_COUNT).then(|| LARGE_IMAGE_LOCK.lock());
-        match image {
-            Image::Stencil(stencil) => stencil.with_stencil(|_, _| {}, Some(IMAGE_SIZE_HINT_PX)),
-            Image::Raster(raster) => raster.with_rgba(|_, _| {}, Some(IMAGE_SIZE_HINT_PX)),
+        let stream = match &image {
+            Image::Stencil(stencil) => stencil.stream(),
+            Image::Raster(raster) => raster.stream(),
+        };
+        if self.checked_image_keys.insert(image.cache_key()) && !can_decode_image(stream) {
+            abort_interpretation();
         }
     }
 
     fn push_clip_path(&mut self, _: &ClipPath) {
-        self.clip_count += 1;
-        if self.clip_count > MAX_CLIPS_PER_PAGE {
+        self.page_clip_count += 1;
+        if self.page_clip_count > MAX_CLIPS_PER_PAGE {
             abort_interpretation();
         }
     }

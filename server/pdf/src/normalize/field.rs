@@ -79,8 +79,7 @@ impl<'a> Field<'a> {
             return Some(appearance);
         }
         let may_be_stale = self.needs_appearances() && self.get_value().is_some();
-        let hides_value = !self.read_text().trim().is_empty() && !appearance.can_show_text();
-        (!may_be_stale && !hides_value).then_some(appearance)
+        (!may_be_stale && appearance.can_show_value(&self.read_text())).then_some(appearance)
     }
 
     pub(super) fn is_checked(self) -> bool {

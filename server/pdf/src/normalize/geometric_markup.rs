@@ -1,6 +1,6 @@
 //! Draws highlights, lines and shapes that have no appearance stream.
 
-use hayro::kurbo::{BezPath, Cap, Ellipse, Line, Point, Rect, Shape, Stroke, Vec2};
+use hayro::kurbo::{Affine, BezPath, Cap, Ellipse, Line, Point, Rect, Shape, Stroke, Vec2};
 
 use super::node::Node;
 use super::style::{read_border, read_paint};
@@ -41,9 +41,7 @@ pub(super) fn draw_geometric_markup(annotation: Node<'_>, media_box: Rect) -> Op
         _ => return None,
     }
     let mut drawing = Drawing::new(media_box.size());
-    let from_user_space =
-        flip_vertically(media_box.height()).pre_translate(-media_box.origin().to_vec2());
-    drawing.append_drawing(painter.drawing, from_user_space);
+    drawing.append_drawing(painter.drawing, map_user_space(media_box));
     Some(drawing)
 }
 
@@ -163,7 +161,12 @@ impl ShapePainter<'_> {
     }
 }
 
-fn convert_to_points(coordinates: Option<Vec<f64>>) -> Vec<Point> {
+/// Returns the transform from the page's user space to a drawing that covers `rect`.
+pub(super) fn map_user_space(rect: Rect) -> Affine {
+    flip_vertically(rect.height()).pre_translate(-rect.origin().to_vec2())
+}
+
+pub(super) fn convert_to_points(coordinates: Option<Vec<f64>>) -> Vec<Point> {
     let coordinates = coordinates.unwrap_or_default();
     coordinates
         .as_chunks()

@@ -21,8 +21,9 @@ pub(super) fn load_source(
     check_framing(&bytes)?;
     let document = parse_document(&bytes, false)?;
     match list_intact_pages(&document, max_page_count) {
-        // lopdf skips the objects whose cross-reference offsets are wrong. Scanning finds them.
-        Err(Refusal::Damaged) => {
+        // lopdf skips the objects whose cross-reference offsets are wrong, and scanning finds them.
+        // With several revisions, it could find an older value in place of a destroyed one.
+        Err(Refusal::Damaged) if document.revision_count() <= 1 => {
             drop(document);
             let rebuilt = parse_document(&bytes, true)?;
             let page_ids = list_intact_pages(&rebuilt, max_page_count)?;

@@ -4,6 +4,7 @@
 mod annotation;
 mod appearance;
 mod boxed_markup;
+mod content_stream;
 mod drawability;
 mod field;
 mod field_drawing;

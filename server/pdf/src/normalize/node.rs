@@ -116,6 +116,12 @@ impl<'a> Node<'a> {
         matches!(self.get(key), Some(Object::Boolean(true)))
     }
 
+    pub(super) fn copy_entries(self, keys: &[&str]) -> Dictionary {
+        keys.iter()
+            .filter_map(|&key| Some((key, self.get(key)?.clone())))
+            .collect()
+    }
+
     /// Iterates over this node and then its `/Parent` chain.
     pub(super) fn list_ancestors(self) -> impl Iterator<Item = Self> {
         std::iter::successors(Some(self), |node| node.get_node("Parent")).take(MAX_ANCESTOR_COUNT)

@@ -1,24 +1,21 @@
 //! Reads everything visible on one page of an upload.
 
-use std::io::{self, ErrorKind};
-
-use flate2::read::DeflateDecoder;
 use hayro::kurbo::{Affine, Rect};
-use lopdf::{Dictionary, Document, Object, ObjectId, Stream};
+use lopdf::{Dictionary, Document, ObjectId, Stream};
 
 use super::Refusal;
 use super::annotation::{FlattenedAnnotation, flatten_annotation, list_visible_annotations};
+use super::content_stream::read_content_stream;
 use super::field::Field;
 use super::layers::Layers;
 use super::node::Node;
 use crate::drawing::flip_vertically;
-use crate::objects::{convert_to_form, create_rect_array, create_stream};
+use crate::objects::{convert_to_form, create_rect_array};
 use crate::{PageSize, Widget};
 
 /// What readers assume for a page without a usable `/MediaBox`.
 const LETTER_MEDIA_BOX: Rect = Rect::new(0.0, 0.0, 612.0, 792.0);
 const MIN_PAGE_SIDE: f64 = 1.0;
-const ZLIB_HEADER_LENGTH: usize = 2;
 
 /// The attributes, besides the boxes and the rotation, that affect how a page looks.
 const KEPT_PAGE_KEYS: [&str; 2] = ["Group", "UserUnit"];
@@ -27,7 +24,7 @@ const KEPT_PAGE_KEYS: [&str; 2] = ["Group", "UserUnit"];
 pub(super) struct SourcePage {
     pub frame: PageFrame,
     pub attributes: Dictionary,
-    /// The page's content as a Form XObject, which contains any unbalanced `q` or `Q`.
+    /// The page's content as a Form XObject, so that its graphics state ends with it.
     pub content: Stream,
     pub annotations: Vec<FlattenedAnnotation>,
     pub widgets: Vec<Widget>,
@@ -119,7 +116,7 @@ pub(super) fn read_page(
         .find(|node| node.get_node("Resources").is_some());
     let resources = resources_owner.and_then(|node| node.get_raw("Resources").cloned());
     let resources = resources.unwrap_or_else(|| Dictionary::new().into());
-    let content = join_content_streams(page).ok_or(Refusal::Damaged)?;
+    let content = read_content_stream(page)?;
     let mut annotations = Vec::new();
     let mut widgets = Vec::new();
     for annotation in list_visible_annotations(page, layers) {
@@ -137,56 +134,9 @@ pub(super) fn read_page(
 }
 
 fn copy_attributes(page: Node<'_>, frame: PageFrame) -> Dictionary {
-    let mut attributes = copy_entries(page, &KEPT_PAGE_KEYS);
+    let mut attributes = page.copy_entries(&KEPT_PAGE_KEYS);
     attributes.set("MediaBox", create_rect_array(frame.media_box));
     attributes.set("CropBox", create_rect_array(frame.crop_box));
     attributes.set("Rotate", frame.rotation);
     attributes
-}
-
-fn copy_entries(node: Node<'_>, keys: &[&str]) -> Dictionary {
-    keys.iter()
-        .filter_map(|&key| Some((key, node.get(key)?.clone())))
-        .collect()
-}
-
-/// Returns `None` if a part of the content is missing or corrupt.
-fn join_content_streams(page: Node<'_>) -> Option<Stream> {
-    let parts: Vec<&Object> = match page.get("Contents") {
-        Some(Object::Array(parts)) => parts.iter().collect(),
-        _ => Vec::from_iter(page.get_raw("Contents")),
-    };
-    let mut streams: Vec<Stream> = parts
-        .into_iter()
-        .filter(|part| !part.is_null())
-        .map(|part| copy_content_stream(page, part))
-        .collect::<Option<_>>()?;
-    if streams.len() == 1 {
-        return streams.pop();
-    }
-    let mut content = Vec::new();
-    for stream in streams {
-        content.extend(stream.get_plain_content().ok()?);
-        content.push(b'\n');
-    }
-    create_stream(Dictionary::new(), &content).ok()
-}
-
-/// Keeps only the encoding entries: others, such as `/Matrix`, would take effect in a form.
-fn copy_content_stream<'a>(page: Node<'a>, part: &'a Object) -> Option<Stream> {
-    let content = page.resolve_object(part)?.as_stream().ok()?.content.clone();
-    let encoding = copy_entries(page.resolve_node(part)?, &["Filter", "DecodeParms"]);
-    Some(Stream::new(encoding, content)).filter(|stream| !has_corrupt_deflate_data(stream))
-}
-
-/// PDF libraries return the bytes before a corrupt block as if they were the whole stream. A wrong
-/// checksum or a missing end marker is common in intact files, so neither counts.
-fn has_corrupt_deflate_data(stream: &Stream) -> bool {
-    let is_deflated = stream
-        .filters()
-        .is_ok_and(|filters| filters.starts_with(&[b"FlateDecode"]));
-    let blocks = stream.content.get(ZLIB_HEADER_LENGTH..).unwrap_or_default();
-    is_deflated
-        && io::copy(&mut DeflateDecoder::new(blocks), &mut io::sink())
-            .is_err_and(|error| error.kind() != ErrorKind::UnexpectedEof)
 }

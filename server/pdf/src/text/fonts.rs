@@ -71,6 +71,18 @@ pub(crate) fn get_embeddable_font(font: &FontData) -> Option<krilla::text::Font>
     embeddable.clone()
 }
 
+/// Returns a bundled or installed font that has `character`.
+pub(crate) fn find_font(character: char) -> Option<FontData> {
+    let mut engine = lock_engine();
+    let family_id = engine.select_family(character)?;
+    let family = engine.fonts.collection.family(family_id)?;
+    let font = family.default_font()?;
+    Some(FontData::new(
+        font.load(Some(&mut engine.fonts.source_cache))?,
+        font.index(),
+    ))
+}
+
 fn lock_engine() -> MutexGuard<'static, Engine> {
     ENGINE.lock().unwrap_or_else(PoisonError::into_inner)
 }
@@ -82,7 +94,7 @@ struct Engine {
     active_families: Vec<FamilyId>,
     /// `None` until a character is missing, because scanning the directories is slow.
     system_families: Option<Vec<FamilyId>>,
-    coverage: HashMap<char, bool>,
+    families_by_character: HashMap<char, Option<FamilyId>>,
     /// Keyed by blob id and face index.
     embeddable_fonts: HashMap<(u64, u32), Option<krilla::text::Font>>,
 }
@@ -94,7 +106,7 @@ impl Engine {
             layouts: LayoutContext::new(),
             active_families: Vec::new(),
             system_families: None,
-            coverage: HashMap::new(),
+            families_by_character: HashMap::new(),
             embeddable_fonts: HashMap::new(),
         };
         for data in BUNDLED_FONTS {
@@ -122,11 +134,13 @@ impl Engine {
     }
 
     fn can_draw(&mut self, character: char) -> bool {
-        if character.is_ascii() || is_invisible(character) {
-            return true;
-        }
-        if let Some(&is_covered) = self.coverage.get(&character) {
-            return is_covered;
+        character.is_ascii() || is_invisible(character) || self.select_family(character).is_some()
+    }
+
+    /// Returns the preferred family that has `character`, and makes it available for shaping.
+    fn select_family(&mut self, character: char) -> Option<FamilyId> {
+        if let Some(&family) = self.families_by_character.get(&character) {
+            return family;
         }
         let family = self
             .find_family(self.active_families.clone(), character)
@@ -137,8 +151,8 @@ impl Engine {
         if let Some(family) = family {
             self.activate_family(family);
         }
-        self.coverage.insert(character, family.is_some());
-        family.is_some()
+        self.families_by_character.insert(character, family);
+        family
     }
 
     fn find_family(&mut self, families: Vec<FamilyId>, character: char) -> Option<FamilyId> {

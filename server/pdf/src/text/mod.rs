@@ -8,8 +8,8 @@ use hayro::kurbo::{Point, Size};
 use krilla::text::{GlyphId, KrillaGlyph};
 use parley::{BreakReason, Cluster, FontData, FontWeight, Layout, Run};
 
-pub(crate) use fonts::get_embeddable_font;
 use fonts::{SHAPING_FONT_SIZE, shape_text};
+pub(crate) use fonts::{find_font, get_embeddable_font};
 
 use crate::drawing::Color;
 
@@ -19,8 +19,8 @@ const BASELINE_BELOW_MIDDLE_EM: f64 = 0.364;
 /// Below this size, wrapping a value is easier to read than shrinking it further.
 const MIN_UNWRAPPED_FONT_SIZE: f64 = 7.0;
 
-/// Above this size, a word such as a price is shrunk instead of being split across lines.
-const MAX_WORD_SPLITTING_FONT_SIZE: f64 = 6.5;
+/// A word, such as a price or an address, shrinks to this share of its size before it is split.
+const WORD_SPLITTING_SIZE_RATIO: f64 = 0.6;
 
 const MIN_FONT_SIZE: f64 = 0.01;
 const FONT_SIZE_SEARCH_STEPS: u32 = 10;
@@ -176,7 +176,7 @@ impl ShapedText {
         let max_advance = (bounds.width / font_size) as f32 * SHAPING_FONT_SIZE;
         self.layout.break_all_lines(Some(max_advance.max(0.0)));
         let size = self.measure_lines(font_size);
-        let splits_readable_word = font_size > MAX_WORD_SPLITTING_FONT_SIZE
+        let splits_readable_word = font_size > self.style.font_size * WORD_SPLITTING_SIZE_RATIO
             && self
                 .layout
                 .lines()
