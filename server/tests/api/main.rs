@@ -3,4 +3,5 @@
 mod accounts;
 mod documents;
 mod operations;
+mod pdf_worker;
 mod support;
