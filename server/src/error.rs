@@ -104,6 +104,10 @@ impl ApiError {
         Self::new(StatusCode::CONFLICT, code, message)
     }
 
+    pub fn is_not_found(&self) -> bool {
+        self.status == StatusCode::NOT_FOUND
+    }
+
     pub fn with_problems(mut self, problems: Vec<SendProblem>) -> Self {
         self.body.problems = Some(problems);
         self

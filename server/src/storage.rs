@@ -114,7 +114,8 @@ pub fn create_private_directory(directory: &Path) -> io::Result<()> {
     sync_path(parent)
 }
 
-fn create_parent_directory(absolute_path: &Path) -> io::Result<&Path> {
+/// Creates the parent of `absolute_path` with [`create_private_directory`] and returns it.
+pub fn create_parent_directory(absolute_path: &Path) -> io::Result<&Path> {
     let parent = absolute_path.parent().ok_or(io::ErrorKind::InvalidInput)?;
     create_private_directory(parent)?;
     Ok(parent)

@@ -1,6 +1,7 @@
 //! The signed-in agent's own account.
 
 mod deletion;
+mod export;
 mod password;
 mod profile;
 mod push;
