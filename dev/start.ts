@@ -4,7 +4,6 @@ import { createInterface } from "node:readline";
 import type { Readable } from "node:stream";
 import { parseArgs } from "node:util";
 import { lanNetwork } from "lan-network";
-import testLogin from "./testLogin.json";
 
 const LOOPBACK_ADDRESS = "127.0.0.1";
 const READY_LINE_PREFIX = "Listening on";
@@ -90,7 +89,7 @@ function printInstructions(host: string, serverUrl: string): void {
   Phone       Scan the QR code below with Expo Go, or open exp://${host}:${options.port}
   Preview     http://localhost:${options.port}
   Mailbox     ${serverUrl}/dev/mailbox
-  Test login  ${testLogin.email}, password ${testLogin.password}
+  Test login  dana@harbour.example, password curbsign-demo
 
   Ctrl-C stops the server and Expo.
 `);

@@ -91,6 +91,11 @@ pub async fn move_durably(from: impl AsRef<Path>, to: impl AsRef<Path>) -> io::R
     .await?
 }
 
+/// Returns whether `directory` exists and is not empty.
+pub fn has_entries(directory: &Path) -> bool {
+    directory.read_dir().is_ok_and(|mut entries| entries.next().is_some())
+}
+
 /// Removes `directory` with its contents. A missing directory is not an error.
 pub async fn remove_directory(directory: impl AsRef<Path>) -> io::Result<()> {
     match tokio::fs::remove_dir_all(directory).await {

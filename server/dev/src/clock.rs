@@ -2,7 +2,6 @@ use std::sync::Mutex;
 
 use chrono::{DateTime, TimeDelta, Utc};
 use curbsign::clock::Clock;
-use curbsign::context::AppContext;
 
 /// A clock that runs at an adjustable offset from the system's.
 #[derive(Default)]
@@ -24,9 +23,4 @@ impl Clock for AdjustableClock {
     fn now(&self) -> DateTime<Utc> {
         Utc::now() + *self.offset.lock().unwrap()
     }
-}
-
-/// Makes the job worker notice an adjusted clock. It checks the queue after every commit.
-pub async fn wake_worker(context: &AppContext) -> sqlx::Result<()> {
-    context.database.begin_write().await?.commit().await
 }

@@ -1,21 +1,21 @@
 use std::fs::{self, File};
 use std::io::{self, Write};
 use std::path::Path;
+use std::sync::Mutex;
 
 use serde::Serialize;
 use serde::de::DeserializeOwned;
-use tokio::sync::watch;
 
 /// An append-only list, optionally mirrored to a JSON Lines file.
 pub struct Journal<T> {
-    entries: watch::Sender<Vec<T>>,
+    entries: Mutex<Vec<T>>,
     file: Option<File>,
 }
 
 impl<T> Default for Journal<T> {
     fn default() -> Self {
         Self {
-            entries: watch::Sender::default(),
+            entries: Mutex::default(),
             file: None,
         }
     }
@@ -30,7 +30,7 @@ impl<T: Clone + Serialize + DeserializeOwned> Journal<T> {
             .filter_map(|line| serde_json::from_slice(line).ok())
             .collect();
         Ok(Self {
-            entries: watch::Sender::new(entries),
+            entries: Mutex::new(entries),
             file: Some(file),
         })
     }
@@ -39,28 +39,17 @@ impl<T: Clone + Serialize + DeserializeOwned> Journal<T> {
         if let Some(mut file) = self.file.as_ref() {
             file.write_all(format!("{}\n", serde_json::to_string(&entry)?).as_bytes())?;
         }
-        self.entries.send_modify(|entries| entries.push(entry));
+        self.entries.lock().unwrap().push(entry);
         Ok(())
     }
 
     /// Returns the entries that satisfy `predicate`, oldest first.
     pub(crate) fn list_entries(&self, predicate: impl Fn(&T) -> bool) -> Vec<T> {
-        let entries = self.entries.borrow();
+        let entries = self.entries.lock().unwrap();
         entries
             .iter()
             .filter(|entry| predicate(entry))
             .cloned()
             .collect()
-    }
-
-    /// Returns the newest entry that satisfies `predicate`, waiting until there is one.
-    pub(crate) async fn wait_for_entry(&self, predicate: impl Fn(&T) -> bool) -> T {
-        let mut changes = self.entries.subscribe();
-        loop {
-            if let Some(entry) = self.list_entries(&predicate).pop() {
-                return entry;
-            }
-            changes.changed().await.expect("`self` owns the sender");
-        }
     }
 }

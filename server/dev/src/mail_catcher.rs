@@ -1,19 +1,15 @@
 use std::collections::HashSet;
 use std::sync::Mutex;
-use std::time::Duration;
 
-use anyhow::Context;
 use async_trait::async_trait;
 use chrono::{DateTime, Utc};
 use curbsign::mail::{MailError, Mailer, OutgoingEmail};
 use curbsign::token::generate_id;
 use serde::{Deserialize, Serialize};
-use tokio::time::timeout;
 
 use crate::Journal;
 
 const REFUSED_ADDRESS_SUFFIX: &str = "@refused.test";
-const WAIT_TIMEOUT: Duration = Duration::from_secs(120);
 
 #[derive(Clone, Debug, Serialize, Deserialize)]
 #[serde(rename_all = "camelCase")]
@@ -107,16 +103,6 @@ impl MailCatcher {
     pub fn list_emails_to(&self, address: &str) -> Vec<CaughtEmail> {
         self.emails
             .list_entries(|email| email.to.eq_ignore_ascii_case(address))
-    }
-
-    /// Returns the newest email that satisfies `predicate`, waiting until there is one.
-    pub async fn wait_for_email(
-        &self,
-        predicate: impl Fn(&CaughtEmail) -> bool,
-    ) -> anyhow::Result<CaughtEmail> {
-        timeout(WAIT_TIMEOUT, self.emails.wait_for_entry(predicate))
-            .await
-            .context("no matching email was sent")
     }
 
     /// While `is_down`, every delivery fails with [`MailError::Temporary`].

@@ -13,7 +13,8 @@ use curbsign::content_disposition::create_attachment_header;
 use curbsign::context::AppContext;
 use curbsign::error::{ApiError, ApiResult};
 use curbsign::extract::{ApiJson, ApiPath, ApiQuery};
-use curbsign_dev::{CaughtEmail, RecordedPush};
+use curbsign::jobs::Lane;
+use curbsign_dev::{CaughtEmail, RecordedPush, wait_for_due_jobs};
 use serde::{Deserialize, Serialize};
 use tower_http::services::ServeDir;
 
@@ -164,6 +165,7 @@ struct ClockRequest {
     advance_seconds: u32,
 }
 
+/// Responds once the jobs that became due have run.
 async fn advance_clock(
     State(state): State<DevState>,
     ApiJson(request): ApiJson<ClockRequest>,
@@ -172,6 +174,6 @@ async fn advance_clock(
         .stand_ins
         .clock
         .advance_by(TimeDelta::seconds(request.advance_seconds.into()));
-    curbsign_dev::wake_worker(&state.context).await?;
+    wait_for_due_jobs(&state.context, &Lane::ALL).await?;
     Ok(StatusCode::NO_CONTENT)
 }

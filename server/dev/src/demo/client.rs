@@ -93,3 +93,7 @@ pub fn get_string<'value>(object: &'value Value, key: &str) -> anyhow::Result<&'
         .as_str()
         .with_context(|| format!("the response has no string `{key}`"))
 }
+
+pub fn get_array<'value>(object: &'value Value, key: &str) -> anyhow::Result<&'value Vec<Value>> {
+    object[key].as_array().with_context(|| format!("the response has no array `{key}`"))
+}

@@ -1,5 +1,9 @@
 mod code_sign_in;
+mod deletion;
+mod export;
+mod isolation;
 mod passwords;
+mod push;
 mod profile;
 mod sessions;
 

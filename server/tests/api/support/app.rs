@@ -2,26 +2,23 @@ use std::fs;
 use std::net::{Ipv4Addr, TcpListener};
 use std::path::{Path, PathBuf};
 use std::sync::Arc;
-use std::time::Duration;
 
 use chrono::TimeDelta;
 use curbsign::config::Config;
 use curbsign::context::{AppContext, Services};
 use curbsign::database::Database;
-use curbsign::jobs::{self, Lane, QueuedJob};
+use curbsign::jobs::Lane;
 use curbsign::pdf_worker::PdfWorker;
 use curbsign::{router, server, worker};
-use curbsign_dev::{AdjustableClock, MailCatcher, PushRecorder, wake_worker};
+use curbsign_dev::{AdjustableClock, MailCatcher, PushRecorder, find_due_job, wait_for_due_jobs};
 use serde_json::json;
 use tempfile::TempDir;
 use tokio::task::JoinSet;
-use tokio::time::timeout;
 use tokio_util::sync::CancellationToken;
 
-use super::TestClient;
+use super::{TestClient, wait_with_timeout};
 use super::logs::capture_logs;
 
-const JOB_TIMEOUT: Duration = Duration::from_secs(180);
 
 /// A server with its own data directory, clock and mailbox.
 pub struct TestApp {
@@ -138,35 +135,12 @@ impl TestApp {
     }
 
     pub async fn run_due_jobs_in(&self, lanes: &[Lane]) {
-        wake_worker(&self.context).await.unwrap();
-        let mut commits = self.context.database.subscribe_to_commits();
-        while let Some(job) = self.find_due_job(lanes).await {
-            if self.has_worker {
-                timeout(JOB_TIMEOUT, commits.changed())
-                    .await
-                    .unwrap()
-                    .unwrap();
-            } else {
-                worker::execute_job(&self.context, &job).await;
-            }
+        if self.has_worker {
+            return wait_with_timeout(wait_for_due_jobs(&self.context, lanes)).await.unwrap();
         }
-    }
-
-    async fn find_due_job(&self, lanes: &[Lane]) -> Option<QueuedJob> {
-        // One transaction, so that a job which enqueues another in a different lane is not missed.
-        let mut snapshot = self.context.database.reader().begin().await.unwrap();
-        let mut upcoming_jobs = Vec::new();
-        for &lane in lanes {
-            upcoming_jobs.extend(
-                jobs::list_upcoming_jobs(&mut *snapshot, lane)
-                    .await
-                    .unwrap(),
-            );
+        while let Some(job) = find_due_job(&self.context, lanes).await.unwrap() {
+            worker::execute_job(&self.context, &job).await;
         }
-        upcoming_jobs
-            .into_iter()
-            .filter(|job| job.run_at <= self.context.now())
-            .min_by_key(|job| (job.run_at, job.id))
     }
 
     /// Returns the path of every file in the data directory.

@@ -1,5 +1,4 @@
 use std::sync::LazyLock;
-use std::time::Duration;
 
 use reqwest::header::HeaderMap;
 use reqwest::multipart::{Form, Part};
@@ -7,7 +6,7 @@ use reqwest::{Client, Method, RequestBuilder, redirect};
 use serde_json::Value;
 use url::Url;
 
-const REQUEST_TIMEOUT: Duration = Duration::from_secs(180);
+use super::WAIT_TIMEOUT;
 
 // Connections are not reused, because each test has its own runtime.
 static HTTP_CLIENT: LazyLock<Client> = LazyLock::new(|| {
@@ -15,7 +14,7 @@ static HTTP_CLIENT: LazyLock<Client> = LazyLock::new(|| {
         .no_proxy()
         .pool_max_idle_per_host(0)
         .redirect(redirect::Policy::none())
-        .timeout(REQUEST_TIMEOUT)
+        .timeout(WAIT_TIMEOUT)
         .user_agent("CurbsignTests/1.0")
         .build()
         .unwrap()
