@@ -11,14 +11,15 @@ use tokio::fs;
 
 use crate::database::DATABASE_FILE_NAME;
 use crate::secrets::KEYS_DIRECTORY_NAME;
-use crate::storage::{DOCUMENTS_DIRECTORY_NAME, create_parent_directory, create_private_directory, has_entries, move_durably};
+use crate::storage::{DOCUMENTS_DIRECTORY_NAME, create_parent_directory, create_private_directory, move_durably};
 
 /// Writes a directory that `curbsign serve` can use as its data directory.
 ///
 /// `output_directory` appears atomically. Page images are left out, since they are rendered again.
 pub async fn create_backup(data_directory: &Path, output_directory: &Path) -> anyhow::Result<()> {
     let output_directory = path::absolute(output_directory)?;
-    ensure!(!has_entries(&output_directory), "{} is not empty", output_directory.display());
+    let is_occupied = output_directory.read_dir().is_ok_and(|mut entries| entries.next().is_some());
+    ensure!(!is_occupied, "{} is not empty", output_directory.display());
 
     let staging_root = TempDir::new_in(create_parent_directory(&output_directory)?)?;
     let staging_directory = staging_root.path().join("backup");

@@ -115,6 +115,10 @@ impl Config {
         format!("{origin}{path_and_query}")
     }
 
+    pub fn is_https(&self) -> bool {
+        self.public_url.scheme() == "https"
+    }
+
     pub fn get_client_timeout(&self) -> Duration {
         Duration::from_secs(self.client_timeout_seconds)
     }

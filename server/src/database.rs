@@ -3,12 +3,12 @@
 use std::ops::{Deref, DerefMut};
 use std::path::Path;
 
-use anyhow::{Context, ensure};
+use anyhow::Context;
 use sqlx::sqlite::{SqliteConnectOptions, SqliteJournalMode, SqlitePoolOptions, SqliteSynchronous};
 use sqlx::{Sqlite, SqliteConnection, SqlitePool, Transaction};
 use tokio::sync::watch;
 
-use crate::storage::{DOCUMENTS_DIRECTORY_NAME, has_entries};
+use crate::storage::write_file_durably;
 
 pub const DATABASE_FILE_NAME: &str = "curbsign.db";
 const MAX_READER_COUNT: u32 = 8;
@@ -33,12 +33,10 @@ impl Database {
     /// Opens or creates the database in `data_directory` and applies pending migrations.
     pub async fn open(data_directory: &Path) -> anyhow::Result<Self> {
         let path = data_directory.join(DATABASE_FILE_NAME);
-        // With an empty database, start-up would delete every document as an orphan.
-        ensure!(
-            path.exists() || !has_entries(&data_directory.join(DOCUMENTS_DIRECTORY_NAME)),
-            "{} is missing although the data directory has documents; restore it from a backup",
-            path.display()
-        );
+        if !path.exists() {
+            // SQLite would make the file readable by other users. Its log copies this file's mode.
+            write_file_durably(&path, []).await?;
+        }
         let options = SqliteConnectOptions::new().filename(&path);
         let writer_options = configure_writer(options.clone())
             .create_if_missing(true)

@@ -2,6 +2,7 @@
 
 use std::env;
 use std::io::{self, Write};
+use std::path::{Path, PathBuf};
 use std::process::ExitCode;
 use std::sync::Arc;
 
@@ -11,11 +12,13 @@ use curbsign::clock::SystemClock;
 use curbsign::config::ServeConfig;
 use curbsign::context::{AppContext, Services};
 use curbsign::database::Database;
+use curbsign::documents::limits::MAX_PAGE_COUNT;
 use curbsign::mail::SmtpMailer;
-use curbsign::pdf_worker::{self, PdfWorker};
+use curbsign::pdf_worker::{self, NormalizeRequest, PdfWorker};
 use curbsign::push::{PushGateway, PushRelay};
-use curbsign::{logging, router, server, storage, web};
+use curbsign::{backup, logging, router, server, storage, web};
 use serde::Serialize;
+use tempfile::TempDir;
 use tokio::net::TcpListener;
 use tracing::level_filters::LevelFilter;
 use tracing_subscriber::util::SubscriberInitExt;
@@ -26,6 +29,16 @@ use tracing_subscriber::util::SubscriberInitExt;
 enum Command {
     /// Serve the API and the signer pages
     Serve(Box<ServeConfig>),
+    /// Print the fields detected in a PDF, as JSON
+    Detect { file: PathBuf },
+    /// Copy the database, documents and keys; the server may be running
+    Backup {
+        /// Data directory to copy
+        #[arg(long, env = "CURBSIGN_DATA_DIRECTORY")]
+        data_directory: PathBuf,
+        /// New or empty directory for the copy
+        output_directory: PathBuf,
+    },
     /// Print the OpenAPI document
     Openapi,
     #[command(hide = true)]
@@ -35,6 +48,8 @@ enum Command {
 fn main() -> ExitCode {
     let result = match Command::parse() {
         Command::Serve(serve_config) => serve(*serve_config),
+        Command::Detect { file } => print_detections(file),
+        Command::Backup { data_directory, output_directory } => write_backup(&data_directory, &output_directory),
         Command::Openapi => print_json(&router::create_openapi_document()),
         Command::PdfWorker => return pdf_worker::run_child(),
     };
@@ -55,10 +70,11 @@ async fn serve(serve_config: ServeConfig) -> anyhow::Result<()> {
     let _lock = storage::lock_data_directory(&serve_config.config.data_directory)?;
 
     let services = create_services(&serve_config).await?;
-    let context = AppContext::initialize(serve_config.config, services).await?;
+    let context = server::prepare_context(serve_config.config, services).await?;
     let listener = TcpListener::bind(serve_config.bind_address)
         .await
         .with_context(|| format!("cannot listen on {}", serve_config.bind_address))?;
+    report_missing_capabilities(&context);
     tracing::info!(address = %listener.local_addr()?, "listening");
 
     let router = router::create_router(&context);
@@ -82,6 +98,44 @@ async fn create_services(serve_config: &ServeConfig) -> anyhow::Result<Services>
         push_gateway,
         pdf_worker: PdfWorker::new(env::current_exe()?),
     })
+}
+
+fn report_missing_capabilities(context: &AppContext) {
+    if let Err(error) = curbsign_scan::check_tesseract() {
+        tracing::warn!(%error, "fields will not be detected on photos and scans");
+    }
+    if context.config.seal_key_file.is_none() {
+        tracing::warn!("CURBSIGN_SEAL_KEY_FILE is not set: documents are sealed with a self-signed key");
+    }
+    if context.push_gateway.is_none() {
+        tracing::warn!("CURBSIGN_PUSH_RELAY_URL is not set: push notifications are off");
+    }
+    // The server does not terminate TLS, so https implies a proxy.
+    if context.config.is_https() && context.config.trusted_proxies.is_empty() {
+        tracing::warn!("CURBSIGN_TRUSTED_PROXIES is not set: audit trails record the proxy's address");
+    }
+}
+
+/// Normalizes and detects as an upload does.
+#[tokio::main(flavor = "current_thread")]
+async fn print_detections(file: PathBuf) -> anyhow::Result<()> {
+    let worker = PdfWorker::new(env::current_exe()?);
+    let directory = TempDir::new()?;
+    let normalized_path = directory.path().join("normalized.pdf");
+    let request = NormalizeRequest {
+        base: None,
+        sources: vec![file.clone()],
+        output: normalized_path.clone(),
+        max_page_count: MAX_PAGE_COUNT,
+    };
+    let sources = worker.normalize(request).await.with_context(|| format!("cannot read {}", file.display()))?;
+    let widgets = sources.into_iter().flat_map(|source| source.widgets).collect();
+    print_json(&worker.detect(normalized_path, widgets, 1).await?)
+}
+
+#[tokio::main(flavor = "current_thread")]
+async fn write_backup(data_directory: &Path, output_directory: &Path) -> anyhow::Result<()> {
+    backup::create_backup(data_directory, output_directory).await
 }
 
 fn print_json(value: &impl Serialize) -> anyhow::Result<()> {

@@ -20,10 +20,19 @@ use tokio_util::sync::CancellationToken;
 use tokio_util::task::TaskTracker;
 use tower::ServiceExt;
 
-use crate::context::AppContext;
+use crate::config::Config;
+use crate::context::{AppContext, Services};
+use crate::documents::remove_orphaned_files;
 use crate::worker::run_worker;
 
 const SHUTDOWN_TIMEOUT: Duration = Duration::from_secs(20);
+
+/// Creates the context and removes the files that an interrupted process left behind.
+pub async fn prepare_context(config: Config, services: Services) -> anyhow::Result<AppContext> {
+    let context = AppContext::initialize(config, services).await?;
+    remove_orphaned_files(&context).await?;
+    Ok(context)
+}
 
 /// Runs until `shutdown`, then gives running requests and jobs [`SHUTDOWN_TIMEOUT`] to end.
 pub async fn run_server(

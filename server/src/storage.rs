@@ -63,6 +63,7 @@ pub fn lock_data_directory(data_directory: &Path) -> anyhow::Result<File> {
 }
 
 /// Creates or replaces `path` atomically, with its parent directories, and waits for the disk.
+/// The file is accessible to the current user only.
 pub async fn write_file_durably(
     path: impl AsRef<Path>,
     bytes: impl Into<Vec<u8>>,
@@ -89,11 +90,6 @@ pub async fn move_durably(from: impl AsRef<Path>, to: impl AsRef<Path>) -> io::R
         sync_path(directory)
     })
     .await?
-}
-
-/// Returns whether `directory` exists and is not empty.
-pub fn has_entries(directory: &Path) -> bool {
-    directory.read_dir().is_ok_and(|mut entries| entries.next().is_some())
 }
 
 /// Removes `directory` with its contents. A missing directory is not an error.

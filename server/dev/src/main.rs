@@ -12,7 +12,6 @@ use std::process::ExitCode;
 use anyhow::Context;
 use clap::{Parser, Subcommand};
 use curbsign::config::Config;
-use curbsign::context::AppContext;
 use curbsign::database::{DATABASE_FILE_NAME, Database};
 use curbsign::{logging, pdf_worker, server, storage, web};
 use curbsign_dev::MemoryDatabase;
@@ -104,7 +103,7 @@ async fn serve(
         arguments.data_directory,
         arguments.public_url.unwrap_or(local_url),
     )?;
-    let context = AppContext::initialize(config, stand_ins.create_services(database)?).await?;
+    let context = server::prepare_context(config, stand_ins.create_services(database)?).await?;
 
     if !arguments.no_demo_data {
         println!("Creating the demo documents...");

@@ -26,7 +26,7 @@ pub async fn add_security_headers(
     State(context): State<AppContext>,
     mut response: Response,
 ) -> Response {
-    let is_https = context.config.public_url.scheme() == "https";
+    let is_https = context.config.is_https();
     let strict_transport =
         is_https.then_some((header::STRICT_TRANSPORT_SECURITY, STRICT_TRANSPORT_POLICY));
     for (name, value) in DEFAULT_HEADERS.into_iter().chain(strict_transport) {

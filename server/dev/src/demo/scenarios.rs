@@ -65,11 +65,11 @@ pub const SCENARIOS: &[Scenario] = &[
         steps: &[Step::Send, Step::Sign(MARIA), Step::Sign(SAM)],
     },
     Scenario {
-        title: "Amendment after inspection",
+        title: "Repair request",
         age: TimeDelta::days(3),
         create_pdf: create_amendment,
         parties: &[PRIYA, DANIEL],
-        steps: &[Step::Send, Step::Decline(DANIEL, "We can't move the closing date. Please call me.")],
+        steps: &[Step::Send, Step::Decline(DANIEL, "I'd like a second quote for the water heater first.")],
     },
     Scenario {
         title: "Disclosure for the buyers",
@@ -93,7 +93,7 @@ pub const SCENARIOS: &[Scenario] = &[
         steps: &[],
     },
     Scenario {
-        title: "Amendment, closing date",
+        title: "Amendment after inspection",
         age: TimeDelta::minutes(80),
         create_pdf: create_amendment,
         parties: &[MARIA, SAM, PRIYA, DANIEL],

@@ -153,7 +153,7 @@ async fn documents_without_their_database_are_not_deleted() {
 
     let error = run_to_failure(&mut deployment.create_serve_command()).await;
 
-    assert!(error.contains("curbsign.db is missing"), "{error}");
+    assert!(error.contains("database"), "{error}");
     assert!(document_directory.exists());
 }
 

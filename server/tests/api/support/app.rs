@@ -169,7 +169,7 @@ async fn create_context(
         push_gateway: Some(push_recorder.clone()),
         pdf_worker: PdfWorker::new(env!("CARGO_BIN_EXE_curbsign").into()),
     };
-    AppContext::initialize(config, services).await.unwrap()
+    server::prepare_context(config, services).await.unwrap()
 }
 
 fn list_files(path: &Path) -> Vec<PathBuf> {

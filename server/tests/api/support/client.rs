@@ -24,7 +24,7 @@ static HTTP_CLIENT: LazyLock<Client> = LazyLock::new(|| {
 #[derive(Clone)]
 pub struct TestClient {
     base_url: Url,
-    headers: HeaderMap,
+    pub headers: HeaderMap,
 }
 
 impl TestClient {
