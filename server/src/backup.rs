@@ -11,26 +11,34 @@ use tokio::fs;
 
 use crate::database::DATABASE_FILE_NAME;
 use crate::secrets::KEYS_DIRECTORY_NAME;
-use crate::storage::{DOCUMENTS_DIRECTORY_NAME, create_parent_directory, create_private_directory, move_durably};
+use crate::storage::{
+    DOCUMENTS_DIRECTORY_NAME, create_parent_directory, create_private_directory, move_durably,
+};
 
 /// Writes a directory that `curbsign serve` can use as its data directory.
 ///
 /// `output_directory` appears atomically. Page images are left out, since they are rendered again.
 pub async fn create_backup(data_directory: &Path, output_directory: &Path) -> anyhow::Result<()> {
     let output_directory = path::absolute(output_directory)?;
-    let is_occupied = output_directory.read_dir().is_ok_and(|mut entries| entries.next().is_some());
+    let is_occupied = output_directory
+        .read_dir()
+        .is_ok_and(|mut entries| entries.next().is_some());
     ensure!(!is_occupied, "{} is not empty", output_directory.display());
 
     let staging_root = TempDir::new_in(create_parent_directory(&output_directory)?)?;
     let staging_directory = staging_root.path().join("backup");
     create_private_directory(&staging_directory)?;
     let lost_files = copy_documents(data_directory, &staging_directory).await?;
-    copy_keys(data_directory, &staging_directory).await.context("cannot copy the keys")?;
+    copy_keys(data_directory, &staging_directory)
+        .await
+        .context("cannot copy the keys")?;
     move_durably(&staging_directory, &output_directory).await?;
 
     // One lost file must not prevent a backup of all the others.
     if !lost_files.is_empty() {
-        bail!("the backup was written without these files, which the data directory lacks: {lost_files:?}");
+        bail!(
+            "the backup was written without these files, which the data directory lacks: {lost_files:?}"
+        );
     }
     Ok(())
 }
@@ -46,7 +54,9 @@ async fn copy_documents(source: &Path, destination: &Path) -> anyhow::Result<Vec
         let mut missing = Vec::new();
         for relative_path in list_document_files(destination).await? {
             match copy_file(source, destination, &relative_path).await {
-                Err(error) if error.kind() == io::ErrorKind::NotFound => missing.push(relative_path),
+                Err(error) if error.kind() == io::ErrorKind::NotFound => {
+                    missing.push(relative_path)
+                }
                 result => result.with_context(|| format!("cannot copy {relative_path:?}"))?,
             }
         }
@@ -63,7 +73,11 @@ async fn copy_database(source: &Path, destination: &Path) -> anyhow::Result<()> 
     fs::write(&snapshot_path, []).await?;
     let mut connection = open_database(source).await?;
     sqlx::query("VACUUM INTO ?")
-        .bind(snapshot_path.to_str().context("the output path is not UTF-8")?)
+        .bind(
+            snapshot_path
+                .to_str()
+                .context("the output path is not UTF-8")?,
+        )
         .execute(&mut connection)
         .await?;
     Ok(connection.close().await?)
@@ -81,7 +95,10 @@ async fn list_document_files(data_directory: &Path) -> anyhow::Result<Vec<PathBu
     .fetch_all(&mut connection)
     .await?;
     connection.close().await?;
-    Ok(paths.iter().map(|path| Path::new(DOCUMENTS_DIRECTORY_NAME).join(path)).collect())
+    Ok(paths
+        .iter()
+        .map(|path| Path::new(DOCUMENTS_DIRECTORY_NAME).join(path))
+        .collect())
 }
 
 async fn open_database(data_directory: &Path) -> anyhow::Result<SqliteConnection> {

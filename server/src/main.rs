@@ -49,7 +49,10 @@ fn main() -> ExitCode {
     let result = match Command::parse() {
         Command::Serve(serve_config) => serve(*serve_config),
         Command::Detect { file } => print_detections(file),
-        Command::Backup { data_directory, output_directory } => write_backup(&data_directory, &output_directory),
+        Command::Backup {
+            data_directory,
+            output_directory,
+        } => write_backup(&data_directory, &output_directory),
         Command::Openapi => print_json(&router::create_openapi_document()),
         Command::PdfWorker => return pdf_worker::run_child(),
     };
@@ -105,14 +108,18 @@ fn report_missing_capabilities(context: &AppContext) {
         tracing::warn!(%error, "fields will not be detected on photos and scans");
     }
     if context.config.seal_key_file.is_none() {
-        tracing::warn!("CURBSIGN_SEAL_KEY_FILE is not set: documents are sealed with a self-signed key");
+        tracing::warn!(
+            "CURBSIGN_SEAL_KEY_FILE is not set: documents are sealed with a self-signed key"
+        );
     }
     if context.push_gateway.is_none() {
         tracing::warn!("CURBSIGN_PUSH_RELAY_URL is not set: push notifications are off");
     }
     // The server does not terminate TLS, so https implies a proxy.
     if context.config.is_https() && context.config.trusted_proxies.is_empty() {
-        tracing::warn!("CURBSIGN_TRUSTED_PROXIES is not set: audit trails record the proxy's address");
+        tracing::warn!(
+            "CURBSIGN_TRUSTED_PROXIES is not set: audit trails record the proxy's address"
+        );
     }
 }
 
@@ -128,8 +135,14 @@ async fn print_detections(file: PathBuf) -> anyhow::Result<()> {
         output: normalized_path.clone(),
         max_page_count: MAX_PAGE_COUNT,
     };
-    let sources = worker.normalize(request).await.with_context(|| format!("cannot read {}", file.display()))?;
-    let widgets = sources.into_iter().flat_map(|source| source.widgets).collect();
+    let sources = worker
+        .normalize(request)
+        .await
+        .with_context(|| format!("cannot read {}", file.display()))?;
+    let widgets = sources
+        .into_iter()
+        .flat_map(|source| source.widgets)
+        .collect();
     print_json(&worker.detect(normalized_path, widgets, 1).await?)
 }
 

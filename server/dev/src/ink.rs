@@ -16,12 +16,21 @@ const TRANSPARENT_INK: Rgba<u8> = Rgba([0x16, 0x24, 0x5c, 0]);
 /// Returns a body for `POST /sign/{token}/submit` that fills `fields` with `name` typed, taking
 /// the first option of each choice.
 pub fn build_submission(name: &str, fields: &[Value]) -> anyhow::Result<Value> {
-    let initials: String = name.split(' ').filter_map(|word| word.chars().next()).collect();
+    let initials: String = name
+        .split(' ')
+        .filter_map(|word| word.chars().next())
+        .collect();
     let mut chosen_groups = HashSet::new();
     let filled_fields: Vec<Value> = fields
         .iter()
-        .filter(|field| field["choiceGroup"].as_str().is_none_or(|group| chosen_groups.insert(group)))
-        .map(|field| json!({ "id": field["id"], "text": (field["type"] == "text").then_some(name) }))
+        .filter(|field| {
+            field["choiceGroup"]
+                .as_str()
+                .is_none_or(|group| chosen_groups.insert(group))
+        })
+        .map(
+            |field| json!({ "id": field["id"], "text": (field["type"] == "text").then_some(name) }),
+        )
         .collect();
     Ok(json!({
         "consent": true,
@@ -45,7 +54,8 @@ fn render_text(text: &str) -> anyhow::Result<RgbaImage> {
     let mut outlines = Vec::new();
     for character in text.chars() {
         let glyph_id = font.glyph_id(character);
-        outlines.extend(font.outline_glyph(glyph_id.with_scale_and_position(FONT_SIZE_PX, position)));
+        outlines
+            .extend(font.outline_glyph(glyph_id.with_scale_and_position(FONT_SIZE_PX, position)));
         position.x += font.h_advance(glyph_id);
     }
 

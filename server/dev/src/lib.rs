@@ -9,8 +9,8 @@ mod memory_database;
 mod push_recorder;
 
 pub use clock::AdjustableClock;
-pub use job_queue::{find_due_job, wait_for_due_jobs};
 pub use ink::build_submission;
+pub use job_queue::{find_due_job, wait_for_due_jobs};
 pub use journal::Journal;
 pub use mail_catcher::{CaughtAttachment, CaughtEmail, MailCatcher};
 pub use memory_database::MemoryDatabase;

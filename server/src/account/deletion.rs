@@ -1,6 +1,7 @@
 //! Account deletion: access ends at once, and a job removes the data after the last owed email.
 
 use chrono::{DateTime, TimeDelta, Utc};
+use sqlx::SqliteConnection;
 
 use crate::auth::CurrentAgent;
 use crate::context::AppContext;
@@ -24,9 +25,14 @@ pub async fn delete_account(
     let mut transaction = context.database.begin_write().await?;
     let now = context.now();
     documents::void_sent_documents(&mut transaction, &agent.id, metadata, now).await?;
-    sqlx::query!("UPDATE agents SET deleted_at = ?, password_hash = NULL WHERE id = ?", now, agent.id)
-        .execute(&mut *transaction)
-        .await?;
+    delete_links(&mut transaction, &agent.id).await?;
+    sqlx::query!(
+        "UPDATE agents SET deleted_at = ?, password_hash = NULL WHERE id = ?",
+        now,
+        agent.id
+    )
+    .execute(&mut *transaction)
+    .await?;
     sqlx::query!("DELETE FROM sessions WHERE agent_id = ?", agent.id)
         .execute(&mut *transaction)
         .await?;
@@ -34,16 +40,40 @@ pub async fn delete_account(
         .execute(&mut *transaction)
         .await?;
     // The job has no agent, so that it can still be retried after deleting the agent's row.
-    let job = Job::PurgeAccount { agent_id: agent.id.clone() };
+    let job = Job::PurgeAccount {
+        agent_id: agent.id.clone(),
+    };
     jobs::enqueue_without_agent(&mut transaction, &job, now).await?;
     Ok(transaction.commit().await?)
+}
+
+/// Keeps the links of voided documents, which show nothing but the void notice.
+async fn delete_links(connection: &mut SqliteConnection, agent_id: &str) -> sqlx::Result<()> {
+    sqlx::query!(
+        "DELETE FROM link_tokens WHERE party_id IN (
+             SELECT parties.id FROM documents JOIN parties ON parties.document_id = documents.id
+             WHERE documents.agent_id = ? AND documents.status != 'voided')",
+        agent_id
+    )
+    .execute(&mut *connection)
+    .await?;
+    sqlx::query!(
+        "DELETE FROM download_tokens
+         WHERE document_id IN (SELECT id FROM documents WHERE agent_id = ?)",
+        agent_id
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
 }
 
 /// Handles [`Job::PurgeAccount`].
 pub async fn purge_account(context: &AppContext, agent_id: &str) -> anyhow::Result<()> {
     if let Some(run_at) = find_recheck_time(context, agent_id).await? {
         let mut transaction = context.database.begin_write().await?;
-        let job = Job::PurgeAccount { agent_id: agent_id.to_owned() };
+        let job = Job::PurgeAccount {
+            agent_id: agent_id.to_owned(),
+        };
         jobs::enqueue_without_agent(&mut transaction, &job, run_at).await?;
         return Ok(transaction.commit().await?);
     }
@@ -58,7 +88,10 @@ pub async fn purge_account(context: &AppContext, agent_id: &str) -> anyhow::Resu
 }
 
 /// Returns when to try again, or `None` if the purge can proceed.
-async fn find_recheck_time(context: &AppContext, agent_id: &str) -> sqlx::Result<Option<DateTime<Utc>>> {
+async fn find_recheck_time(
+    context: &AppContext,
+    agent_id: &str,
+) -> sqlx::Result<Option<DateTime<Utc>>> {
     let deleted_at = sqlx::query_scalar!(
         r#"SELECT deleted_at AS "deleted_at!: DateTime<Utc>" FROM agents WHERE id = ?"#,
         agent_id
@@ -69,13 +102,25 @@ async fn find_recheck_time(context: &AppContext, agent_id: &str) -> sqlx::Result
         return Ok(None);
     };
 
-    let pending_jobs = jobs::list_agent_jobs(context.database.reader(), agent_id).await?;
     let (now, deadline) = (context.now(), deleted_at + MAX_PURGE_DELAY);
-    if now >= deadline || !pending_jobs.iter().any(Job::is_owed_to_signers) {
+    if now >= deadline || !is_anything_owed(context, agent_id).await? {
         return Ok(None);
     }
     let delay = (now - deleted_at).clamp(MIN_RECHECK_DELAY, MAX_RECHECK_DELAY);
     Ok(Some(deadline.min(now + delay)))
+}
+
+async fn is_anything_owed(context: &AppContext, agent_id: &str) -> sqlx::Result<bool> {
+    let pending_jobs = jobs::list_agent_jobs(context.database.reader(), agent_id).await?;
+    // A download link issued after the deletion replaces an attachment that was too large.
+    let has_download_link = sqlx::query_scalar!(
+        r#"SELECT EXISTS (SELECT 1 FROM documents JOIN download_tokens ON document_id = documents.id
+                          WHERE agent_id = ?) AS "has_download_link!: bool""#,
+        agent_id
+    )
+    .fetch_one(context.database.reader())
+    .await?;
+    Ok(has_download_link || pending_jobs.iter().any(Job::is_owed_to_signers))
 }
 
 /// Returns the number of documents removed. If the server stops between the commit and the

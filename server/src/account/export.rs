@@ -46,7 +46,9 @@ struct ExportedDocument {
 pub fn create_export_link(context: &AppContext, agent_id: &str) -> ExportResponse {
     let now = context.now();
     ExportResponse {
-        url: context.url_signer.sign_url(&format!("/files/exports/{agent_id}"), now),
+        url: context
+            .url_signer
+            .sign_url(&format!("/files/exports/{agent_id}"), now),
         file_name: format_archive_name(now),
     }
 }
@@ -57,7 +59,10 @@ pub fn format_archive_name(now: DateTime<Utc>) -> String {
 
 /// Returns the archive as a streamed body. A failure aborts the download instead of ending it.
 pub async fn stream_archive(context: AppContext, agent_id: &str) -> ApiResult<Body> {
-    let permit = EXPORT_PERMITS.acquire().await.map_err(anyhow::Error::from)?;
+    let permit = EXPORT_PERMITS
+        .acquire()
+        .await
+        .map_err(anyhow::Error::from)?;
     let documents = list_documents(&context, agent_id).await?;
 
     let (pipe_writer, pipe_reader) = tokio::io::duplex(PIPE_CAPACITY_BYTES);
@@ -73,10 +78,13 @@ pub async fn stream_archive(context: AppContext, agent_id: &str) -> ApiResult<Bo
 
 async fn list_documents(context: &AppContext, agent_id: &str) -> ApiResult<Vec<ExportedDocument>> {
     // A signed URL can outlive the account.
-    sqlx::query!("SELECT id FROM agents WHERE id = ? AND deleted_at IS NULL", agent_id)
-        .fetch_optional(context.database.reader())
-        .await?
-        .ok_or_else(ApiError::not_found)?;
+    sqlx::query!(
+        "SELECT id FROM agents WHERE id = ? AND deleted_at IS NULL",
+        agent_id
+    )
+    .fetch_optional(context.database.reader())
+    .await?
+    .ok_or_else(ApiError::not_found)?;
     Ok(sqlx::query_as!(
         ExportedDocument,
         r#"SELECT id, title, created_at AS "created_at: DateTime<Utc>",
@@ -122,7 +130,11 @@ fn list_entries(context: &AppContext, document_id: &str) -> ApiResult<Vec<Export
 
 /// Returns a name that is not in `used_names`, even on a case-insensitive file system.
 fn reserve_directory_name(document: &ExportedDocument, used_names: &mut HashSet<String>) -> String {
-    let name = format!("{} {}", document.created_at.date_naive(), sanitize_file_name(&document.title));
+    let name = format!(
+        "{} {}",
+        document.created_at.date_naive(),
+        sanitize_file_name(&document.title)
+    );
     if used_names.insert(name.to_lowercase()) {
         name
     } else {
@@ -131,8 +143,14 @@ fn reserve_directory_name(document: &ExportedDocument, used_names: &mut HashSet<
 }
 
 fn convert_to_zip_time(time: DateTime<Utc>) -> zip::DateTime {
-    let [month, day, hour, minute, second] =
-        [time.month(), time.day(), time.hour(), time.minute(), time.second()].map(|part| part as u8);
+    let [month, day, hour, minute, second] = [
+        time.month(),
+        time.day(),
+        time.hour(),
+        time.minute(),
+        time.second(),
+    ]
+    .map(|part| part as u8);
     zip::DateTime::from_date_and_time(time.year() as u16, month, day, hour, minute, second)
         .unwrap_or_default()
 }

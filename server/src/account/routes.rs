@@ -5,24 +5,26 @@ use axum::response::{IntoResponse, Response};
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
+use super::export::{self, ExportResponse};
 use super::password::{self, SetPasswordRequest};
 use super::profile::{self, Agent, UpdateAccountRequest};
 use super::{deletion, push};
-use super::export::{self, ExportResponse};
-use crate::content_disposition::create_attachment_header;
-use crate::signed_url::ValidSignature;
 use crate::auth::CurrentAgent;
+use crate::content_disposition::create_attachment_header;
 use crate::context::AppContext;
 use crate::error::ApiResult;
 use crate::extract::{ApiJson, ApiPath};
 use crate::push::Device;
 use crate::request_metadata::RequestMetadata;
+use crate::signed_url::ValidSignature;
 
 pub fn create_router() -> OpenApiRouter<AppContext> {
     OpenApiRouter::new()
         .routes(routes!(get_account, update_account, delete_account))
         .routes(routes!(set_password))
-        .routes(routes!(register_device)).routes(routes!(create_export_link)).routes(routes!(download_export))
+        .routes(routes!(register_device))
+        .routes(routes!(create_export_link))
+        .routes(routes!(download_export))
 }
 
 /// Returns the signed-in agent.
@@ -93,7 +95,10 @@ async fn delete_account(
     get, path = "/account/export", tag = "account",
     responses((status = OK, body = ExportResponse))
 )]
-async fn create_export_link(State(context): State<AppContext>, agent: CurrentAgent) -> Json<ExportResponse> {
+async fn create_export_link(
+    State(context): State<AppContext>,
+    agent: CurrentAgent,
+) -> Json<ExportResponse> {
     Json(export::create_export_link(&context, &agent.id))
 }
 

@@ -29,24 +29,24 @@ const COMPRESSIBLE_TYPES: [&str; 4] = ["text/", "application/json", "image/svg",
 pub fn apply_middleware(router: Router, context: &AppContext) -> Router {
     let compression = CompressionLayer::new()
         .compress_when(SizeAbove::new(MIN_COMPRESSED_BYTES).and(is_compressible));
-    router
-        .layer(RequestBodyTimeoutLayer::new(
-            context.config.get_client_timeout(),
+    let client_timeout = context.config.get_client_timeout();
+    // Outermost first.
+    let layers = ServiceBuilder::new()
+        .layer(from_fn(run_to_completion))
+        .layer(from_fn(request_log::log_request))
+        .layer(map_response_with_state(
+            context.clone(),
+            headers::add_security_headers,
         ))
-        .layer(compression)
+        .layer(headers::create_cors_layer())
+        .layer(map_request(drain::drain_body_on_drop))
+        .layer(DefaultBodyLimit::max(DEFAULT_MAX_BODY_BYTES))
         .layer(CatchPanicLayer::custom(convert_panic))
-        .layer(
-            ServiceBuilder::new()
-                .layer(from_fn(run_to_completion))
-                .layer(from_fn(request_log::log_request))
-                .layer(map_response_with_state(
-                    context.clone(),
-                    headers::add_security_headers,
-                ))
-                .layer(headers::create_cors_layer())
-                .layer(map_request(drain::drain_body_on_drop))
-                .layer(DefaultBodyLimit::max(DEFAULT_MAX_BODY_BYTES)),
-        )
+        .layer(compression);
+    // The timeout wraps the others, so that it also ends the draining of a stalled body.
+    router
+        .layer(layers)
+        .layer(RequestBodyTimeoutLayer::new(client_timeout))
 }
 
 /// Runs a mutating request in its own task. A disconnect would otherwise cancel the handler

@@ -95,5 +95,7 @@ pub fn get_string<'value>(object: &'value Value, key: &str) -> anyhow::Result<&'
 }
 
 pub fn get_array<'value>(object: &'value Value, key: &str) -> anyhow::Result<&'value Vec<Value>> {
-    object[key].as_array().with_context(|| format!("the response has no array `{key}`"))
+    object[key]
+        .as_array()
+        .with_context(|| format!("the response has no array `{key}`"))
 }

@@ -7,10 +7,10 @@ mod scenarios;
 use std::net::Ipv4Addr;
 
 use anyhow::Context;
-use curbsign::context::AppContext;
-use curbsign::{router, server, worker};
 use chrono::Utc;
+use curbsign::context::AppContext;
 use curbsign::jobs::Lane;
+use curbsign::{router, server, worker};
 use curbsign_dev::wait_for_due_jobs;
 use serde_json::json;
 use tokio::net::TcpListener;
@@ -42,10 +42,16 @@ pub async fn create_demo_data(context: &AppContext, stand_ins: &StandIns) -> any
     result
 }
 
-async fn run_scenarios(context: &AppContext, stand_ins: &StandIns, client: ApiClient) -> anyhow::Result<()> {
+async fn run_scenarios(
+    context: &AppContext,
+    stand_ins: &StandIns,
+    client: ApiClient,
+) -> anyhow::Result<()> {
     stand_ins.clock.advance_by(-SCENARIOS[0].age);
     let agent = sign_in_agent(context, stand_ins, client).await?;
-    agent.put("/account/password", json!({ "password": AGENT_PASSWORD })).await?;
+    agent
+        .put("/account/password", json!({ "password": AGENT_PASSWORD }))
+        .await?;
     let profile = json!({
         "name": AGENT.name,
         "brokerage": "Harborline Realty",
@@ -56,17 +62,30 @@ async fn run_scenarios(context: &AppContext, stand_ins: &StandIns, client: ApiCl
     let device = json!({ "token": "demo-device", "platform": "ios" });
     agent.put("/account/device-token", device).await?;
 
-    let runner = ScenarioRunner { context, stand_ins, agent };
+    let runner = ScenarioRunner {
+        context,
+        stand_ins,
+        agent,
+    };
     for scenario in SCENARIOS {
-        runner.run_scenario(scenario).await.context(scenario.title)?;
+        runner
+            .run_scenario(scenario)
+            .await
+            .context(scenario.title)?;
     }
     runner.agent.post("/auth/sign-out", json!({})).await?;
     stand_ins.clock.set_time(Utc::now());
     Ok(())
 }
 
-async fn sign_in_agent(context: &AppContext, stand_ins: &StandIns, client: ApiClient) -> anyhow::Result<ApiClient> {
-    client.post("/auth/code/request", json!({ "email": AGENT.email })).await?;
+async fn sign_in_agent(
+    context: &AppContext,
+    stand_ins: &StandIns,
+    client: ApiClient,
+) -> anyhow::Result<ApiClient> {
+    client
+        .post("/auth/code/request", json!({ "email": AGENT.email }))
+        .await?;
     wait_for_due_jobs(context, &[Lane::SignIn]).await?;
     let emails = stand_ins.mail_catcher.list_emails_to(AGENT.email);
     let code = emails.last().and_then(|email| email.find_sign_in_code());

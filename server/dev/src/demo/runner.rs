@@ -34,7 +34,8 @@ impl ScenarioRunner<'_> {
         wait_for_due_jobs(self.context, &Lane::ALL).await?;
         for step in scenario.steps {
             self.stand_ins.clock.advance_by(ACTION_INTERVAL);
-            self.run_step(step, &document_path, scenario.parties).await?;
+            self.run_step(step, &document_path, scenario.parties)
+                .await?;
             wait_for_due_jobs(self.context, &Lane::ALL).await?;
         }
         Ok(())
@@ -42,22 +43,32 @@ impl ScenarioRunner<'_> {
 
     /// Returns the path of the new document.
     async fn upload_document(&self, scenario: &Scenario) -> anyhow::Result<String> {
-        let file = Part::bytes((scenario.create_pdf)()).file_name(format!("{}.pdf", scenario.title));
+        let file =
+            Part::bytes((scenario.create_pdf)()).file_name(format!("{}.pdf", scenario.title));
         let form = Form::new().text("title", scenario.title).part("file", file);
         let document = self.agent.post_multipart("/documents", form).await?;
         Ok(format!("/documents/{}", get_string(&document, "id")?))
     }
 
     /// Returns the body of the step's last response.
-    async fn run_step(&self, step: &Step, document_path: &str, parties: &[Person]) -> anyhow::Result<Value> {
+    async fn run_step(
+        &self,
+        step: &Step,
+        document_path: &str,
+        parties: &[Person],
+    ) -> anyhow::Result<Value> {
         match step {
             Step::Send => self.send_document(document_path, parties).await,
             Step::View(person) => Ok(self.open_latest_link(person).await?.session),
             Step::Sign(person) => {
                 let signer = self.open_latest_link(person).await?;
                 self.stand_ins.clock.advance_by(ACTION_INTERVAL);
-                let submission = build_submission(person.name, get_array(&signer.session, "fields")?)?;
-                signer.client.post(&format!("{}/submit", signer.signing_path), submission).await
+                let submission =
+                    build_submission(person.name, get_array(&signer.session, "fields")?)?;
+                signer
+                    .client
+                    .post(&format!("{}/submit", signer.signing_path), submission)
+                    .await
             }
             Step::Decline(person, reason) => {
                 let signer = self.open_latest_link(person).await?;
@@ -71,7 +82,11 @@ impl ScenarioRunner<'_> {
         }
     }
 
-    async fn send_document(&self, document_path: &str, parties: &[Person]) -> anyhow::Result<Value> {
+    async fn send_document(
+        &self,
+        document_path: &str,
+        parties: &[Person],
+    ) -> anyhow::Result<Value> {
         let fields_path = format!("{document_path}/fields");
         let mut fields = get_array(&self.agent.get(&fields_path).await?, "fields")?.to_vec();
         for field in &mut fields {
@@ -80,9 +95,18 @@ impl ScenarioRunner<'_> {
                 .any(|party| field["role"] == party.role && field["roleIndex"] == party.role_index);
             field["enabled"] = json!(has_party && field["section"].is_null());
         }
-        self.agent.put(&fields_path, json!({ "fields": fields })).await?;
-        self.agent.put(&format!("{document_path}/parties"), json!({ "parties": parties })).await?;
-        self.agent.post(&format!("{document_path}/send"), json!({})).await
+        self.agent
+            .put(&fields_path, json!({ "fields": fields }))
+            .await?;
+        self.agent
+            .put(
+                &format!("{document_path}/parties"),
+                json!({ "parties": parties }),
+            )
+            .await?;
+        self.agent
+            .post(&format!("{document_path}/send"), json!({}))
+            .await
     }
 
     async fn open_latest_link(&self, person: &Person) -> anyhow::Result<Signer> {

@@ -17,12 +17,45 @@ pub struct Person {
     pub ip: &'static str,
 }
 
-pub const AGENT: Person = Person { name: "Dana Reyes", email: "dana@harbour.example", role: "other", role_index: 1, ip: "198.51.100.3" };
-const MARIA: Person = Person { name: "Maria Santos", email: "maria@mail.example", role: "buyer", role_index: 1, ip: "203.0.113.7" };
-const SAM: Person = Person { name: "Sam Santos", email: "sam@mail.example", role: "buyer", role_index: 2, ip: "203.0.113.24" };
-const PRIYA: Person = Person { name: "Priya Nair", email: "priya@mail.example", role: "seller", role_index: 1, ip: "192.0.2.41" };
-const DANIEL: Person = Person { name: "Daniel Okafor", email: "daniel@mail.example", role: "seller", role_index: 2, ip: "192.0.2.88" };
-const UNREACHABLE_PRIYA: Person = Person { email: "priya@refused.test", ..PRIYA };
+pub const AGENT: Person = Person {
+    name: "Dana Reyes",
+    email: "dana@harbour.example",
+    role: "other",
+    role_index: 1,
+    ip: "198.51.100.3",
+};
+const MARIA: Person = Person {
+    name: "Maria Santos",
+    email: "maria@mail.example",
+    role: "buyer",
+    role_index: 1,
+    ip: "203.0.113.7",
+};
+const SAM: Person = Person {
+    name: "Sam Santos",
+    email: "sam@mail.example",
+    role: "buyer",
+    role_index: 2,
+    ip: "203.0.113.24",
+};
+const PRIYA: Person = Person {
+    name: "Priya Nair",
+    email: "priya@mail.example",
+    role: "seller",
+    role_index: 1,
+    ip: "192.0.2.41",
+};
+const DANIEL: Person = Person {
+    name: "Daniel Okafor",
+    email: "daniel@mail.example",
+    role: "seller",
+    role_index: 2,
+    ip: "192.0.2.88",
+};
+const UNREACHABLE_PRIYA: Person = Person {
+    email: "priya@refused.test",
+    ..PRIYA
+};
 
 pub enum Step {
     Send,
@@ -55,7 +88,10 @@ pub const SCENARIOS: &[Scenario] = &[
         age: TimeDelta::days(6),
         create_pdf: || create_purchase_offer(3),
         parties: &[MARIA, SAM],
-        steps: &[Step::Send, Step::Void("The deposit was wrong. A corrected offer follows.")],
+        steps: &[
+            Step::Send,
+            Step::Void("The deposit was wrong. A corrected offer follows."),
+        ],
     },
     Scenario {
         title: "First offer, 48 Alder Lane",
@@ -69,7 +105,13 @@ pub const SCENARIOS: &[Scenario] = &[
         age: TimeDelta::days(3),
         create_pdf: create_amendment,
         parties: &[PRIYA, DANIEL],
-        steps: &[Step::Send, Step::Decline(DANIEL, "I'd like a second quote for the water heater first.")],
+        steps: &[
+            Step::Send,
+            Step::Decline(
+                DANIEL,
+                "I'd like a second quote for the water heater first.",
+            ),
+        ],
     },
     Scenario {
         title: "Disclosure for the buyers",
@@ -97,7 +139,12 @@ pub const SCENARIOS: &[Scenario] = &[
         age: TimeDelta::minutes(80),
         create_pdf: create_amendment,
         parties: &[MARIA, SAM, PRIYA, DANIEL],
-        steps: &[Step::Send, Step::Sign(MARIA), Step::Sign(SAM), Step::View(PRIYA)],
+        steps: &[
+            Step::Send,
+            Step::Sign(MARIA),
+            Step::Sign(SAM),
+            Step::View(PRIYA),
+        ],
     },
     Scenario {
         title: "Disclosure, 48 Alder Lane",

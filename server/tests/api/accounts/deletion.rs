@@ -40,7 +40,10 @@ async fn assert_purged(app: &TestApp) {
 #[tokio::test]
 async fn acceptance_12_sign_in_after_deletion_starts_a_fresh_empty_account() {
     let (app, agent) = start_signed_in().await;
-    let old_account = agent.patch("/account", json!({ "name": "Dana" })).await.expect_json();
+    let old_account = agent
+        .patch("/account", json!({ "name": "Dana" }))
+        .await
+        .expect_json();
     Offer::create_draft(&agent, "Amendment").await;
     let (offer, _) = Offer::create_sent(&app, &agent, "Offer").await;
 
@@ -50,7 +53,10 @@ async fn acceptance_12_sign_in_after_deletion_starts_a_fresh_empty_account() {
     let new_account = new_agent.get("/account").await.expect_json();
     assert_ne!(new_account["id"], old_account["id"]);
     assert_eq!(new_account["name"], Value::Null);
-    assert_eq!(new_agent.get("/documents").await.expect_json()["documents"], json!([]));
+    assert_eq!(
+        new_agent.get("/documents").await.expect_json()["documents"],
+        json!([])
+    );
     new_agent.get(&offer.path).await.expect_status(404);
 }
 
@@ -62,7 +68,10 @@ async fn deletion_ends_every_session_at_once() {
     phone.delete("/account").await.expect_status(204);
 
     for session in [phone, tablet] {
-        session.get("/account").await.expect_error(401, "unauthenticated");
+        session
+            .get("/account")
+            .await
+            .expect_error(401, "unauthenticated");
     }
 }
 
@@ -75,16 +84,22 @@ async fn deletion_ends_the_links_of_sent_and_completed_documents_at_once() {
 
     agent.delete("/account").await.expect_status(204);
 
-    for signing_path in [sent_path, completed_path] {
-        let status = app.create_client().get(&signing_path).await.status;
-        assert!([404, 410].contains(&status), "status {status}");
-    }
+    app.create_client().get(&sent_path).await.expect_status(410);
+    app.create_client()
+        .get(&completed_path)
+        .await
+        .expect_status(404);
 }
 
 #[tokio::test]
 async fn purge_leaves_no_row_file_or_readable_trace() {
     let (app, agent) = start_signed_in().await;
-    agent.put("/account/device-token", json!({ "token": "phone", "platform": "ios" })).await;
+    agent
+        .put(
+            "/account/device-token",
+            json!({ "token": "phone", "platform": "ios" }),
+        )
+        .await;
     Offer::create_draft(&agent, "Amendment, 9 Quillfeather Road").await;
     Offer::create_sent(&app, &agent, "Waiver, 9 Quillfeather Road").await;
     Offer::create_sealed(&app, &agent, "Offer, 9 Quillfeather Road").await;
@@ -114,10 +129,40 @@ async fn purge_waits_for_the_sealed_copy_and_void_notice_that_signers_are_owed()
     app.mail_catcher.set_down(false);
     run_jobs_after(&app, TimeDelta::hours(1)).await;
 
-    let owed_emails = app.mail_catcher.list_emails_to(BUYER_EMAIL).split_off(invitation_count);
+    let owed_emails = app
+        .mail_catcher
+        .list_emails_to(BUYER_EMAIL)
+        .split_off(invitation_count);
     assert_eq!(owed_emails.len(), 2);
-    assert!(owed_emails.iter().any(|email| email.subject.contains("Waiver")));
+    assert!(
+        owed_emails
+            .iter()
+            .any(|email| email.subject.contains("Waiver"))
+    );
     assert!(owed_emails.iter().any(|email| email.attachment.is_some()));
+    assert_purged(&app).await;
+}
+
+#[tokio::test]
+async fn link_to_an_owed_oversized_copy_works_until_the_purge() {
+    let (app, agent) = start_signed_in().await;
+    let (_, signing_path) = Offer::create_sent(&app, &agent, "Offer").await;
+    Offer::sign(&app.create_client(), &signing_path).await;
+    app.mail_catcher.limit_message_size(20_000);
+
+    agent.delete("/account").await.expect_status(204);
+    run_jobs_after(&app, TimeDelta::hours(23)).await;
+
+    let email = app.mail_catcher.list_emails_to(BUYER_EMAIL).pop().unwrap();
+    let url = email
+        .text
+        .split_whitespace()
+        .find(|word| word.contains("/download/"));
+    app.create_client()
+        .get(url.unwrap())
+        .await
+        .expect_status(303);
+    run_jobs_after(&app, TimeDelta::hours(1)).await;
     assert_purged(&app).await;
 }
 
@@ -139,7 +184,10 @@ async fn purge_interrupted_between_rows_and_files_completes_after_a_restart() {
     Offer::create_sealed(&app, &agent, "Offer").await;
     agent.delete("/account").await.expect_status(204);
     let mut transaction = app.context.database.begin_write().await.unwrap();
-    sqlx::query("DELETE FROM documents").execute(&mut *transaction).await.unwrap();
+    sqlx::query("DELETE FROM documents")
+        .execute(&mut *transaction)
+        .await
+        .unwrap();
     transaction.commit().await.unwrap();
 
     app.restart().await;

@@ -38,12 +38,17 @@ async fn export_holds_the_sealed_pdf_and_its_audit_trail() {
 
     let entries = download_export(&app, &agent).await;
 
-    assert!(entries["2031-03-04 Offer 王/Offer 王 (signed).pdf"] == offer.download_pdf(&agent).await);
+    assert!(
+        entries["2031-03-04 Offer 王/Offer 王 (signed).pdf"] == offer.download_pdf(&agent).await
+    );
     let trail_bytes = &entries["2031-03-04 Offer 王/Offer 王 (audit trail).json"];
     let trail: Value = serde_json::from_slice(trail_bytes).unwrap();
     let events = trail["auditEvents"].as_array().unwrap();
     let event_types = events.iter().map(|event| &event["type"]).collect_vec();
-    assert_eq!(event_types, ["created", "sent", "viewed", "signed", "completed"]);
+    assert_eq!(
+        event_types,
+        ["created", "sent", "viewed", "signed", "completed"]
+    );
 }
 
 #[tokio::test]
@@ -58,9 +63,14 @@ async fn equal_titles_with_path_characters_get_distinct_top_level_directories() 
 
     for name in entries.keys() {
         assert_eq!(name.matches('/').count(), 1, "{name}");
-        assert!(!name.contains("..") && !name.contains(['\\', ':']), "{name}");
+        assert!(
+            !name.contains("..") && !name.contains(['\\', ':']),
+            "{name}"
+        );
     }
-    let directories = entries.keys().map(|name| name.split('/').next().unwrap().to_lowercase());
+    let directories = entries
+        .keys()
+        .map(|name| name.split('/').next().unwrap().to_lowercase());
     assert_eq!(directories.unique().count(), 2);
 }
 
@@ -95,7 +105,10 @@ async fn export_url_lasts_five_minutes() {
 
     app.advance_clock(TimeDelta::minutes(1));
 
-    app.create_client().get(&url).await.expect_error(403, "url_expired");
+    app.create_client()
+        .get(&url)
+        .await
+        .expect_error(403, "url_expired");
 }
 
 #[tokio::test]
@@ -106,8 +119,14 @@ async fn changed_export_url_is_refused() {
     let (other_path, _) = other_url.split_once('?').unwrap();
     let (_, query) = url.split_once('?').unwrap();
 
-    for changed_url in [format!("{other_path}?{query}"), url.replace("expires=", "expires=9")] {
-        app.create_client().get(&changed_url).await.expect_status(403);
+    for changed_url in [
+        format!("{other_path}?{query}"),
+        url.replace("expires=", "expires=9"),
+    ] {
+        app.create_client()
+            .get(&changed_url)
+            .await
+            .expect_status(403);
     }
 }
 

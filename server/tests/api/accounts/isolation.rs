@@ -8,8 +8,13 @@ use super::AGENT_EMAIL;
 use crate::support::{Offer, TestApp, TestClient, TestResponse, create_file_part};
 
 /// The only paths that need no credential at all.
-const OPEN_PATHS: [&str; 5] =
-    ["/health", "/verify", "/auth/code/request", "/auth/code/verify", "/auth/password"];
+const OPEN_PATHS: [&str; 5] = [
+    "/health",
+    "/verify",
+    "/auth/code/request",
+    "/auth/code/verify",
+    "/auth/password",
+];
 
 #[derive(Debug)]
 struct Operation {
@@ -26,7 +31,8 @@ fn list_operations() -> Vec<Operation> {
             operations.push(Operation {
                 method: method.to_uppercase().parse().unwrap(),
                 path: path.clone(),
-                is_multipart: operation["requestBody"]["content"]["multipart/form-data"].is_object(),
+                is_multipart: operation["requestBody"]["content"]["multipart/form-data"]
+                    .is_object(),
             });
         }
     }
@@ -34,7 +40,11 @@ fn list_operations() -> Vec<Operation> {
 }
 
 /// Calls `operation` on `document`, with a body that every operation can parse.
-async fn call_operation(client: &TestClient, operation: &Operation, document: &Value) -> TestResponse {
+async fn call_operation(
+    client: &TestClient,
+    operation: &Operation,
+    document: &Value,
+) -> TestResponse {
     let segments: Vec<&str> = operation
         .path
         .split('/')
@@ -83,7 +93,10 @@ async fn acceptance_11_every_route_answers_404_for_another_agents_document() {
     let app = TestApp::start().await;
     let owner = app.sign_in(AGENT_EMAIL).await;
     let other_agent = app.sign_in("lee@example.com").await;
-    let expected_body = other_agent.get("/documents/unknown").await.expect_error(404, "not_found");
+    let expected_body = other_agent
+        .get("/documents/unknown")
+        .await
+        .expect_error(404, "not_found");
     let mut operations = list_operations();
     operations.retain(|Operation { path, .. }| {
         path.contains('{') && !path.starts_with("/files/") && !path.contains("{token}")
@@ -112,7 +125,11 @@ async fn lists_and_searches_show_nothing_of_another_agent() {
     Offer::create_sent(&app, &owner, "Offer").await;
     let other_agent = app.sign_in("lee@example.com").await;
 
-    for path in ["/documents", "/documents?search=maria", "/contacts?search=maria"] {
+    for path in [
+        "/documents",
+        "/documents?search=maria",
+        "/contacts?search=maria",
+    ] {
         assert!(owner.get(path).await.text().contains("Maria"), "{path}");
         let response = other_agent.get(path).await.expect_status(200);
         assert!(!response.text().contains("Maria"), "{path}");

@@ -3,8 +3,8 @@ mod deletion;
 mod export;
 mod isolation;
 mod passwords;
-mod push;
 mod profile;
+mod push;
 mod sessions;
 
 const AGENT_EMAIL: &str = "dana@example.com";

@@ -5,8 +5,14 @@ use crate::support::{BUYER_EMAIL, Offer, TestApp, TestClient, read_logs};
 
 async fn enable_push(agent: &TestClient, device_token: &str) {
     let device = json!({ "token": device_token, "platform": "ios" });
-    agent.put("/account/device-token", device).await.expect_status(204);
-    agent.patch("/account", json!({ "pushEnabled": true })).await.expect_status(200);
+    agent
+        .put("/account/device-token", device)
+        .await
+        .expect_status(204);
+    agent
+        .patch("/account", json!({ "pushEnabled": true }))
+        .await
+        .expect_status(200);
 }
 
 async fn start_with_push() -> (TestApp, TestClient) {
@@ -41,7 +47,9 @@ async fn acceptance_08_completion_emails_the_sealed_pdf_and_pushes_to_the_agent(
 async fn nothing_is_pushed_while_notifications_are_off() {
     let (app, agent) = start_with_push().await;
 
-    agent.patch("/account", json!({ "pushEnabled": false })).await;
+    agent
+        .patch("/account", json!({ "pushEnabled": false }))
+        .await;
 
     assert!(list_notified_tokens(&app, &agent).await.is_empty());
 }
@@ -86,7 +94,11 @@ async fn failed_push_is_logged_and_does_not_block_completion() {
 
     assert!(agent.get(&offer.path).await.expect_json()["sealHash"].is_string());
     let agent_id = agent.get("/account").await.expect_json()["id"].to_string();
-    assert!(read_logs().lines().any(|line| line.contains("push failed") && line.contains(&agent_id)));
+    assert!(
+        read_logs()
+            .lines()
+            .any(|line| line.contains("push failed") && line.contains(&agent_id))
+    );
 }
 
 #[tokio::test]
@@ -95,5 +107,8 @@ async fn empty_device_token_is_refused() {
 
     let device = json!({ "token": "", "platform": "android" });
 
-    agent.put("/account/device-token", device).await.expect_error(422, "invalid_device_token");
+    agent
+        .put("/account/device-token", device)
+        .await
+        .expect_error(422, "invalid_device_token");
 }

@@ -11,7 +11,9 @@ const UPLOAD_PREFIX: &str = "--part\r\nContent-Disposition: form-data; name=\"ti
     --part\r\nContent-Disposition: form-data; name=\"file\"; filename=\"offer.pdf\"\r\n\r\n%PDF-1.7\n";
 
 async fn open_connection(app: &TestApp) -> TcpStream {
-    TcpStream::connect(app.context.config.public_url.authority()).await.unwrap()
+    TcpStream::connect(app.context.config.public_url.authority())
+        .await
+        .unwrap()
 }
 
 /// Sends everything but the last [`UPLOAD_BYTE_COUNT`] bytes of an upload.
@@ -30,13 +32,18 @@ async fn begin_upload(app: &TestApp, client: &TestClient) -> TcpStream {
 
 async fn send_whole_upload(app: &TestApp, client: &TestClient) -> String {
     let mut connection = begin_upload(app, client).await;
-    connection.write_all(&vec![b' '; UPLOAD_BYTE_COUNT]).await.unwrap();
+    connection
+        .write_all(&vec![b' '; UPLOAD_BYTE_COUNT])
+        .await
+        .unwrap();
     read_until_closed(connection).await
 }
 
 async fn read_until_closed(mut connection: TcpStream) -> String {
     let mut response = String::new();
-    wait_with_timeout(connection.read_to_string(&mut response)).await.unwrap();
+    wait_with_timeout(connection.read_to_string(&mut response))
+        .await
+        .unwrap();
     response
 }
 
@@ -77,7 +84,10 @@ async fn connection_with_unfinished_headers_is_closed() {
     let app = TestApp::start_with_config(|config| config.client_timeout_seconds = 1).await;
     let mut connection = open_connection(&app).await;
 
-    connection.write_all(b"GET /health HTTP/1.1\r\n").await.unwrap();
+    connection
+        .write_all(b"GET /health HTTP/1.1\r\n")
+        .await
+        .unwrap();
 
     assert_eq!(read_until_closed(connection).await, "");
 }

@@ -22,7 +22,9 @@ async fn detect_prints_what_the_api_returns() {
     fs::write(&file, &pdf).unwrap();
     let app = TestApp::start_with_worker().await;
     let agent = app.sign_in(AGENT_EMAIL).await;
-    let form = Form::new().text("title", "Offer").part("file", create_file_part("offer.pdf", pdf));
+    let form = Form::new()
+        .text("title", "Offer")
+        .part("file", create_file_part("offer.pdf", pdf));
     let document = agent.post_multipart("/documents", form).await.expect_json();
     let detect_path = format!("/documents/{}/detect", document["id"].as_str().unwrap());
     let expected = agent.post(&detect_path, json!({})).await.expect_json();
@@ -30,7 +32,10 @@ async fn detect_prints_what_the_api_returns() {
     let output = create_detect_command(file.path()).output().await.unwrap();
 
     assert_ne!(expected, json!([]));
-    assert_eq!(serde_json::from_slice::<Value>(&output.stdout).unwrap(), expected);
+    assert_eq!(
+        serde_json::from_slice::<Value>(&output.stdout).unwrap(),
+        expected
+    );
 }
 
 #[tokio::test]

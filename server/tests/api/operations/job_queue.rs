@@ -10,12 +10,23 @@ use crate::support::{BUYER_EMAIL, Offer, TestApp};
 async fn worker_runs_each_of_many_concurrent_jobs_once() {
     let app = TestApp::start_with_worker().await;
     let client = app.create_client();
-    let addresses = (10..70).map(|number| format!("agent{number}@example.com")).collect_vec();
+    let addresses = (10..70)
+        .map(|number| format!("agent{number}@example.com"))
+        .collect_vec();
 
-    join_all(addresses.iter().map(|email| client.post("/auth/code/request", json!({ "email": email })))).await;
+    join_all(
+        addresses
+            .iter()
+            .map(|email| client.post("/auth/code/request", json!({ "email": email }))),
+    )
+    .await;
     app.run_due_jobs().await;
 
-    let recipients = app.mail_catcher.list_emails().into_iter().map(|email| email.to);
+    let recipients = app
+        .mail_catcher
+        .list_emails()
+        .into_iter()
+        .map(|email| email.to);
     assert_eq!(recipients.sorted().collect_vec(), addresses);
 }
 
@@ -40,7 +51,10 @@ async fn invitation_is_sent_once_after_an_hour_without_smtp() {
     let app = TestApp::start_with_worker().await;
     let agent = app.sign_in(AGENT_EMAIL).await;
     app.mail_catcher.set_down(true);
-    Offer::create_draft(&agent, "Offer").await.send(&agent).await;
+    Offer::create_draft(&agent, "Offer")
+        .await
+        .send(&agent)
+        .await;
     for _ in 0..60 {
         app.advance_clock(TimeDelta::minutes(1));
         app.run_due_jobs().await;

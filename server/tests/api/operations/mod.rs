@@ -1,10 +1,10 @@
 mod backup;
-mod detect_command;
-mod serve_command;
 mod connections;
+mod detect_command;
 mod http;
 mod job_queue;
 mod push_relay;
+mod serve_command;
 mod smtp;
 
 const AGENT_EMAIL: &str = "dana@example.com";

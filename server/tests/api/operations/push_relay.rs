@@ -22,8 +22,14 @@ async fn send_push(status: StatusCode, response: Value) -> (anyhow::Result<()>, 
     let message = PushMessage {
         agent_id: "agent".into(),
         devices: vec![
-            Device { token: "apns-token".into(), platform: DevicePlatform::Ios },
-            Device { token: "fcm-token".into(), platform: DevicePlatform::Android },
+            Device {
+                token: "apns-token".into(),
+                platform: DevicePlatform::Ios,
+            },
+            Device {
+                token: "fcm-token".into(),
+                platform: DevicePlatform::Android,
+            },
         ],
         title: "Maria signed".into(),
         body: "Offer".into(),

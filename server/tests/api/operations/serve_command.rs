@@ -12,7 +12,7 @@ use tokio::process::Command;
 
 use super::AGENT_EMAIL;
 use crate::support::{
-    Offer, ServerProcess, SmtpServer, TestApp, TestClient, create_command, create_file_part, run_to_failure,
+    Offer, ServerProcess, SmtpServer, TestClient, create_command, create_file_part, run_to_failure,
 };
 
 struct Deployment {
@@ -22,7 +22,10 @@ struct Deployment {
 
 impl Deployment {
     async fn create() -> Self {
-        Self { directory: TempDir::new().unwrap(), smtp_server: SmtpServer::start().await }
+        Self {
+            directory: TempDir::new().unwrap(),
+            smtp_server: SmtpServer::start().await,
+        }
     }
 
     fn resolve_path(&self, relative_path: &str) -> PathBuf {
@@ -45,7 +48,10 @@ impl Deployment {
         let mut command = self.create_serve_command();
         command
             .env("CURBSIGN_SEAL_KEY_FILE", self.resolve_path("key.pem"))
-            .env("CURBSIGN_SEAL_CERTIFICATE_FILE", self.resolve_path("certificate.pem"));
+            .env(
+                "CURBSIGN_SEAL_CERTIFICATE_FILE",
+                self.resolve_path("certificate.pem"),
+            );
         command
     }
 
@@ -55,9 +61,16 @@ impl Deployment {
 
     async fn sign_in(&mut self, server: &ServerProcess) -> TestClient {
         let client = server.create_client();
-        client.post("/auth/code/request", json!({ "email": AGENT_EMAIL })).await.expect_status(204);
+        client
+            .post("/auth/code/request", json!({ "email": AGENT_EMAIL }))
+            .await
+            .expect_status(204);
         let message = self.smtp_server.receive_message().await;
-        let code: String = message.subject().unwrap().matches(char::is_numeric).collect();
+        let code: String = message
+            .subject()
+            .unwrap()
+            .matches(char::is_numeric)
+            .collect();
         let body = json!({ "email": AGENT_EMAIL, "code": code });
         let session = client.post("/auth/code/verify", body).await.expect_json();
         client.with_session(session["token"].as_str().unwrap())
@@ -69,16 +82,23 @@ async fn serve_completes_a_document_with_only_the_five_variables() {
     let mut deployment = Deployment::create().await;
     let server = deployment.start_server().await;
     let agent = deployment.sign_in(&server).await;
-    Offer::create_draft(&agent, "Offer").await.send(&agent).await;
+    Offer::create_draft(&agent, "Offer")
+        .await
+        .send(&agent)
+        .await;
     let invitation = deployment.smtp_server.receive_message().await;
     let text = invitation.body_text(0).unwrap();
-    let signing_path = text.split_whitespace().find_map(|word| word.strip_prefix("http://localhost"));
+    let signing_path = text
+        .split_whitespace()
+        .find_map(|word| word.strip_prefix("http://localhost"));
 
     Offer::sign(&server.create_client(), signing_path.unwrap()).await;
 
     let completion = deployment.smtp_server.receive_message().await;
     let copy = create_file_part("copy.pdf", completion.attachment(0).unwrap().contents());
-    let response = agent.post_multipart("/verify", Form::new().part("file", copy)).await;
+    let response = agent
+        .post_multipart("/verify", Form::new().part("file", copy))
+        .await;
     assert_eq!(response.expect_json()["verificationStatus"], "intact");
 }
 
@@ -88,7 +108,11 @@ async fn missing_push_relay_is_reported_at_start_up_and_to_the_app() {
 
     let server = deployment.start_server().await;
 
-    assert!(server.logs.contains("CURBSIGN_PUSH_RELAY_URL"), "{}", server.logs);
+    assert!(
+        server.logs.contains("CURBSIGN_PUSH_RELAY_URL"),
+        "{}",
+        server.logs
+    );
     let account = deployment.sign_in(&server).await.get("/account").await;
     assert_eq!(account.expect_json()["isPushAvailable"], false);
 }
@@ -109,7 +133,10 @@ async fn missing_seal_key_is_reported_at_start_up() {
 
     let error = run_to_failure(&mut deployment.create_command_with_seal_key()).await;
 
-    assert!(error.contains("seal key") && error.contains("key.pem"), "{error}");
+    assert!(
+        error.contains("seal key") && error.contains("key.pem"),
+        "{error}"
+    );
 }
 
 #[tokio::test]
@@ -142,7 +169,11 @@ async fn second_server_on_a_data_directory_is_refused() {
     let error = run_to_failure(&mut deployment.create_serve_command()).await;
 
     assert!(error.contains("another server is using"), "{error}");
-    server.create_client().get("/health").await.expect_status(200);
+    server
+        .create_client()
+        .get("/health")
+        .await
+        .expect_status(200);
 }
 
 #[tokio::test]
@@ -163,8 +194,18 @@ async fn data_directory_and_keys_are_private() {
 
     let _server = deployment.start_server().await;
 
-    for path in ["data", "data/curbsign.db", "data/keys/master.key", "data/keys/seal-key.pem"] {
-        let mode = deployment.resolve_path(path).metadata().unwrap().permissions().mode();
+    for path in [
+        "data",
+        "data/curbsign.db",
+        "data/keys/master.key",
+        "data/keys/seal-key.pem",
+    ] {
+        let mode = deployment
+            .resolve_path(path)
+            .metadata()
+            .unwrap()
+            .permissions()
+            .mode();
         assert_eq!(mode & 0o077, 0, "{path}");
     }
 }
@@ -192,4 +233,3 @@ async fn shutdown_lets_a_request_in_progress_finish() {
     assert!(response.contains("HTTP/1.1 204"), "{response}");
     assert!(server.wait_for_exit().await.success());
 }
-

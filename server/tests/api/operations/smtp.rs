@@ -1,4 +1,6 @@
-use curbsign::mail::{Attachment, EmailContent, MailError, Mailer, OutgoingEmail, Recipient, SmtpMailer};
+use curbsign::mail::{
+    Attachment, EmailContent, MailError, Mailer, OutgoingEmail, Recipient, SmtpMailer,
+};
 use mail_parser::MimeHeaders;
 use tokio::net::TcpListener;
 
@@ -6,9 +8,15 @@ use crate::support::SmtpServer;
 
 fn create_email(address: &str) -> OutgoingEmail {
     OutgoingEmail {
-        to: Recipient { name: Some("Zoë O'Neil".into()), email: address.into() },
+        to: Recipient {
+            name: Some("Zoë O'Neil".into()),
+            email: address.into(),
+        },
         from_name: Some("Dana via Curbsign".into()),
-        reply_to: Some(Recipient { name: None, email: "dana@example.com".into() }),
+        reply_to: Some(Recipient {
+            name: None,
+            email: "dana@example.com".into(),
+        }),
         content: EmailContent {
             subject: "Please sign: 王秀英".into(),
             html: "<p>Hello</p>".into(),
@@ -28,15 +36,24 @@ async fn message_arrives_with_its_headers_and_an_unchanged_attachment() {
     let mut server = SmtpServer::start().await;
     let pdf = b"%PDF-1.7\n.\nline feeds must not be rewritten\n";
     let mut email = create_email("zoe@example.com");
-    email.attachment = Some(Attachment { file_name: "Offre signée.pdf".into(), bytes: pdf.into() });
+    email.attachment = Some(Attachment {
+        file_name: "Offre signée.pdf".into(),
+        bytes: pdf.into(),
+    });
 
     send_email(&server.url, email).await.unwrap();
 
     let message = server.receive_message().await;
-    let [from, to, reply_to] =
-        [message.from(), message.to(), message.reply_to()].map(|list| list.unwrap().first().unwrap());
-    assert_eq!((from.name(), from.address()), (Some("Dana via Curbsign"), Some("sign@example.com")));
-    assert_eq!((to.name(), to.address()), (Some("Zoë O'Neil"), Some("zoe@example.com")));
+    let [from, to, reply_to] = [message.from(), message.to(), message.reply_to()]
+        .map(|list| list.unwrap().first().unwrap());
+    assert_eq!(
+        (from.name(), from.address()),
+        (Some("Dana via Curbsign"), Some("sign@example.com"))
+    );
+    assert_eq!(
+        (to.name(), to.address()),
+        (Some("Zoë O'Neil"), Some("zoe@example.com"))
+    );
     assert_eq!(reply_to.address(), Some("dana@example.com"));
     assert_eq!(message.subject(), Some("Please sign: 王秀英"));
     assert_eq!(message.body_text(0).unwrap(), "Hello");
@@ -57,7 +74,12 @@ async fn line_breaks_and_quotes_in_names_stay_text() {
     send_email(&server.url, email).await.unwrap();
 
     let message = server.receive_message().await;
-    let recipients: Vec<_> = message.to().unwrap().iter().map(|to| to.address()).collect();
+    let recipients: Vec<_> = message
+        .to()
+        .unwrap()
+        .iter()
+        .map(|to| to.address())
+        .collect();
     assert_eq!(recipients, [Some("zoe@example.com")]);
     assert_eq!(message.bcc(), None);
     assert_eq!(message.subject().unwrap(), text.replace("\r\n", " "));
@@ -90,7 +112,10 @@ async fn oversized_message_is_reported_as_too_large() {
         bytes: vec![0; SmtpServer::MAX_MESSAGE_BYTES],
     });
 
-    assert_eq!(send_email(&server.url, email).await, Err(MailError::MessageTooLarge));
+    assert_eq!(
+        send_email(&server.url, email).await,
+        Err(MailError::MessageTooLarge)
+    );
 }
 
 #[tokio::test]

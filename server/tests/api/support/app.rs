@@ -16,9 +16,8 @@ use tempfile::TempDir;
 use tokio::task::JoinSet;
 use tokio_util::sync::CancellationToken;
 
-use super::{TestClient, wait_with_timeout};
 use super::logs::capture_logs;
-
+use super::{TestClient, wait_with_timeout};
 
 /// A server with its own data directory, clock and mailbox.
 pub struct TestApp {
@@ -136,7 +135,9 @@ impl TestApp {
 
     pub async fn run_due_jobs_in(&self, lanes: &[Lane]) {
         if self.has_worker {
-            return wait_with_timeout(wait_for_due_jobs(&self.context, lanes)).await.unwrap();
+            return wait_with_timeout(wait_for_due_jobs(&self.context, lanes))
+                .await
+                .unwrap();
         }
         while let Some(job) = find_due_job(&self.context, lanes).await.unwrap() {
             worker::execute_job(&self.context, &job).await;

@@ -16,5 +16,7 @@ pub use smtp_server::SmtpServer;
 const WAIT_TIMEOUT: std::time::Duration = std::time::Duration::from_secs(180);
 
 pub async fn wait_with_timeout<T>(future: impl Future<Output = T>) -> T {
-    tokio::time::timeout(WAIT_TIMEOUT, future).await.expect("the wait timed out")
+    tokio::time::timeout(WAIT_TIMEOUT, future)
+        .await
+        .expect("the wait timed out")
 }

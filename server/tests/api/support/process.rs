@@ -55,7 +55,11 @@ impl ServerProcess {
     /// Sends SIGTERM and returns once the server has begun to shut down.
     pub async fn request_shutdown(&mut self) {
         let script = format!("kill -TERM {}", self.child.id().unwrap());
-        Command::new("sh").args(["-c", &script]).status().await.unwrap();
+        Command::new("sh")
+            .args(["-c", &script])
+            .status()
+            .await
+            .unwrap();
         self.wait_for_log_message("shutting down").await;
     }
 

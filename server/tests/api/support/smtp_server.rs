@@ -27,8 +27,13 @@ impl SmtpServer {
 
     /// Waits for the next accepted message and parses it with a reader that is not lettre.
     pub async fn receive_message(&mut self) -> mail_parser::Message<'static> {
-        let source = super::wait_with_timeout(self.messages.recv()).await.unwrap();
-        mail_parser::MessageParser::default().parse(&source).unwrap().into_owned()
+        let source = super::wait_with_timeout(self.messages.recv())
+            .await
+            .unwrap();
+        mail_parser::MessageParser::default()
+            .parse(&source)
+            .unwrap()
+            .into_owned()
     }
 }
 
@@ -61,5 +66,7 @@ fn accept_message(message: String, messages: &UnboundedSender<String>) -> &'stat
     if message.len() > SmtpServer::MAX_MESSAGE_BYTES {
         return "552 5.3.4 Message exceeds the limit\r\n";
     }
-    messages.send(message).map_or("421 Closing\r\n", |()| "250 Queued\r\n")
+    messages
+        .send(message)
+        .map_or("421 Closing\r\n", |()| "250 Queued\r\n")
 }
