@@ -1,11 +1,11 @@
 import type { Field } from "@/api/generated/types.gen";
+import { MAX_TEXT_LENGTH } from "@/constants/limits";
 import { createInkImage, type Ink, type InkKind } from "../ink/ink";
 import type { Guide } from "../signing/guide";
 import type { Step } from "../signing/steps";
 import { createButton, createOption } from "../ui/components";
 import { type Child, createElement, setChildren } from "../ui/dom";
 
-const MAX_TEXT_LENGTH = 500;
 const INK_KINDS: InkKind[] = ["signature", "initials"];
 
 /** The middle of the guide panel. It lasts for one step, so that it keeps the keyboard focus. */

@@ -1,4 +1,4 @@
-import { MAX_REASON_LENGTH } from "@/constants/limits";
+import { MAX_TEXT_LENGTH } from "@/constants/limits";
 import { declineSigning, RefusalError } from "../api";
 import type { SessionStore } from "../sessionStore";
 import {
@@ -20,7 +20,7 @@ const DECLINE_BUTTON: ButtonAppearance = {
 const reasonInput = createElement("textarea", {
   class: "text-input",
   rows: 3,
-  maxlength: MAX_REASON_LENGTH,
+  maxlength: MAX_TEXT_LENGTH,
   dir: "auto",
   placeholder: "For example: the closing date is wrong",
 });
