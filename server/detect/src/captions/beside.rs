@@ -165,7 +165,7 @@ fn resolve_text_between_blanks(row: &mut [CaptionedBlank]) {
             && gap_before < gap_after + DECISIVE_GAP_DIFFERENCE
             || get_kind(row[index].below).is_some_and(CaptionKind::is_known)
                 && gap_before + DECISIVE_GAP_DIFFERENCE < gap_after;
-        if belongs_to_previous && !caption.ends_with_colon && caption.meaning.kind.is_known() {
+        if belongs_to_previous && !caption.has_colon && caption.meaning.kind.is_known() {
             row[index - 1].right = row[index].left.take();
         }
     }

@@ -2,6 +2,7 @@
 
 mod beside;
 mod implied;
+mod inherited;
 mod stacked;
 mod tables;
 
@@ -11,16 +12,17 @@ use self::beside::Reach;
 use crate::blanks::{Blank, PageBlanks};
 use crate::language::{CaptionKind, Meaning, Signer};
 use crate::layout::{PageLayout, Phrase};
-use crate::spatial::{Bounded, SpatialIndex};
+use crate::spatial::{Bounded, Neighborhood, SpatialIndex};
 
 /// Blanks whose lower edges are this close are ordered from left to right.
 const ROW_TOLERANCE: f64 = 3.5;
+const MAX_SENTENCE_GAP: f64 = 12.0;
 
 #[derive(Clone, Copy, Debug)]
 pub struct Caption {
     pub meaning: Meaning,
     pub bounds: Bounds,
-    pub ends_with_colon: bool,
+    pub has_colon: bool,
 }
 
 impl From<&Phrase> for Caption {
@@ -28,7 +30,7 @@ impl From<&Phrase> for Caption {
         Self {
             meaning: phrase.meaning,
             bounds: phrase.bounds,
-            ends_with_colon: phrase.ends_with_colon(),
+            has_colon: phrase.text.contains(':'),
         }
     }
 }
@@ -95,6 +97,23 @@ impl CaptionedBlank {
             .find_map(|caption| caption.meaning.signer)
     }
 
+    /// Returns whether the caption that decides `get_kind` is nothing but vocabulary.
+    pub fn has_exact_caption(&self) -> bool {
+        let kind = self.get_kind();
+        self.list_captions()
+            .any(|caption| Some(caption.meaning.kind) == kind && caption.meaning.is_exact)
+    }
+
+    pub fn is_in_sentence(&self) -> bool {
+        [self.left, self.following]
+            .into_iter()
+            .flatten()
+            .any(|text| {
+                matches!(text.meaning.kind, CaptionKind::Label | CaptionKind::Prose)
+                    && -text.bounds.measure_overlap_x(self.blank.bounds) <= MAX_SENTENCE_GAP
+            })
+    }
+
     /// Returns the blank together with the caption on its left: the column that it belongs to.
     pub fn get_column(&self) -> Bounds {
         let left = self
@@ -129,6 +148,7 @@ pub fn assign_captions(
     }));
     sort_into_reading_order(&mut blanks);
     beside::assign_right_captions(&mut blanks, layout, &mut claimed);
+    inherited::inherit_captions(&mut blanks, layout);
 
     let mut blanks = SpatialIndex::new(blanks, layout.size);
     implied::add_implied_blanks(&mut blanks, layout, &claimed);

@@ -162,7 +162,11 @@ impl Stack<'_> {
         } else {
             MAX_GAP_BELOW
         };
+        let fits_blank = phrase.meaning.kind.is_field() && is_exact
+            || phrase.meaning.kind == CaptionKind::Signature
+            || phrase.bounds.width() <= blank.bounds.width() + MAX_CAPTION_INDENT;
         phrase.meaning.kind != CaptionKind::Prose
+            && fits_blank
             && (gap <= TIGHT_GAP || gap <= max_gap && !self.has_nearer_blank(phrase.bounds, gap))
     }
 
@@ -179,7 +183,14 @@ impl Stack<'_> {
     }
 
     fn is_caption_above(&self, phrase: &Phrase, blank: &Blank) -> bool {
-        if !phrase.meaning.kind.is_known() || blank.bounds.height() < MIN_HEIGHT_UNDER_CAPTION {
+        let is_caption = phrase.meaning.is_exact
+            || phrase.ends_with_colon()
+            || phrase.meaning.kind == CaptionKind::Signature;
+        if !phrase.meaning.kind.is_known()
+            || !is_caption
+            || phrase.text.ends_with('.') && phrase.meaning.kind.is_field()
+            || blank.bounds.height() < MIN_HEIGHT_UNDER_CAPTION
+        {
             return false;
         }
         let upper_blanks = self

@@ -2,7 +2,7 @@
 
 use curbsign_pdf::content::Bounds;
 
-use super::{Caption, CaptionedBlank, ClaimedPhrases};
+use super::{Caption, CaptionedBlank, ClaimedPhrases, get_kind};
 use crate::blanks::{Blank, BlankStyle, MIN_BLANK_WIDTH};
 use crate::language::{CaptionKind, Token, interpret_tokens};
 use crate::layout::PageLayout;
@@ -64,21 +64,26 @@ struct Table {
 impl Table {
     /// Gives `caption` to the empty cells that its `cell` labels, and returns whether there are any.
     fn caption_neighbors(&mut self, cell: Bounds, caption: Caption) -> bool {
-        let right_cell = self
-            .find_empty_cell(
-                cell.inflate(0.0, -cell.height() / 2.0)
-                    .get_area_right(MAX_CELL_GAP),
-            )
-            .filter(|&index| {
-                self.empty_blanks[index].bounds.width() >= MIN_TARGET_WIDTH_RATIO * cell.width()
-            });
         let has_room = cell.bottom - caption.bounds.bottom >= MIN_WRITING_HEIGHT;
-        if let Some(index) = right_cell {
+        self.caption_row_on_right(cell, caption)
+            || !has_room
+                && (self.caption_cells_above(cell, caption)
+                    || self.caption_column_below(cell, caption))
+    }
+
+    /// The caption is for the next cell, and for the further ones in a table with a column per role.
+    fn caption_row_on_right(&mut self, cell: Bounds, caption: Caption) -> bool {
+        let first = self.find_empty_cell_after(cell).filter(|&index| {
+            self.empty_blanks[index].bounds.width() >= MIN_TARGET_WIDTH_RATIO * cell.width()
+        });
+        let mut next = first;
+        while let Some(index) = next {
             self.captioned[index].left = Some(caption);
-            return true;
+            next = self
+                .find_empty_cell_after(self.empty_blanks[index].bounds)
+                .filter(|&index| get_kind(self.captioned[index].above) == Some(CaptionKind::Party));
         }
-        !has_room
-            && (self.caption_cells_above(cell, caption) || self.caption_column_below(cell, caption))
+        first.is_some()
     }
 
     fn caption_cells_above(&mut self, cell: Bounds, caption: Caption) -> bool {
@@ -108,10 +113,10 @@ impl Table {
         has_column
     }
 
-    fn find_empty_cell(&self, area: Bounds) -> Option<usize> {
-        self.empty_blanks
-            .find_indices(area)
-            .find(|&index| self.empty_blanks[index].style == BlankStyle::Enclosed)
+    fn find_empty_cell_after(&self, cell: Bounds) -> Option<usize> {
+        let (x, y) = (cell.right + MAX_CELL_GAP, cell.center_y());
+        let mut indices = self.empty_blanks.find_indices(Bounds::new(x, y, x, y));
+        indices.find(|&index| self.empty_blanks[index].style == BlankStyle::Enclosed)
     }
 
     /// Returns the empty cells that touch `area` and are no wider than it.
@@ -149,7 +154,10 @@ impl Table {
             let line_count = count_caption_lines(column, layout);
             let part = Blank {
                 bounds,
-                has_value: cell.has_value || line_count < column.len(),
+                has_value: cell.has_value
+                    || column[line_count..].iter().any(|&index| {
+                        layout.phrases[index].meaning.kind != CaptionKind::SignatureMark
+                    }),
                 ..cell
             };
             self.captioned.extend(create_inner_blank(
@@ -239,8 +247,7 @@ fn create_inner_blank(cell: Blank, caption: Caption) -> Option<CaptionedBlank> {
     let has_room_beside =
         beside.width() >= MIN_WRITING_WIDTH + (caption.bounds.left - cell.bounds.left);
     let is_centered = (below.height() - above.height()).abs() < MIN_WRITING_HEIGHT / 2.0;
-    let prefers_beside =
-        is_centered || caption.ends_with_colon && below.height() < AMPLE_WRITING_HEIGHT;
+    let prefers_beside = is_centered || caption.has_colon && below.height() < AMPLE_WRITING_HEIGHT;
     let create_blank =
         |bounds: Bounds| -> CaptionedBlank { CaptionedBlank::new(Blank { bounds, ..cell }) };
     if !caption.meaning.kind.is_known() || cell.bounds.width() < MIN_BLANK_WIDTH {

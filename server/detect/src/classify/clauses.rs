@@ -19,8 +19,6 @@ const INSTRUCTION_LINE_COUNT: usize = 7;
 const CLAUSE_LINE_COUNT: usize = 18;
 /// How many lines above an instruction the heading that names its signer can be.
 const HEADING_LINE_COUNT: usize = 4;
-/// A clause's own request for initials is within its first lines.
-const OPENING_LINE_COUNT: usize = 2;
 /// Clauses of one list have the same indentation, within this tolerance.
 const INDENT_TOLERANCE: f64 = 9.0;
 
@@ -31,6 +29,7 @@ struct Line<'a> {
     blanks: &'a [CaptionedBlank],
     /// Whether the line captions initials of its own, as a footer does.
     is_caption: bool,
+    ends_sentence: bool,
 }
 
 struct Instruction {
@@ -99,6 +98,7 @@ fn list_lines(page: &Page) -> impl Iterator<Item = Line<'_>> {
             .map(|runs| runs[0])
             .filter(|run| starts_clause(run, phrases))
             .unwrap_or_default(),
+        ends_sentence: phrases[phrases.len() - 1].text.ends_with('.'),
         is_caption: phrases
             .iter()
             .any(|phrase| is_initials_caption(phrase, page)),
@@ -171,7 +171,7 @@ fn read_clause(
     };
     let instruction =
         instruction.filter(|instruction| is_aligned(instruction) || !instruction.is_interrupted);
-    if instruction.is_none() && !asks_for_own_initials(&lines[index..]) {
+    if instruction.is_none() && !asks_for_own_initials(line, lines.get(index + 1)) {
         return None;
     }
 
@@ -210,18 +210,15 @@ fn read_clause(
     })
 }
 
-/// `lines` start with the clause.
-fn asks_for_own_initials(lines: &[Line]) -> bool {
-    let continuation = lines[1..]
-        .iter()
-        .take(OPENING_LINE_COUNT - 1)
-        .take_while(|line| line.blanks.is_empty() && !line.is_caption);
-    lines[0]
-        .blanks
+/// Returns whether the clause on `line` asks for initials in its caption or its first two lines.
+fn asks_for_own_initials(line: &Line, next_line: Option<&Line>) -> bool {
+    let continuation =
+        next_line.filter(|next| !line.ends_sentence && next.blanks.is_empty() && !next.is_caption);
+    line.blanks
         .iter()
         .any(|captioned| captioned.get_kind() == Some(CaptionKind::Initials))
-        || lines[..1]
-            .iter()
+        || [line]
+            .into_iter()
             .chain(continuation)
             .any(|line| mentions_initials(&line.tokens))
 }

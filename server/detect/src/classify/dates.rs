@@ -13,6 +13,7 @@ const MIN_DATE_WIDTH: f64 = 28.0;
 const MAX_DATE_PART_WIDTH: f64 = 50.0;
 const MAX_DATE_PART_GAP: f64 = 14.0;
 const MAX_GAP_TO_INITIALS: f64 = 70.0;
+const MAX_QUALIFIER_GAP: f64 = 150.0;
 /// A name and a title can come between a signature and its date.
 const MAX_DISTANCE_BELOW: f64 = 105.0;
 const MAX_DISTANCE_ABOVE: f64 = 45.0;
@@ -37,15 +38,39 @@ pub fn attach_dates(fields: &mut [Field], page: &Page) {
     let mut unpaired_dates = Vec::new();
     for date in list_date_blanks(page) {
         match find_row_partner(&date, fields, find_nearby_indices(&date)) {
-            Some(index) => attach_date(&mut fields[index], date.blank, Evidence::Explicit),
+            Some(index) => attach_date(
+                &mut fields[find_group_start(index, fields)],
+                date.blank,
+                Evidence::Explicit,
+            ),
             None => unpaired_dates.push(date),
         }
     }
-    for date in unpaired_dates {
+    for date in unpaired_dates
+        .into_iter()
+        .filter(|date| is_unqualified(date, page))
+    {
         if let Some(index) = find_block_partner(&date, fields, find_nearby_indices(&date)) {
             attach_date(&mut fields[index], date.blank, Evidence::Convention);
         }
     }
+}
+
+/// Returns whether no text around `date` says that it is the date of something else.
+fn is_unqualified(date: &CaptionedBlank, page: &Page) -> bool {
+    let area = date.blank.get_text_band().get_area_left(MAX_QUALIFIER_GAP);
+    let mut texts = page
+        .layout
+        .phrases
+        .find_items(area)
+        .filter(|phrase| area.get_full_row().contains_center(phrase.bounds));
+    let is_own_caption = date
+        .left
+        .is_some_and(|caption| caption.has_colon && caption.meaning.kind == CaptionKind::Date);
+    let has_qualifier = texts
+        .next_back()
+        .is_some_and(|phrase| !phrase.meaning.is_exact);
+    date.has_exact_caption() && (is_own_caption || !has_qualifier)
 }
 
 fn attach_date(field: &mut Field, blank: Blank, evidence: Evidence) {
@@ -107,6 +132,20 @@ fn find_row_partner(date: &CaptionedBlank, fields: &[Field], indices: Vec<usize>
                 measure_gap(field) as i64,
             )
         })
+}
+
+/// One date after several initials of a role goes to the first, whose signer always exists.
+fn find_group_start(index: usize, fields: &[Field]) -> usize {
+    let last = &fields[index];
+    let is_in_group = |field: &&Field| -> bool {
+        [field, last]
+            .iter()
+            .all(|field| field.field_type == FieldType::Initials)
+            && field.date.is_none()
+            && field.signer == last.signer
+            && field.is_in_row_with(last)
+    };
+    index - fields[..index].iter().rev().take_while(is_in_group).count()
 }
 
 /// Returns the undated signature of the block that `date` is in, preferably one above it.

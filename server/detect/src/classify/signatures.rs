@@ -2,7 +2,7 @@ use curbsign_pdf::content::Bounds;
 
 use crate::FieldType;
 use crate::blanks::BlankStyle;
-use crate::captions::{Caption, CaptionedBlank};
+use crate::captions::{CaptionedBlank, get_kind};
 use crate::field::{Evidence, Field};
 use crate::language::{CaptionKind, Party, Term};
 use crate::page::Page;
@@ -18,7 +18,12 @@ const PREAMBLE_END: f64 = 0.3;
 const ATTESTATION_DISTANCE: f64 = 170.0;
 /// The distance between the lines of one signer's block.
 const BLOCK_LINE_DISTANCE: f64 = 48.0;
-const MAX_SENTENCE_GAP: f64 = 12.0;
+/// How far above its first line the role that heads a block can be.
+const BLOCK_HEADING_DISTANCE: f64 = 75.0;
+/// How far below a line the role can be, after a typed name.
+const SECOND_LINE_DISTANCE: f64 = 32.0;
+/// Later pages, which can start another form, name the parties in this fraction.
+const HEADER_END: f64 = 0.2;
 
 pub fn find_signatures(page: &Page) -> impl Iterator<Item = Field> {
     page.blanks.iter().filter_map(|captioned| {
@@ -50,7 +55,7 @@ impl Candidate<'_> {
             .then_some(Evidence::Explicit),
             _ if self.bounds.width() < MIN_SIGNATURE_WIDTH => None,
             Some(CaptionKind::SignatureMark) => {
-                (!self.is_in_sentence()).then_some(Evidence::Convention)
+                (!self.captioned.is_in_sentence()).then_some(Evidence::Convention)
             }
             None | Some(CaptionKind::Party | CaptionKind::Label | CaptionKind::Prose)
                 if has_widget =>
@@ -59,6 +64,16 @@ impl Candidate<'_> {
             }
             Some(CaptionKind::Party) => self.assess_party_blank(),
             None | Some(CaptionKind::Label) => self.assess_unexplained_blank(),
+            // "Name:" below a line is followed by the name, so it is not the line's caption.
+            Some(CaptionKind::Name)
+                if self.captioned.left.is_none()
+                    && self
+                        .captioned
+                        .below
+                        .is_some_and(|caption| caption.has_colon) =>
+            {
+                self.assess_unexplained_blank()
+            }
             _ => None,
         }
     }
@@ -66,15 +81,9 @@ impl Candidate<'_> {
     /// A blank with only a role for a caption is for a signature or for a name.
     fn assess_party_blank(&self) -> Option<Evidence> {
         let party = self.captioned.get_signer()?.party;
-        let is_party = |caption: &Caption| -> bool { caption.meaning.kind == CaptionKind::Party };
-        let is_exact = self
-            .captioned
-            .list_captions()
-            .find(is_party)?
-            .meaning
-            .is_exact;
-        let is_below = self.captioned.below.as_ref().is_some_and(is_party);
-        if self.is_in_sentence()
+        let is_exact = self.captioned.has_exact_caption();
+        let is_below = get_kind(self.captioned.below) == Some(CaptionKind::Party);
+        if self.captioned.is_in_sentence()
             || self.has_explicit_sibling(party)
             || self.is_in_preamble() && !(is_below && self.has_date_in_row())
         {
@@ -95,7 +104,10 @@ impl Candidate<'_> {
             None
         } else if is_below && is_exact && usually_signs {
             Some(Evidence::Convention)
-        } else if self.has_own_date_below() {
+        } else if self.has_date_in_block()
+            && (usually_signs || self.has_attestation())
+            && !self.has_row_neighbor(CaptionKind::Detail)
+        {
             Some(Evidence::Context)
         } else if !self.has_attestation() {
             None
@@ -110,19 +122,48 @@ impl Candidate<'_> {
         }
     }
 
-    /// A line without a known caption is a signature if nothing else explains the date beside it.
+    /// After an attestation, a line without a known caption is the signature that a date beside it
+    /// or a role in its column lacks.
     fn assess_unexplained_blank(&self) -> Option<Evidence> {
-        let is_signature = self.captioned.blank.style == BlankStyle::Line
-            && self.has_date_in_row()
+        let is_free_line = self.captioned.blank.style == BlankStyle::Line
+            && !self.captioned.is_in_sentence()
+            && !self.is_divider();
+        if !is_free_line || self.is_in_preamble() || !self.has_attestation() {
+            return None;
+        }
+        let has_unexplained_date = self.has_date_in_row()
             && !self
                 .page
                 .find_row_neighbors(self.captioned)
                 .any(can_be_signature)
-            && !self.has_row_neighbor(CaptionKind::Initials)
-            && !self.is_in_sentence()
-            && !self.is_in_preamble()
-            && self.has_attestation();
-        is_signature.then_some(Evidence::Position)
+            && !self.has_row_neighbor(CaptionKind::Initials);
+        let is_explained_below = self.find_blanks_below().any(asks_for_signature);
+        (!is_explained_below && (has_unexplained_date || self.has_unexplained_role()))
+            .then_some(Evidence::Position)
+    }
+
+    /// Returns whether a role heads or follows this line, and no other blank is nearer to it.
+    fn has_unexplained_role(&self) -> bool {
+        let line = self.bounds.get_area_below(0.0);
+        let area = line
+            .get_area_above(BLOCK_HEADING_DISTANCE)
+            .union(line.get_area_below(SECOND_LINE_DISTANCE));
+        let mut roles =
+            self.page.layout.find_phrases_within(area).filter(|phrase| {
+                phrase.meaning.kind == CaptionKind::Party && phrase.meaning.is_exact
+            });
+        self.captioned.left.is_none()
+            && roles.any(|role| {
+                let is_below = role.bounds.top > line.top;
+                let surroundings = role.bounds.inflate(0.0, role.font_size).union(line);
+                let mut blanks = self
+                    .page
+                    .blanks
+                    .find_items(surroundings)
+                    .filter(|other| other.blank.bounds.bottom <= surroundings.bottom);
+                (!is_below || self.captioned.below.is_some())
+                    && blanks.all(|other| std::ptr::eq(other, self.captioned))
+            })
     }
 
     fn is_divider(&self) -> bool {
@@ -152,51 +193,67 @@ impl Candidate<'_> {
                 || self.is_divider() && (is_plural || signatures_below.any(is_narrow)))
     }
 
-    fn is_in_sentence(&self) -> bool {
-        [self.captioned.left, self.captioned.following]
-            .into_iter()
-            .flatten()
-            .any(|text| {
-                matches!(text.meaning.kind, CaptionKind::Label | CaptionKind::Prose)
-                    && -text.bounds.measure_overlap_x(self.bounds) <= MAX_SENTENCE_GAP
-            })
-    }
-
     fn is_in_preamble(&self) -> bool {
         let layout = &self.page.layout;
-        self.bounds.bottom < PREAMBLE_END * layout.size.height
-            && self.page.index == 0
-            && layout.count_prose_lines(0.0, self.bounds.top)
-                < layout.count_prose_lines(self.bounds.bottom, layout.size.height)
+        let position = self.bounds.bottom / layout.size.height;
+        if position >= PREAMBLE_END {
+            return false;
+        }
+        let lines_above = layout.count_prose_lines(0.0, self.bounds.top);
+        let lines_below = layout.count_prose_lines(self.bounds.bottom, self.page.get_footer_top());
+        let is_header = position < HEADER_END
+            && lines_above == 0
+            && self.captioned.below.is_none()
+            && !self.has_attestation();
+        lines_above < lines_below && (self.page.index == 0 || is_header)
     }
 
     /// Returns whether a nearby blank asks for the signature of `party`, so this one is for the name.
     fn has_explicit_sibling(&self, party: Party) -> bool {
-        let row_neighbors = self
+        let get_party = |other: &CaptionedBlank| -> Option<Party> {
+            other.get_signer().map(|signer| signer.party)
+        };
+        let next_in_row = self
             .page
             .find_row_neighbors(self.captioned)
-            .filter(|other| other.blank.bounds.left > self.bounds.left);
-        row_neighbors
-            .take(1)
+            .find(|other| other.blank.bounds.left > self.bounds.left);
+        let mut following = next_in_row
+            .into_iter()
             .chain(self.find_blanks_below())
-            .any(|other| {
-                matches!(
-                    other.get_kind(),
-                    Some(CaptionKind::Signature | CaptionKind::SignatureMark)
-                ) && other
-                    .get_signer()
-                    .is_none_or(|signer| signer.party == party)
-            })
+            .filter(|other| asks_for_signature(other));
+        let area_above = self
+            .captioned
+            .get_column()
+            .get_area_below(0.0)
+            .get_area_above(BLOCK_LINE_DISTANCE);
+        let mut preceding = self
+            .page
+            .blanks
+            .find_items(area_above)
+            .filter(|other| other.get_kind() == Some(CaptionKind::Signature));
+        following.any(|other| {
+            get_party(other).map_or(party != Party::Witness, |other_party| other_party == party)
+        }) || !self.has_date_in_row() && preceding.any(|other| get_party(other) == Some(party))
     }
 
     fn has_date_in_row(&self) -> bool {
         self.has_row_neighbor(CaptionKind::Date)
     }
 
-    fn has_own_date_below(&self) -> bool {
-        let is_date =
-            |other: &&CaptionedBlank| -> bool { other.get_kind() == Some(CaptionKind::Date) };
-        self.find_blanks_below()
+    /// Returns whether the line above or below is a date that has no signature in its own row.
+    fn has_date_in_block(&self) -> bool {
+        let area = self
+            .captioned
+            .get_column()
+            .get_area_below(0.0)
+            .inflate(-1.0, BLOCK_LINE_DISTANCE);
+        let is_date = |other: &&CaptionedBlank| -> bool {
+            other.get_kind() == Some(CaptionKind::Date)
+                && other.blank.get_text_band().top <= area.bottom
+        };
+        self.page
+            .blanks
+            .find_items(area)
             .filter(is_date)
             .any(|date| !self.page.find_row_neighbors(date).any(can_be_signature))
     }
@@ -238,9 +295,13 @@ impl Candidate<'_> {
     }
 }
 
-fn can_be_signature(captioned: &CaptionedBlank) -> bool {
+fn asks_for_signature(captioned: &CaptionedBlank) -> bool {
     matches!(
         captioned.get_kind(),
-        Some(CaptionKind::Signature | CaptionKind::SignatureMark | CaptionKind::Party)
+        Some(CaptionKind::Signature | CaptionKind::SignatureMark)
     )
+}
+
+fn can_be_signature(captioned: &CaptionedBlank) -> bool {
+    asks_for_signature(captioned) || captioned.get_kind() == Some(CaptionKind::Party)
 }

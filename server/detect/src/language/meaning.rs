@@ -177,7 +177,7 @@ fn classify_remainder(tokens: &[Token]) -> CaptionKind {
     let has_mark = contains_term(tokens, Term::SignatureMark)
         || tokens
             .iter()
-            .rfind(|token| !token.is_parenthesized)
+            .rfind(|token| !token.is_parenthesized && token.term != Term::Comma)
             .is_some_and(|token| token.term == Term::By);
     if has_mark && !contains_term(tokens, Term::Unknown) {
         CaptionKind::SignatureMark

@@ -8,4 +8,4 @@ mod vocabulary;
 pub use meaning::{CaptionKind, Meaning, interpret_ending, interpret_tokens, mentions_initials};
 pub use signer::{Party, Side, Signer, find_first_signer};
 pub use tokens::{Token, Tokenizer, contains_term};
-pub use vocabulary::Term;
+pub use vocabulary::{REJECTION_LABEL, Term};

@@ -1,6 +1,8 @@
 //! Who a caption or a sentence names.
 
-use super::{Term, Token};
+use itertools::{Itertools, chain};
+
+use super::{Term, Token, contains_term};
 
 const MAX_SIGNER_NUMBER: u32 = 8;
 /// The longest mention of a signer, as in "buyer's and/or seller's designated agent".
@@ -71,12 +73,10 @@ fn names_party(token: &Token) -> bool {
     )
 }
 
-/// "Seller's agent" is an agent, but "Seller or agent" is the seller: the first alternative counts.
+/// "Seller's agent" is an agent, but "Seller or agent" and "Agent/seller" are the seller.
 fn identify_party(tokens: &[Token], first_index: usize) -> Party {
     let mentions_side = |side: Side| -> bool {
-        tokens
-            .iter()
-            .any(|token| token.term == Term::Principal(side) || token.term == Term::AgentSide(side))
+        contains_term(tokens, Term::Principal(side)) || contains_term(tokens, Term::AgentSide(side))
     };
     let (side, principal) = match (mentions_side(Side::Buyer), mentions_side(Side::Seller)) {
         (true, false) => (Some(Side::Buyer), Party::Principal(Side::Buyer)),
@@ -84,21 +84,37 @@ fn identify_party(tokens: &[Token], first_index: usize) -> Party {
         (true, true) => (None, Party::EitherPrincipal),
         (false, false) => (None, Party::Client),
     };
-    let starts_with_principal =
-        matches!(tokens[first_index].term, Term::Principal(_) | Term::Client);
-    let mut is_alternative = false;
-    for token in &tokens[first_index..] {
-        let is_aside = token.is_parenthesized && !tokens[first_index].is_parenthesized;
-        match token.term {
-            Term::Or => is_alternative = true,
-            _ if starts_with_principal && (is_aside || is_alternative && side.is_some()) => {}
-            Term::Agent(title) => return Party::Agent(title, side),
-            Term::ThirdParty(title) => return Party::Third(title, side),
-            Term::Witness => return Party::Witness,
-            _ => {}
-        }
-    }
-    principal
+    let find_other_party = |tokens_part: &[Token]| -> Option<Party> {
+        let is_remark = |token: &Token| -> bool {
+            token.is_parenthesized && !tokens[first_index].is_parenthesized
+        };
+        tokens_part
+            .iter()
+            .filter(|token| !is_remark(token))
+            .find_map(|token| match token.term {
+                Term::Agent(title) => Some(Party::Agent(title, side)),
+                Term::ThirdParty(title) => Some(Party::Third(title, side)),
+                Term::Witness => Some(Party::Witness),
+                _ => None,
+            })
+    };
+    let has_principal_alternative = split_alternatives(tokens).any(|alternative| {
+        alternative.iter().any(names_party) && find_other_party(alternative).is_none()
+    });
+    find_other_party(tokens)
+        .filter(|_| !has_principal_alternative)
+        .unwrap_or(principal)
+}
+
+/// Splits `tokens` at each "or", except between two principals: "buyer's/tenant's agent" is one signer.
+fn split_alternatives(tokens: &[Token]) -> impl Iterator<Item = &[Token]> {
+    let is_principal = |index: usize| -> bool { matches!(tokens[index].term, Term::Principal(_)) };
+    let boundaries = (1..tokens.len().saturating_sub(1)).filter(move |&index| {
+        tokens[index].term == Term::Or && !(is_principal(index - 1) && is_principal(index + 1))
+    });
+    chain!([0], boundaries, [tokens.len()])
+        .tuple_windows()
+        .map(|(start, end)| &tokens[start..end])
 }
 
 fn find_number(tokens: &[Token], party_index: usize) -> Option<u32> {

@@ -67,6 +67,8 @@ pub enum Term {
     Unknown,
 }
 
+pub const REJECTION_LABEL: &str = "Rejection";
+
 /// Words are lower case and singular; a plural in "s" is found too.
 #[rustfmt::skip]
 const VOCABULARY: &[(Term, &str)] = &[
@@ -75,14 +77,14 @@ const VOCABULARY: &[(Term, &str)] = &[
     (Term::SignatureMark, "x seal ls"),
     (Term::By, "by per"),
     (Term::Attestation, "signing executed execution undersigned whereof hereunto certify certifies \
-        certification declare declaration sincerely agreed approved sworn"),
+        certification declare declaration sincerely agreed approved received sworn"),
     (Term::Initials, "initials initialed initialled initialing initialling init"),
     (Term::Initial, "initial"),
     (Term::Date, "date dated"),
     (Term::DateFormat, "mm dd yy yyyy mmm mmddyy mmddyyyy ddmmyy ddmmyyyy"),
-    (Term::DatePart, "day month year mo yr"),
+    (Term::DatePart, "day month year mo da yr"),
     (Term::Time, "time am pm"),
-    (Term::Name, "name print printed type typed surname"),
+    (Term::Name, "name print printed type typed surname middle"),
     (Term::Detail, "address street city state province zip postal postcode county phone telephone \
         tel cell mobile fax facsimile email mail contact title its capacity position relationship \
         license licence lic number id code ssn abn acn amount fee"),
@@ -113,7 +115,7 @@ const VOCABULARY: &[(Term, &str)] = &[
     (Term::Ordinal(2), "second co joint"),
     (Term::Ordinal(3), "third"),
 
-    (Term::LaterEvent("Rejection"), "rejection reject rejected"),
+    (Term::LaterEvent(REJECTION_LABEL), "rejection reject rejected"),
     (Term::LaterEvent("Counter-offer"), "counter counteroffer countered"),
     (Term::LaterEvent("Withdrawal"), "withdrawal withdraw revocation"),
     (Term::LaterEvent("Cancellation"), "cancellation cancel"),

@@ -6,7 +6,7 @@ use crate::spatial::{Neighborhood, SpatialIndex};
 
 const MIN_HORIZONTAL_RULE_LENGTH: f64 = 11.0;
 const MIN_VERTICAL_RULE_LENGTH: f64 = 7.0;
-const MAX_CHECKBOX_SIDE: f64 = 15.0;
+const MAX_CHECKBOX_SIDE: f64 = 18.0;
 /// A taller graphic is a watermark or a background, not a signature.
 const MAX_GRAPHIC_HEIGHT: f64 = 110.0;
 /// Words cover at least this fraction of their underline.

@@ -12,10 +12,14 @@ const OTHER_COLUMN_LEFT_COST: f64 = 30.0;
 const OTHER_COLUMN_RIGHT_COST: f64 = 90.0;
 const HORIZONTAL_COST: f64 = 0.05;
 const SENTENCE_COST: f64 = 70.0;
+const SECOND_LINE_COST: f64 = 25.0;
 const NAME_BELOW_COST: f64 = 60.0;
 
 /// The distance from a blank to the second line of its caption.
-const SECOND_LINE_DISTANCE: f64 = 18.0;
+const SECOND_LINE_DISTANCE: f64 = 26.0;
+/// The gap between two lines of a paragraph.
+const MAX_LEADING_EMS: f64 = 1.1;
+const MAX_PARAGRAPH_LINE_COUNT: usize = 8;
 /// The distance from a signature to the caption of the printed name below it.
 const NAME_DISTANCE: f64 = 45.0;
 /// Initials belong to the text just above them, not to a distant heading.
@@ -43,22 +47,44 @@ fn find_nearest_signer(field: &Field, page: &Page) -> Option<Signer> {
     let candidates = page
         .layout
         .find_phrases_between(0.0, field.blank.bounds.bottom + NAME_DISTANCE)
-        .filter_map(|phrase| Some((phrase.meaning.signer?, compute_cost(phrase, field)?)));
-    find_minimum(candidates, |(_, cost)| *cost)
-        .filter(|(_, cost)| *cost < max_cost)
-        .map(|(signer, _)| Signer {
-            is_plural: false,
-            ..signer
-        })
+        .filter_map(|phrase| Some((phrase, compute_cost(phrase, field)?)));
+    let (phrase, _) =
+        find_minimum(candidates, |(_, cost)| *cost).filter(|(_, cost)| *cost < max_cost)?;
+    Some(Signer {
+        is_plural: false,
+        ..find_paragraph_subject(phrase, page)?
+    })
+}
+
+/// Returns the first signer in the paragraph that ends with `last_line`.
+fn find_paragraph_subject(last_line: &Phrase, page: &Page) -> Option<Signer> {
+    let lines = std::iter::successors(Some(last_line), |line| {
+        let area = line.bounds.get_area_above(MAX_LEADING_EMS * line.font_size);
+        let previous_line = page
+            .layout
+            .phrases
+            .find_items(area)
+            .rfind(|other| other.line_index < line.line_index);
+        previous_line.filter(|_| !line.meaning.kind.is_known())
+    });
+    lines
+        .take(MAX_PARAGRAPH_LINE_COUNT)
+        .filter_map(get_named_signer)
+        .last()
+}
+
+/// "In witness whereof" names nobody.
+fn get_named_signer(phrase: &Phrase) -> Option<Signer> {
+    phrase
+        .meaning
+        .signer
+        .filter(|signer| signer.party != Party::Witness || phrase.meaning.is_exact)
 }
 
 /// Returns how unlikely it is that `phrase` names the signer of `field`.
 fn compute_cost(phrase: &Phrase, field: &Field) -> Option<f64> {
     let kind = phrase.meaning.kind;
-    // "In witness whereof" names nobody.
-    if phrase.meaning.signer?.party == Party::Witness && !phrase.meaning.is_exact {
-        return None;
-    }
+    get_named_signer(phrase)?;
     let gap = -phrase.bounds.measure_overlap_x(field.column);
     let distance_below = phrase.bounds.top - field.blank.bounds.bottom;
     if phrase.bounds.center_y() > field.blank.bounds.bottom {
@@ -67,7 +93,7 @@ fn compute_cost(phrase: &Phrase, field: &Field) -> Option<f64> {
             CaptionKind::Party
                 if distance_below <= SECOND_LINE_DISTANCE && field.column == field.blank.bounds =>
             {
-                Some(distance_below)
+                Some(SECOND_LINE_COST + distance_below)
             }
             CaptionKind::Name => Some(NAME_BELOW_COST + distance_below),
             _ => None,
@@ -88,13 +114,13 @@ fn compute_cost(phrase: &Phrase, field: &Field) -> Option<f64> {
 }
 
 fn find_last_heading(page: &Page) -> Option<Signer> {
-    let mut headings = page
-        .layout
-        .phrases
-        .iter()
-        .rev()
-        .filter(|phrase| phrase.meaning.kind == CaptionKind::Party && phrase.meaning.is_exact);
-    headings.next()?.meaning.signer
+    let mut headings = page.layout.phrases.iter().rev().filter(|phrase| {
+        matches!(
+            phrase.meaning.kind,
+            CaptionKind::Party | CaptionKind::Signature | CaptionKind::Name
+        ) && phrase.meaning.is_exact
+    });
+    headings.find_map(|heading| heading.meaning.signer)
 }
 
 /// Decides whether "Client" is a buyer or a seller, by the form's title or else by its text.

@@ -8,10 +8,9 @@ use super::words::assemble_words;
 use super::{PageContent, Shape, ShapeKind, Word};
 use crate::{ParsedPdf, PdfError};
 
-/// Images that cover this fraction of a page can be a scan of the whole page.
-const SCAN_IMAGE_COVERAGE: f64 = 0.45;
-/// Up to this many glyphs on such a page are stamps or typed values, not the form's own text.
-const MAX_STAMP_GLYPH_COUNT: usize = 1200;
+/// A page is a scan if images cover this fraction of it and it has at most this many glyphs, which
+/// are then stamps or typed values instead of the form's own text.
+const SCAN_THRESHOLDS: [(f64, usize); 3] = [(0.7, 1200), (0.3, 100), (0.05, 0)];
 /// A page with this many more freehand paths than glyphs has its text converted to outlines.
 const MIN_OUTLINE_COUNT: usize = 150;
 const MAX_UNREADABLE_GLYPH_RATIO: f64 = 0.4;
@@ -68,13 +67,15 @@ impl<'pdf> ContentExtractor<'pdf> {
 fn has_usable_glyphs(collector: &ContentCollector, page_area: f64) -> bool {
     let glyph_count = collector.readable_glyph_count;
     let unreadable_count = collector.unreadable_glyph_count;
-    let is_scan = collector.image_area >= SCAN_IMAGE_COVERAGE * page_area
-        && glyph_count <= MAX_STAMP_GLYPH_COUNT;
-    let has_only_images = collector.image_area > 0.0 && glyph_count == 0;
+    let is_scan = SCAN_THRESHOLDS
+        .iter()
+        .any(|&(min_coverage, max_glyph_count)| {
+            collector.image_area >= min_coverage * page_area && glyph_count <= max_glyph_count
+        });
     let is_outlined = collector.outline_count >= MIN_OUTLINE_COUNT + 3 * glyph_count;
     let is_unreadable = unreadable_count as f64
         > MAX_UNREADABLE_GLYPH_RATIO * (glyph_count + unreadable_count) as f64;
-    !(is_scan || has_only_images || is_outlined || is_unreadable)
+    !(is_scan || is_outlined || is_unreadable)
 }
 
 /// Returns whether `words` come from a font whose codes map to the wrong characters.

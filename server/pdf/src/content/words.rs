@@ -41,10 +41,13 @@ impl PageGlyph {
         )
     }
 
+    fn measure_gap(&self, next: &Self) -> f64 {
+        (next.left - self.right) / self.font_size
+    }
+
     fn is_followed_by(&self, next: &Self, max_gap: f64) -> bool {
-        let gap = (next.left - self.right) / self.font_size;
         (next.baseline - self.baseline).abs() <= MAX_BASELINE_SHIFT * self.font_size
-            && (-MAX_KERNING_OVERLAP..=max_gap).contains(&gap)
+            && (-MAX_KERNING_OVERLAP..=max_gap).contains(&self.measure_gap(next))
     }
 
     /// Returns how much this glyph counts towards `MIN_LEADER_LENGTH`.
@@ -114,30 +117,22 @@ fn is_on_line(word: &Word, line: &[Word]) -> bool {
 }
 
 /// Returns the number of glyphs in the underscore run or dot leader at the start of `glyphs`.
+/// Its glyphs are evenly spaced, so a wider gap than the first one ends it.
 fn measure_leader(glyphs: &[PageGlyph]) -> Option<usize> {
     let mut length = glyphs[0].get_leader_length();
     if length == 0 {
         return None;
     }
     let is_underscore = length == MIN_LEADER_LENGTH;
-    let max_gap = if is_underscore {
-        MAX_LETTER_GAP
-    } else {
-        MAX_LEADER_GAP
-    };
+    let mut max_gap = MAX_LEADER_GAP;
     let mut last_index = 0;
     for (index, glyph) in list_visible_glyphs(glyphs).skip(1) {
         let glyph_length = glyph.get_leader_length();
         let is_same_kind = glyph_length > 0 && (glyph_length == MIN_LEADER_LENGTH) == is_underscore;
-        // A space ends a leader unless its dots are spaced from the start.
-        let is_separated = index > last_index + 1
-            && length >= MIN_LEADER_LENGTH
-            && !glyphs[last_index - 1.min(last_index)]
-                .character
-                .is_whitespace();
-        if !is_same_kind || is_separated || !glyphs[last_index].is_followed_by(glyph, max_gap) {
+        if !is_same_kind || !glyphs[last_index].is_followed_by(glyph, max_gap) {
             break;
         }
+        max_gap = glyphs[last_index].measure_gap(glyph).max(0.0) + MAX_LETTER_GAP;
         length += glyph_length;
         last_index = index;
     }

@@ -1,0 +1,293 @@
+//! Conventions of initials.
+
+use crate::sketch::assert_fields;
+
+#[test]
+fn one_caption_governs_several_blanks() {
+    assert_fields(
+        "
+        FOOTER
+        Buyer's Initials __I:b1__  __I:b2__       Page 1 of 9      Seller's Initials __I:s1__  __I:s2__
+        ",
+    );
+}
+
+#[test]
+fn blanks_in_parentheses() {
+    assert_fields(
+        "
+        FOOTER
+        Tenant's initials (__I:b1__) (__I:b2__)          Landlord's initials ( __I:s1__ )( __I:s2__ )
+        ",
+    );
+}
+
+#[test]
+fn empty_brackets() {
+    assert_fields(
+        "
+        FOOTER
+        Buyer initials [^^I:b1^^] [^^I:b2^^]             Seller initials (^^I:s1^^) (^^I:s2^^)
+        ",
+    );
+}
+
+#[test]
+fn blanks_divided_by_a_slash() {
+    assert_fields(
+        "
+        FOOTER
+        Seller Initials: _I:s1_/_I:s2_   Address ___________________   Buyer Initials: _I:b1_/_I:b2_
+        ",
+    );
+}
+
+#[test]
+fn one_request_for_several_roles() {
+    assert_fields(
+        "
+        FOOTER
+        Initialled by Agent __I:o1__ and Owner __I:s1__, __I:s2__ and Buyer __I:b1__, __I:b2__
+        ",
+    );
+}
+
+#[test]
+fn roles_without_the_word_initials() {
+    assert_fields(
+        "
+        FOOTER
+        Buyer (_I:b1_) (_I:b2_) and Seller (_I:s1_) (_I:s2_) have each received this page.
+        ",
+    );
+}
+
+#[test]
+fn roles_after_the_blanks_on_every_page() {
+    assert_fields(
+        "
+        FOOTER
+        [_I:b1_] Buyer [_I:b2_] Buyer [_I:s1_] Seller [_I:s2_] Seller have read this page
+        PAGE
+        FOOTER
+        [_I:b1_] Buyer [_I:b2_] Buyer [_I:s1_] Seller [_I:s2_] Seller have read this page
+        ",
+    );
+}
+
+#[test]
+fn caption_after_the_blanks() {
+    assert_fields(
+        "
+        FOOTER
+        __I:b1__  __I:b2__ Buyer's Initials                  __I:s1__  __I:s2__ Seller's Initials
+        ",
+    );
+}
+
+#[test]
+fn roles_after_the_blanks_of_one_request() {
+    assert_fields(
+        "
+        FOOTER
+        Initials: __I:b1*__ Tenant __I:s1*__ Landlord
+        ",
+    );
+}
+
+#[test]
+fn one_caption_below_two_blanks() {
+    assert_fields(
+        "
+        FOOTER
+        __I:s1__  __I:s2__                                        __I:b1__  __I:b2__
+         Seller(s) Initials                                        Buyer(s) Initials
+        ",
+    );
+}
+
+#[test]
+fn roles_below_the_blanks() {
+    assert_fields(
+        "
+        FOOTER
+        Initials: __I:s1__ / __I:s2__                         Initials: __I:b1__ / __I:b2__
+                 Seller     Seller                                     Buyer      Buyer
+        ",
+    );
+}
+
+#[test]
+fn each_with_a_date() {
+    assert_fields(
+        "
+        FOOTER
+        ___I:b1________   ___D:b1____   ___I:b2________   ___D:b2____   ___I:s1*_______   __D:s1*__
+        Buyer Initials    Date          Buyer Initials    Date          Seller Initials   Date
+        ",
+    );
+}
+
+#[test]
+fn two_rows_with_dates() {
+    assert_fields(
+        "
+        FOOTER
+        Owner's Initials __I:s1__ Date ___D:s1____        Purchaser's Initials __I:b1__ Date ___D:b1___
+        Owner's Initials __I:s2__ Date ___D:s2____        Purchaser's Initials __I:b2__ Date ___D:b2___
+        ",
+    );
+}
+
+#[test]
+fn one_date_after_a_pair_belongs_to_the_first_signer() {
+    assert_fields(
+        "
+        FOOTER
+        Buyer's Initials (__I:b1__)(__I:b2__) Date ____D:b1______
+        ",
+    );
+}
+
+#[test]
+fn contact_line_below_the_footer_is_no_caption() {
+    assert_fields(
+        "
+        FOOTER
+        Buyer's Initials __I:b1__  __I:b2__               Seller's Initials __I:s1__  __I:s2__
+        Harborline Realty          Phone:                                             Fax:
+        ",
+    );
+}
+
+#[test]
+fn oval_for_all_signers_of_a_role_is_shared() {
+    assert_fields(
+        "
+        FOOTER
+        Initials of Buyer(s): <__I:b1*___>                Initials of Seller(s): <__I:s1*___>
+        ",
+    );
+}
+
+#[test]
+fn boxes_without_a_role() {
+    assert_fields(
+        "
+        FOOTER
+                                                           {_I:?_}{_I:?_} {_I:?_}{_I:?_}
+                                                                      Initials
+        ",
+    );
+}
+
+#[test]
+fn roles_after_a_clause_that_asks_for_initials() {
+    assert_fields(
+        "
+        By their initials below, the parties accept that the deposit is the only remedy.
+        TEXT
+
+                         Buyer: _I:b1*_        Seller: _I:s1*_
+        ",
+    );
+}
+
+#[test]
+fn request_at_the_end_of_a_clause() {
+    assert_fields(
+        "
+        The tenant has tested every smoke alarm in the home. Initial here: __I:b1*__
+        TEXT
+        The tenant has received two keys for the front door. __I:b1*__ (initials)
+        ",
+    );
+}
+
+#[test]
+fn clauses_under_an_instruction() {
+    assert_fields(
+        "
+        Purchaser's acknowledgment (initial)
+        (c) __I:b1*___ Purchaser has received copies of all reports that are listed above.
+        (d) __I:b1*___ Purchaser has received the safety pamphlet.
+        (e) Purchaser has (check one below):
+              (i) ______ had ten days in which to inspect the home; or
+              (ii) ______ waived the inspection.
+        Agent's acknowledgment (initial)
+        (f) __I:o1____ Agent has told the owner which duties the law imposes.
+        ",
+    );
+}
+
+#[test]
+fn clauses_that_contain_check_marks() {
+    assert_fields(
+        "
+        Seller's disclosure (initial)
+        __I:s1*___ (a) Known hazards in the building (check one below):
+                    ______ There are hazards, which are listed in the schedule.
+                    ______ There are no known hazards.
+        __I:s1*___ (b) Available records and reports (check one below):
+        ",
+    );
+}
+
+#[test]
+fn clause_that_asks_for_its_own_initials() {
+    assert_fields(
+        "
+        __I:b1__ __I:b2__ (Tenant's initials) Smoking is not allowed anywhere on the premises.
+        TEXT
+        __I:b1*___ Tenant understands that no pet may be kept without written consent.
+        (initials)
+        ",
+    );
+}
+
+#[test]
+fn alternatives_across_a_page_break() {
+    assert_fields(
+        "
+        Buyer has (initial (i) or (ii) below):
+           (i) __I:b1*~@__ had ten days in which to inspect the home.
+        PAGE
+        TOP
+           (ii) __I:b1*~@__ chosen not to inspect the home.
+        ",
+    );
+}
+
+#[test]
+fn alternatives_joined_by_or() {
+    assert_fields(
+        "
+        Seller to initial:
+        __I:s1*~@__ The home has a working carbon monoxide alarm on every floor.
+        OR
+        __I:s1*~@__ The home has no appliance that burns fuel.
+        __I:s1*____ The water heater is braced as the building code requires.
+        ",
+    );
+}
+
+#[test]
+fn clauses_that_may_not_apply_are_optional() {
+    assert_fields(
+        "
+        Tenant: initial all that apply.
+        __I:b1*~__ A parking space is included in the rent.
+        __I:b1*~__ A storage locker is included in the rent.
+        ",
+    );
+}
+
+#[test]
+fn initials_that_reject_an_offer_apply_later() {
+    assert_fields(
+        "
+        This offer is rejected ____I:s1*!______   ____D:s1*!____
+                               Seller initials     Date
+        ",
+    );
+}

@@ -1,0 +1,7 @@
+mod dates;
+mod initials;
+mod lookalikes;
+mod roles;
+mod signatures;
+mod sketch;
+mod tables;
