@@ -44,6 +44,8 @@ pub struct Field {
     pub evidence: Evidence,
     pub signer: Option<Signer>,
     pub date: Option<SigningDate>,
+    /// Whether the caption asks for the date in the same blank: "Signature and date".
+    pub includes_date: bool,
     /// Whether the field initials one clause, as opposed to a page.
     pub is_inline: bool,
     pub is_required: bool,
@@ -73,6 +75,9 @@ impl Field {
             evidence,
             signer: captioned.get_signer(),
             date: None,
+            includes_date: captioned
+                .list_captions()
+                .any(|caption| caption.meaning.is_exact && caption.meaning.mentions_date),
             is_inline: false,
             is_required: true,
             choice_number: None,

@@ -15,6 +15,9 @@ const MIN_BACKGROUND_WIDTH_RATIO: f64 = 0.8;
 /// A shape must be wider than a checkbox to make the cell around it a frame.
 const MIN_INNER_BLANK_WIDTH: f64 = 20.0;
 
+const MIN_DOUBLE_LINE_GAP: f64 = 0.5;
+const MAX_DOUBLE_LINE_GAP: f64 = 6.0;
+
 pub struct Grid {
     pub cells: Vec<Bounds>,
     pub free_rules: Vec<Bounds>,
@@ -64,7 +67,7 @@ pub fn find_cells(layout: &PageLayout) -> Grid {
         .iter()
         .copied()
         .chain(frame_edges)
-        .filter(|&rule| !is_second_stroke(rule, &free_rules))
+        .filter(|&rule| !is_second_stroke(rule, layout))
         .collect();
     Grid { cells, free_rules }
 }
@@ -160,8 +163,13 @@ fn is_frame(
 }
 
 /// Returns whether `rule` is the lower stroke of a double line.
-fn is_second_stroke(rule: Bounds, free_rules: &SpatialIndex<Bounds>) -> bool {
-    free_rules
-        .find_items(rule.get_area_above(MIN_BLANK_HEIGHT - 1.0))
-        .any(|other| other.top < rule.top && other.measure_overlap_x(rule) > rule.width() / 2.0)
+fn is_second_stroke(rule: Bounds, layout: &PageLayout) -> bool {
+    let mut rules_above = layout
+        .shapes
+        .horizontal_rules
+        .find_items(rule.get_area_above(MAX_DOUBLE_LINE_GAP));
+    rules_above.any(|other| {
+        other.top < rule.top - MIN_DOUBLE_LINE_GAP
+            && other.measure_overlap_x(rule) > rule.width() / 2.0
+    })
 }

@@ -24,6 +24,8 @@ const ROW_TOLERANCE: f64 = 5.0;
 /// A graphic that overlaps a blank by this width and height is a signature. A "sign here" arrow is narrower.
 const MIN_INK_WIDTH: f64 = 16.0;
 const MIN_INK_HEIGHT: f64 = 3.5;
+/// Initials can cover their whole blank. A wider graphic that does so is its background.
+const MAX_INITIALS_INK_WIDTH: f64 = 100.0;
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq)]
 pub enum BlankStyle {
@@ -101,18 +103,22 @@ impl Blank {
 
     /// Returns whether someone has already signed or filled the blank.
     pub fn is_filled(&self, layout: &PageLayout) -> bool {
-        let min_width = MIN_INK_WIDTH.min(self.bounds.width() / 6.0);
         self.has_value
             || layout
                 .shapes
                 .graphics
                 .find_items(self.bounds)
-                .any(|graphic| {
-                    let overlap = graphic.intersect(self.bounds);
-                    let min_height =
-                        MIN_INK_HEIGHT.max(graphic.height().min(self.bounds.height()) / 2.0);
-                    overlap.width() >= min_width && overlap.height() >= min_height
-                })
+                .any(|&graphic| self.is_signed_with(graphic))
+    }
+
+    fn is_signed_with(&self, graphic: Bounds) -> bool {
+        let overlap = graphic.intersect(self.bounds);
+        let is_background = graphic.width() > MAX_INITIALS_INK_WIDTH
+            && graphic.inflate(1.0, 1.0).contains(self.bounds);
+        overlap.width() >= MIN_INK_WIDTH.min(self.bounds.width() / 6.0)
+            && overlap.height()
+                >= MIN_INK_HEIGHT.max(graphic.height().min(self.bounds.height()) / 2.0)
+            && !is_background
     }
 }
 

@@ -3,7 +3,6 @@
 use curbsign_pdf::content::Bounds;
 
 use super::{Blank, BlankStyle, MIN_BLANK_WIDTH, TEXT_LINE_HEIGHT};
-use crate::language::CaptionKind;
 use crate::layout::{JOINT_TOLERANCE, PageLayout, Phrase, rests_on_rule};
 use crate::spatial::Neighborhood;
 
@@ -23,8 +22,7 @@ pub fn find_rule_blanks(rule: Bounds, layout: &PageLayout) -> Vec<Blank> {
         .phrases
         .find_items(rule.get_area_above(TEXT_LINE_HEIGHT))
         .filter(|phrase| {
-            rests_on_rule(phrase.bounds, phrase.baseline, rule)
-                && phrase.meaning.kind != CaptionKind::Connector
+            rests_on_rule(phrase.bounds, phrase.baseline, rule) && !phrase.is_placeholder()
         })
         .partition(|phrase| rule.width() >= MIN_CAPTIONED_RULE_WIDTH && is_caption(phrase, layout));
     captions.sort_by(|first, second| first.bounds.left.total_cmp(&second.bounds.left));

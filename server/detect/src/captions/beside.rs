@@ -121,6 +121,7 @@ pub fn assign_right_captions(
             }
         }
         resolve_text_between_blanks(row);
+        assign_last_role(row);
     }
 }
 
@@ -168,5 +169,20 @@ fn resolve_text_between_blanks(row: &mut [CaptionedBlank]) {
         if belongs_to_previous && !caption.has_colon && caption.meaning.kind.is_known() {
             row[index - 1].right = row[index].left.take();
         }
+    }
+}
+
+/// In "____ Buyer ____ Seller have read this page", the last caption runs on into a sentence.
+fn assign_last_role(row: &mut [CaptionedBlank]) {
+    if let [.., previous, last] = row
+        && get_kind(previous.right) == Some(CaptionKind::Party)
+        && last.get_kind().is_none()
+        && let Some(mut caption) = last
+            .following
+            .filter(|caption| caption.meaning.signer.is_some())
+    {
+        caption.meaning.kind = CaptionKind::Party;
+        caption.meaning.is_exact = true;
+        last.right = Some(caption);
     }
 }

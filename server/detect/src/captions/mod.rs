@@ -3,6 +3,7 @@
 mod beside;
 mod implied;
 mod inherited;
+mod inner;
 mod stacked;
 mod tables;
 

@@ -87,6 +87,12 @@ impl Stack<'_> {
             blank.bounds.get_area_below(MAX_EXACT_GAP_BELOW),
         );
         below.retain(|&index| self.is_caption_below(&self.layout.phrases[index], blank));
+        below.dedup_by(|index, previous| {
+            is_name_prompt(
+                &self.layout.phrases[*index],
+                &self.layout.phrases[*previous],
+            )
+        });
         let has_known_caption = below
             .iter()
             .any(|&index| self.layout.phrases[index].meaning.kind.is_known());
@@ -212,6 +218,13 @@ impl Stack<'_> {
             }
         }
     }
+}
+
+/// Returns whether `phrase` is the "Print name" right after a signature's caption. The name then
+/// goes below the rule, which is too short there for a signature.
+fn is_name_prompt(phrase: &Phrase, previous: &Phrase) -> bool {
+    (previous.meaning.kind, phrase.meaning.kind) == (CaptionKind::Signature, CaptionKind::Name)
+        && phrase.bounds.left - previous.bounds.right <= MAX_CAPTION_INDENT
 }
 
 fn measure_gap(text: Bounds, blank: Bounds) -> f64 {

@@ -1,10 +1,11 @@
-//! Captions inside a cell, or in the cell beside, above or below an empty one.
+//! Captions in the cell beside, above or below an empty one.
 
 use curbsign_pdf::content::Bounds;
 
+use super::inner::{MIN_WRITING_HEIGHT, find_inner_blanks, join_phrases};
 use super::{Caption, CaptionedBlank, ClaimedPhrases, get_kind};
-use crate::blanks::{Blank, BlankStyle, MIN_BLANK_WIDTH};
-use crate::language::{CaptionKind, Token, interpret_tokens};
+use crate::blanks::{Blank, BlankStyle};
+use crate::language::CaptionKind;
 use crate::layout::PageLayout;
 use crate::spatial::{Neighborhood, SpatialIndex};
 
@@ -12,13 +13,6 @@ use crate::spatial::{Neighborhood, SpatialIndex};
 const MAX_CELL_GAP: f64 = 5.0;
 /// An empty cell narrower than this fraction of the caption's cell is a spacer.
 const MIN_TARGET_WIDTH_RATIO: f64 = 0.3;
-const MIN_WRITING_HEIGHT: f64 = 11.0;
-/// After a colon, writing goes beside the caption unless this much height is free below it.
-const AMPLE_WRITING_HEIGHT: f64 = 16.0;
-const MIN_WRITING_WIDTH: f64 = 28.0;
-/// The gap between two lines of one caption.
-const MAX_LINE_GAP: f64 = 4.0;
-const MAX_FONT_SIZE_RATIO: f64 = 1.3;
 
 /// Replaces each cell that holds text by the space beside its captions, if that is the blank.
 pub fn assign_cell_captions(
@@ -44,13 +38,16 @@ pub fn assign_cell_captions(
     };
     for (cell, phrase_indices) in text_cells {
         let caption = join_phrases(&phrase_indices, layout);
-        if table.caption_neighbors(cell.bounds, caption)
-            || table.add_inner_blanks(cell, &phrase_indices, layout)
-        {
-            phrase_indices
-                .into_iter()
-                .for_each(|index| claimed[index] = true);
+        if !table.caption_neighbors(cell.bounds, caption) {
+            let inner_blanks = find_inner_blanks(cell, &phrase_indices, layout);
+            if inner_blanks.is_empty() {
+                continue;
+            }
+            table.captioned.extend(inner_blanks);
         }
+        phrase_indices
+            .into_iter()
+            .for_each(|index| claimed[index] = true);
     }
     table.captioned
 }
@@ -130,43 +127,6 @@ impl Table {
             .filter(|&index| is_in_column(&self.empty_blanks[index]))
             .collect()
     }
-
-    /// Adds the free space of each caption in `cell`, and returns whether there is any.
-    fn add_inner_blanks(
-        &mut self,
-        cell: Blank,
-        phrase_indices: &[usize],
-        layout: &PageLayout,
-    ) -> bool {
-        let columns = group_into_columns(phrase_indices, layout);
-        let get_left = |column: &Vec<usize>| -> f64 { layout.phrases[column[0]].bounds.left };
-        let blank_count = self.captioned.len();
-        for (index, column) in columns.iter().enumerate() {
-            let bounds = Bounds {
-                left: if index == 0 {
-                    cell.bounds.left
-                } else {
-                    get_left(column)
-                },
-                right: columns.get(index + 1).map_or(cell.bounds.right, get_left),
-                ..cell.bounds
-            };
-            let line_count = count_caption_lines(column, layout);
-            let part = Blank {
-                bounds,
-                has_value: cell.has_value
-                    || column[line_count..].iter().any(|&index| {
-                        layout.phrases[index].meaning.kind != CaptionKind::SignatureMark
-                    }),
-                ..cell
-            };
-            self.captioned.extend(create_inner_blank(
-                part,
-                join_phrases(&column[..line_count], layout),
-            ));
-        }
-        self.captioned.len() > blank_count
-    }
 }
 
 fn find_cell_phrases(blank: &Blank, layout: &PageLayout) -> Vec<usize> {
@@ -175,102 +135,11 @@ fn find_cell_phrases(blank: &Blank, layout: &PageLayout) -> Vec<usize> {
     }
     let is_content = |&index: &usize| -> bool {
         let phrase = &layout.phrases[index];
-        blank.bounds.contains_center(phrase.bounds) && phrase.meaning.kind != CaptionKind::Connector
+        blank.bounds.contains_center(phrase.bounds) && !phrase.is_placeholder()
     };
     layout
         .phrases
         .find_indices(blank.bounds)
         .filter(is_content)
         .collect()
-}
-
-fn join_phrases(phrase_indices: &[usize], layout: &PageLayout) -> Caption {
-    let phrases = || phrase_indices.iter().map(|&index| &layout.phrases[index]);
-    let tokens: Vec<Token> = phrases()
-        .flat_map(|phrase| &phrase.tokens)
-        .copied()
-        .collect();
-    let last = Caption::from(&layout.phrases[phrase_indices[phrase_indices.len() - 1]]);
-    Caption {
-        meaning: interpret_tokens(&tokens),
-        bounds: phrases()
-            .map(|phrase| phrase.bounds)
-            .fold(last.bounds, Bounds::union),
-        ..last
-    }
-}
-
-/// Groups phrases that are above one another, and sorts the groups from left to right.
-fn group_into_columns(phrase_indices: &[usize], layout: &PageLayout) -> Vec<Vec<usize>> {
-    let get_bounds = |index: usize| -> Bounds { layout.phrases[index].bounds };
-    let mut columns: Vec<Vec<usize>> = Vec::new();
-    for &index in phrase_indices {
-        match columns
-            .iter_mut()
-            .find(|column| get_bounds(column[0]).measure_overlap_x(get_bounds(index)) > 0.0)
-        {
-            Some(column) => column.push(index),
-            None => columns.push(vec![index]),
-        }
-    }
-    columns.sort_by(|first, second| {
-        get_bounds(first[0])
-            .left
-            .total_cmp(&get_bounds(second[0]).left)
-    });
-    columns
-}
-
-/// Returns how many of the first lines of `column` are its caption. The rest is a value.
-fn count_caption_lines(column: &[usize], layout: &PageLayout) -> usize {
-    let mut lines = column.chunk_by(|&upper, &lower| {
-        let (upper, lower) = (&layout.phrases[upper], &layout.phrases[lower]);
-        lower.bounds.top - upper.bounds.bottom <= MAX_LINE_GAP
-            && lower.font_size <= MAX_FONT_SIZE_RATIO * upper.font_size
-    });
-    lines.next().map_or(0, <[usize]>::len)
-}
-
-fn create_inner_blank(cell: Blank, caption: Caption) -> Option<CaptionedBlank> {
-    let below = Bounds {
-        top: caption.bounds.bottom,
-        ..cell.bounds
-    };
-    let above = Bounds {
-        bottom: caption.bounds.top,
-        ..cell.bounds
-    };
-    let beside = Bounds {
-        left: caption.bounds.right + 2.0,
-        ..cell.bounds
-    };
-    let has_room_beside =
-        beside.width() >= MIN_WRITING_WIDTH + (caption.bounds.left - cell.bounds.left);
-    let is_centered = (below.height() - above.height()).abs() < MIN_WRITING_HEIGHT / 2.0;
-    let prefers_beside = is_centered || caption.has_colon && below.height() < AMPLE_WRITING_HEIGHT;
-    let create_blank =
-        |bounds: Bounds| -> CaptionedBlank { CaptionedBlank::new(Blank { bounds, ..cell }) };
-    if !caption.meaning.kind.is_known() || cell.bounds.width() < MIN_BLANK_WIDTH {
-        None
-    } else if has_room_beside && prefers_beside {
-        Some(CaptionedBlank {
-            left: Some(caption),
-            ..create_blank(beside)
-        })
-    } else if below.height() >= MIN_WRITING_HEIGHT.max(above.height()) {
-        Some(CaptionedBlank {
-            above: Some(caption),
-            ..create_blank(below)
-        })
-    } else if above.height() >= MIN_WRITING_HEIGHT {
-        Some(CaptionedBlank {
-            below: Some(caption),
-            ..create_blank(above)
-        })
-    } else {
-        has_room_beside.then(|| CaptionedBlank {
-            left: Some(caption),
-            ..create_blank(beside)
-        })
-    }
 }

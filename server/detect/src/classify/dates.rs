@@ -9,10 +9,12 @@ use crate::page::Page;
 use crate::spatial::{Neighborhood, SpatialIndex, find_minimum};
 
 const MIN_DATE_WIDTH: f64 = 28.0;
+const SHARED_DATE_WIDTH: f64 = 70.0;
+const MAX_SHARED_DATE_RATIO: f64 = 0.45;
 /// The width of one part of "___ / ___ / _____".
 const MAX_DATE_PART_WIDTH: f64 = 50.0;
 const MAX_DATE_PART_GAP: f64 = 14.0;
-const MAX_GAP_TO_INITIALS: f64 = 70.0;
+const MAX_GAP_TO_INITIALS: f64 = 100.0;
 const MAX_QUALIFIER_GAP: f64 = 150.0;
 /// A name and a title can come between a signature and its date.
 const MAX_DISTANCE_BELOW: f64 = 105.0;
@@ -53,6 +55,22 @@ pub fn attach_dates(fields: &mut [Field], page: &Page) {
         if let Some(index) = find_block_partner(&date, fields, find_nearby_indices(&date)) {
             attach_date(&mut fields[index], date.blank, Evidence::Convention);
         }
+    }
+    fields
+        .iter_mut()
+        .filter(|field| field.includes_date && field.date.is_none())
+        .for_each(split_off_date);
+}
+
+/// Gives the right end of the blank of `field` to its date.
+fn split_off_date(field: &mut Field) {
+    let bounds = field.blank.bounds;
+    let date_width = SHARED_DATE_WIDTH.min(MAX_SHARED_DATE_RATIO * bounds.width());
+    if date_width >= MIN_DATE_WIDTH {
+        let mut date = field.blank;
+        date.bounds.left = bounds.right - date_width;
+        field.blank.bounds.right = date.bounds.left;
+        attach_date(field, date, Evidence::Convention);
     }
 }
 

@@ -10,6 +10,8 @@ use crate::layout::Phrase;
 use crate::page::Page;
 
 const MAX_CAPTIONED_WIDTH: f64 = 170.0;
+/// Blanks whose widths differ by less than this fraction are equal.
+const WIDTH_TOLERANCE: f64 = 0.2;
 /// Text this close to a row of blanks is part of their caption.
 const CAPTION_DISTANCE: f64 = 16.0;
 /// How far above the blanks a clause can ask for initials.
@@ -21,7 +23,7 @@ pub fn find_initials(page: &Page) -> Vec<Field> {
     let mut fields = Vec::new();
     for run in page
         .list_runs()
-        .flat_map(|run| run.split(|captioned| !can_hold_initials(captioned)))
+        .flat_map(|run| run.split(|captioned| !can_hold_initials(captioned, &run[0], page)))
     {
         for captioned in run {
             let captions = list_governing_captions(captioned, run);
@@ -38,19 +40,29 @@ pub fn find_initials(page: &Page) -> Vec<Field> {
     fields
 }
 
-fn can_hold_initials(captioned: &CaptionedBlank) -> bool {
+fn can_hold_initials(captioned: &CaptionedBlank, run_start: &CaptionedBlank, page: &Page) -> bool {
+    use CaptionKind::*;
     let width = captioned.blank.bounds.width();
+    let repeats_initials = get_kind(run_start.left) == Some(Initials)
+        && (run_start.blank.bounds.width() - width).abs() <= WIDTH_TOLERANCE * width;
     match captioned.get_kind() {
-        Some(CaptionKind::Initials) => width <= MAX_CAPTIONED_WIDTH,
-        Some(
-            CaptionKind::Signature
-            | CaptionKind::Date
-            | CaptionKind::Name
-            | CaptionKind::Time
-            | CaptionKind::Detail,
-        ) => false,
+        Some(Signature | Date | Time) => false,
+        Some(Initials) => width <= MAX_CAPTIONED_WIDTH && !is_part_of_name(captioned, page),
+        _ if repeats_initials => width <= MAX_CAPTIONED_WIDTH,
+        Some(Name | Detail) => false,
         _ => width < MIN_SIGNATURE_WIDTH && captioned.blank.style != BlankStyle::TopEdge,
     }
+}
+
+/// Returns whether `captioned` is the "Initial" beside a first and a last name.
+fn is_part_of_name(captioned: &CaptionedBlank, page: &Page) -> bool {
+    let count_neighbors = |kind: CaptionKind| -> usize {
+        page.find_row_neighbors(captioned)
+            .filter(|other| other.get_kind() == Some(kind))
+            .count()
+    };
+    captioned.get_signer().is_none()
+        && count_neighbors(CaptionKind::Name) >= 2 + count_neighbors(CaptionKind::Initials)
 }
 
 /// Returns the captions of `captioned`, then those of the rest of its `run`, the nearest first.

@@ -6,6 +6,7 @@ mod dates;
 mod initials;
 mod repetition;
 mod signatures;
+mod surroundings;
 
 use crate::field::{Evidence, Field, sort_into_reading_order};
 use crate::page::Page;

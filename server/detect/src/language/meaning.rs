@@ -62,6 +62,7 @@ pub struct Meaning {
     pub is_exact: bool,
     /// Whether it says "signatures", as a heading does.
     pub is_plural: bool,
+    pub mentions_date: bool,
 }
 
 pub fn interpret_tokens(tokens: &[Token]) -> Meaning {
@@ -75,6 +76,7 @@ pub fn interpret_tokens(tokens: &[Token]) -> Meaning {
         kind,
         signer,
         is_exact: compute_foreign_weight(tokens) == 0,
+        mentions_date: contains_term(tokens, Term::Date),
         is_plural: tokens
             .iter()
             .any(|token| token.term == Term::Signature && token.is_plural),

@@ -23,10 +23,15 @@ pub enum Party {
     EitherPrincipal,
     Agent(&'static str, Option<Side>),
     Witness,
+    Cosigner(&'static str, Option<Side>),
     Third(&'static str, Option<Side>),
 }
 
 impl Party {
+    pub fn is_usual_signer(self) -> bool {
+        !matches!(self, Self::Agent(..) | Self::Third(..))
+    }
+
     pub fn is_principal(self) -> bool {
         matches!(
             self,
@@ -69,7 +74,12 @@ pub fn find_first_signer(tokens: &[Token]) -> Option<Signer> {
 fn names_party(token: &Token) -> bool {
     matches!(
         token.term,
-        Term::Principal(_) | Term::Client | Term::Agent(_) | Term::Witness | Term::ThirdParty(_)
+        Term::Principal(_)
+            | Term::Client
+            | Term::Agent(_)
+            | Term::Witness
+            | Term::Cosigner(_)
+            | Term::ThirdParty(_)
     )
 }
 
@@ -93,6 +103,7 @@ fn identify_party(tokens: &[Token], first_index: usize) -> Party {
             .filter(|token| !is_remark(token))
             .find_map(|token| match token.term {
                 Term::Agent(title) => Some(Party::Agent(title, side)),
+                Term::Cosigner(title) => Some(Party::Cosigner(title, side)),
                 Term::ThirdParty(title) => Some(Party::Third(title, side)),
                 Term::Witness => Some(Party::Witness),
                 _ => None,

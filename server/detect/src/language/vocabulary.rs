@@ -33,7 +33,9 @@ pub enum Term {
     /// Says whose agent follows, as in "listing broker".
     AgentSide(Side),
     Witness,
-    /// Any other signer, with the title to show.
+    /// Someone whom a form mentions in order to get their signature, with the title to show.
+    Cosigner(&'static str),
+    /// Anyone else, with the title to show.
     ThirdParty(&'static str),
     /// Says which of several signers follows, as in "co-buyer".
     Ordinal(u32),
@@ -53,6 +55,8 @@ pub enum Term {
     AuditSubject,
     /// Occurs in the body of an e-signature certificate.
     AuditDetail,
+    /// Prompts for input inside a blank.
+    Placeholder,
     /// Shows that the text is a sentence, not a caption.
     Verb,
     /// Before a blank, shows that the blank continues a sentence.
@@ -72,39 +76,41 @@ pub const REJECTION_LABEL: &str = "Rejection";
 /// Words are lower case and singular; a plural in "s" is found too.
 #[rustfmt::skip]
 const VOCABULARY: &[(Term, &str)] = &[
-    (Term::Signature, "signature sig"),
+    (Term::Signature, "signature sig firma"),
     (Term::Sign, "sign signed signatory signer bind"),
     (Term::SignatureMark, "x seal ls"),
     (Term::By, "by per"),
     (Term::Attestation, "signing executed execution undersigned whereof hereunto certify certifies \
         certification declare declaration sincerely agreed approved received sworn"),
-    (Term::Initials, "initials initialed initialled initialing initialling init"),
+    (Term::Initials, "initials initialed initialled initialing initialling init initiales iniciales"),
     (Term::Initial, "initial"),
-    (Term::Date, "date dated"),
+    (Term::Date, "date dated fecha"),
     (Term::DateFormat, "mm dd yy yyyy mmm mmddyy mmddyyyy ddmmyy ddmmyyyy"),
     (Term::DatePart, "day month year mo da yr"),
     (Term::Time, "time am pm"),
-    (Term::Name, "name print printed type typed surname middle"),
+    (Term::Name, "name print printed type typed surname middle nom nombre"),
     (Term::Detail, "address street city state province zip postal postcode county phone telephone \
         tel cell mobile fax facsimile email mail contact title its capacity position relationship \
         license licence lic number id code ssn abn acn amount fee"),
 
     (Term::Principal(Buyer), "buyer purchaser tenant lessee renter resident grantee transferee \
-        vendee assignee subtenant sublessee borrower homebuyer occupant offeror optionee"),
+        vendee assignee subtenant sublessee borrower homebuyer occupant offeror optionee \
+        acheteur locataire comprador inquilino"),
     (Term::Principal(Seller), "seller vendor owner landlord lessor grantor transferor assignor \
-        sublessor sublandlord homeowner landowner provider builder optionor"),
+        sublessor sublandlord homeowner landowner provider builder optionor \
+        vendeur locateur vendedor propietario"),
     (Term::Client, "client consumer customer applicant"),
     (Term::Agent("Agent"), "agent licensee realtor salesperson associate representative rep \
         professional registrant subagent"),
-    (Term::Agent("Broker"), "broker brokerage firm"),
+    (Term::Agent("Broker"), "broker brokerage firm courtier"),
     (Term::Agent("Manager"), "manager management"),
     (Term::AgentSide(Seller), "listing"),
     (Term::AgentSide(Buyer), "selling buying cooperating operating"),
-    (Term::Witness, "witness witnesses witnessed attest"),
-    (Term::ThirdParty("Spouse"), "spouse"),
-    (Term::ThirdParty("Notary"), "notary commissioner"),
+    (Term::Witness, "witness witnesses witnessed attest témoin testigo"),
+    (Term::Cosigner("Spouse"), "spouse"),
+    (Term::Cosigner("Notary"), "notary commissioner"),
     (Term::ThirdParty("Lawyer"), "lawyer attorney solicitor conveyancer"),
-    (Term::ThirdParty("Guarantor"), "guarantor cosigner"),
+    (Term::Cosigner("Guarantor"), "guarantor cosigner"),
     (Term::ThirdParty("Escrow agent"), "escrow escrowee"),
     (Term::ThirdParty("Inspector"), "inspector"),
     (Term::ThirdParty("Lender"), "lender"),
@@ -118,7 +124,6 @@ const VOCABULARY: &[(Term, &str)] = &[
     (Term::LaterEvent(REJECTION_LABEL), "rejection reject rejected"),
     (Term::LaterEvent("Counter-offer"), "counter counteroffer countered"),
     (Term::LaterEvent("Withdrawal"), "withdrawal withdraw revocation"),
-    (Term::LaterEvent("Cancellation"), "cancellation cancel"),
     (Term::Acceptance, "acceptance accept accepted"),
     (Term::Acknowledgement, "acknowledgement acknowledgment acknowledge acknowledged"),
     (Term::Confirmation, "confirmation"),
@@ -126,15 +131,17 @@ const VOCABULARY: &[(Term, &str)] = &[
     (Term::Choice, "one either"),
     (Term::Condition, "if applicable apply applies optional appropriate waive waived"),
     (Term::AuditRecord, "certificate audit"),
-    (Term::AuditSubject, "completion trail report log history"),
+    (Term::AuditSubject, "completion trail report record log history"),
     (Term::AuditDetail, "ip utc gmt viewed envelope hash sha timestamp"),
 
+    (Term::Placeholder, "click tap"),
     (Term::Verb, "shall will must may should is are was were be been has have had does agree \
         understand that which"),
     (Term::Preposition, "of the to at on in this from with between for as"),
     (Term::Filler, "here below above please any all each other an no his her their my our authorized \
         authorised duly behalf required identification today property real estate sales public \
-        designated prospective proposed additional rental full legal electronic officer party"),
+        designated prospective proposed additional rental full legal electronic officer party \
+        residential managing supervising licensed affiliate individual"),
     (Term::And, "and"),
     (Term::Or, "or"),
     (Term::Unknown, "we it us he so do up"),

@@ -12,8 +12,8 @@ pub use shapes::{JOINT_TOLERANCE, PageShapes};
 use crate::language::CaptionKind;
 use crate::spatial::{Neighborhood, SpatialIndex};
 
-/// E-signature tools label a signature in text smaller than this.
-const MAX_SIGNATURE_NOTE_FONT_SIZE: f64 = 6.2;
+/// E-signature tools label a signature in text of at most this size, at most this far from the ink.
+const SIGNATURE_NOTE_THRESHOLDS: [(f64, f64); 2] = [(6.2, 0.0), (5.2, 80.0)];
 
 pub struct PageLayout {
     pub size: PageSize,
@@ -72,9 +72,11 @@ impl PageLayout {
 }
 
 fn is_signature_note(word: &Word, shapes: &PageShapes) -> bool {
-    word.font_size <= MAX_SIGNATURE_NOTE_FONT_SIZE
-        && shapes
-            .graphics
-            .find_items(word.bounds)
-            .any(|graphic| graphic.contains_center(word.bounds))
+    SIGNATURE_NOTE_THRESHOLDS
+        .iter()
+        .any(|&(max_font_size, max_distance)| {
+            let y = word.bounds.center_y();
+            let area = Bounds::new(word.bounds.left - max_distance, y, word.bounds.right, y);
+            word.font_size <= max_font_size && shapes.graphics.find_items(area).next().is_some()
+        })
 }

@@ -4,7 +4,9 @@ use curbsign_pdf::content::{Bounds, Word};
 use itertools::Itertools;
 
 use super::PageShapes;
-use crate::language::{CaptionKind, Meaning, Token, Tokenizer, interpret_tokens};
+use crate::language::{
+    CaptionKind, Meaning, Term, Token, Tokenizer, contains_term, interpret_tokens,
+};
 use crate::spatial::{Bounded, Neighborhood};
 
 /// In ems. A wider gap separates any two words.
@@ -30,6 +32,17 @@ pub struct Phrase {
 }
 
 impl Phrase {
+    /// Returns whether a blank that holds only this phrase, such as "/" or "mm/dd/yy", is empty.
+    pub fn is_placeholder(&self) -> bool {
+        contains_term(&self.tokens, Term::Placeholder)
+            || self.tokens.iter().all(|token| {
+                matches!(
+                    token.term,
+                    Term::DateFormat | Term::And | Term::Or | Term::Comma
+                )
+            })
+    }
+
     /// Returns whether the phrase announces what follows it.
     pub fn ends_with_colon(&self) -> bool {
         self.text.ends_with(':')

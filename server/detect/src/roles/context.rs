@@ -13,7 +13,8 @@ const OTHER_COLUMN_RIGHT_COST: f64 = 90.0;
 const HORIZONTAL_COST: f64 = 0.05;
 const SENTENCE_COST: f64 = 70.0;
 const SECOND_LINE_COST: f64 = 25.0;
-const NAME_BELOW_COST: f64 = 60.0;
+/// A name below a signature can start the next block, so it must be much nearer than one above.
+const NAME_BELOW_COST_FACTOR: f64 = 3.0;
 
 /// The distance from a blank to the second line of its caption.
 const SECOND_LINE_DISTANCE: f64 = 26.0;
@@ -89,13 +90,15 @@ fn compute_cost(phrase: &Phrase, field: &Field) -> Option<f64> {
     let distance_below = phrase.bounds.top - field.blank.bounds.bottom;
     if phrase.bounds.center_y() > field.blank.bounds.bottom {
         return match kind {
-            _ if gap > 0.0 || phrase.ends_with_colon() => None,
+            _ if gap > 0.0 => None,
             CaptionKind::Party
-                if distance_below <= SECOND_LINE_DISTANCE && field.column == field.blank.bounds =>
+                if distance_below <= SECOND_LINE_DISTANCE
+                    && field.column == field.blank.bounds
+                    && !phrase.ends_with_colon() =>
             {
                 Some(SECOND_LINE_COST + distance_below)
             }
-            CaptionKind::Name => Some(NAME_BELOW_COST + distance_below),
+            CaptionKind::Name => Some(NAME_BELOW_COST_FACTOR * (distance_below + 1.0)),
             _ => None,
         };
     }
@@ -121,6 +124,39 @@ fn find_last_heading(page: &Page) -> Option<Signer> {
         ) && phrase.meaning.is_exact
     });
     headings.find_map(|heading| heading.meaning.signer)
+}
+
+/// Tells two blocks that each say only "Broker" apart by headings such as "Broker for the seller".
+pub fn infer_agent_sides(fields: &mut [Field], pages: &[Page]) {
+    let mut agents: Vec<&mut Field> = fields
+        .iter_mut()
+        .filter(|field| matches!(field.get_party(), Some(Party::Agent(_, None))))
+        .collect();
+    // Initials have no heading, and would end up with another signer than their signature.
+    if agents
+        .iter()
+        .any(|field| field.field_type == FieldType::Initials)
+    {
+        return;
+    }
+    for field in &mut agents {
+        let headings = pages[field.page_index]
+            .layout
+            .find_phrases_between(0.0, field.blank.bounds.bottom)
+            .filter_map(|phrase| {
+                let signer = phrase
+                    .meaning
+                    .signer
+                    .filter(|signer| matches!(signer.party, Party::Agent(_, Some(_))))?;
+                Some((
+                    signer,
+                    compute_cost(phrase, field).filter(|_| phrase.meaning.kind.is_known())?,
+                ))
+            });
+        field.signer = find_minimum(headings, |(_, cost)| *cost)
+            .map(|(signer, _)| signer)
+            .or(field.signer);
+    }
 }
 
 /// Decides whether "Client" is a buyer or a seller, by the form's title or else by its text.

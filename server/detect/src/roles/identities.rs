@@ -69,7 +69,9 @@ pub fn create_identities(fields: &[Field], positions: &[SignerPosition]) -> Vec<
                 label: None,
                 is_shared,
             },
-            Party::Agent(title, side) | Party::Third(title, side) => {
+            Party::Agent(title, side)
+            | Party::Cosigner(title, side)
+            | Party::Third(title, side) => {
                 other_signers.get_identity(numbered, format_label(title, side))
             }
             Party::Witness => match find_witnessed_signer(index, fields, positions) {

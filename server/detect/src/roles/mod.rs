@@ -13,6 +13,7 @@ use crate::page::Page;
 /// Completes `fields`, which are in reading order, and returns the signer of each.
 pub fn assign_roles(fields: &mut [Field], pages: &[Page]) -> Vec<Option<Identity>> {
     context::infer_missing_signers(fields, pages);
+    context::infer_agent_sides(fields, pages);
     context::resolve_clients(fields, pages);
     sections::assign_sections(fields, pages);
     identities::create_identities(fields, &numbering::number_signers(fields, pages))

@@ -63,6 +63,31 @@ fn format_as_the_caption() {
 }
 
 #[test]
+fn date_divided_by_slashes() {
+    assert_fields(
+        "
+        Signature of tenant ________S:b1____________________       Date: _____/_____/_____
+        BACK
+                                                                        ^^^^^^D:b1^^^^^^
+        ",
+    );
+}
+
+#[test]
+fn date_divided_into_captioned_boxes() {
+    assert_fields(
+        "
+        Signature of tenant                           Date
+
+        {_______S:b1________________________}         {____}{____}{______}
+        BACK
+                                                      ^^^^^^^^D:b1^^^^^^^^
+                                                       Day   Month   Year
+        ",
+    );
+}
+
+#[test]
 fn date_followed_by_a_time() {
     assert_fields(
         "

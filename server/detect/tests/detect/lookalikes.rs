@@ -123,6 +123,32 @@ fn initial_as_an_adjective() {
 }
 
 #[test]
+fn amounts_and_deadlines_that_name_a_party() {
+    assert_fields(
+        "
+        The undersigned agree on these amounts and deadlines.
+
+        Seller credit: ______________________________     Date: ______________
+
+        Buyer deposit: ______________________________     Date: ______________
+        ",
+    );
+}
+
+#[test]
+fn lines_for_additional_terms() {
+    assert_fields(
+        "
+        Additional terms agreed by the buyer:
+
+        __________________________________________________________
+
+        __________________________________________________________
+        ",
+    );
+}
+
+#[test]
 fn middle_initial() {
     assert_fields(
         "

@@ -1,7 +1,9 @@
+mod clause_initials;
 mod dates;
 mod initials;
 mod lookalikes;
 mod roles;
+mod signature_blocks;
 mod signatures;
 mod sketch;
 mod tables;

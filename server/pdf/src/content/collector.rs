@@ -15,9 +15,13 @@ const UNITS_PER_EM: f64 = 1000.0;
 const DEFAULT_ADVANCE: f32 = 500.0;
 /// Smaller text is a hidden marker for other software.
 const MIN_FONT_SIZE: f64 = 2.5;
+/// Larger text, as a fraction of the page's height, is a watermark.
+const MAX_FONT_SIZE_RATIO: f64 = 0.06;
 const MAX_BASELINE_SLOPE: f64 = 0.05;
 const MIN_WHITE_LUMINANCE: f32 = 0.985;
-/// Nobody writes on a fill that is darker than this.
+/// A white rectangle is a box if this much of a darker fill shows around it.
+const MIN_BORDER_WIDTH: f64 = 0.2;
+/// Nobody writes on a darker fill, and a lighter graphic is a watermark.
 const MIN_SHADING_LUMINANCE: f32 = 0.6;
 /// Bounds the search for the fill behind a white glyph or box, which keeps it linear.
 const BACKGROUND_SEARCH_DEPTH: usize = 64;
@@ -75,19 +79,21 @@ impl ContentCollector {
             return;
         };
         let is_white = luminance >= MIN_WHITE_LUMINANCE;
+        let is_light = luminance >= MIN_SHADING_LUMINANCE;
         let kind = match shape.kind {
-            ShapeKind::ShadedBox if is_white && self.has_background(bounds.inflate(1.0, 1.0)) => {
-                ShapeKind::Box
-            }
-            _ if is_white => return,
-            ShapeKind::ShadedBox if luminance < MIN_SHADING_LUMINANCE => ShapeKind::Graphic,
-            kind => kind,
+            ShapeKind::ShadedBox if is_white => self
+                .has_background(bounds.inflate(MIN_BORDER_WIDTH, MIN_BORDER_WIDTH))
+                .then_some(ShapeKind::Box),
+            _ if is_white => None,
+            ShapeKind::ShadedBox if !is_light => None,
+            ShapeKind::Graphic if is_light => None,
+            kind => Some(kind),
         };
-        if matches!(kind, ShapeKind::ShadedBox | ShapeKind::Graphic) {
+        if !is_white && matches!(shape.kind, ShapeKind::ShadedBox | ShapeKind::Graphic) {
             self.backgrounds.push(bounds);
         }
-        self.outline_count += usize::from(shape.kind == ShapeKind::Graphic);
-        self.shapes.push(Shape { kind, bounds });
+        self.outline_count += usize::from(kind == Some(ShapeKind::Graphic));
+        self.shapes.extend(kind.map(|kind| Shape { kind, bounds }));
     }
 
     /// Removes what a white rectangle hides. Editors use one to delete a footer from a page.
@@ -166,6 +172,7 @@ impl<'a> Device<'a> for ContentCollector {
             return;
         }
         let is_white = compute_luminance(&props.paint) >= MIN_WHITE_LUMINANCE;
+        let font_sizes = MIN_FONT_SIZE..MAX_FONT_SIZE_RATIO * self.page_bounds.height();
         let advance_scale = estimate_advance_scale(run, &props);
         for glyph in run.glyphs() {
             let [scale_x, slope, _, scale_y, left, baseline] =
@@ -178,7 +185,7 @@ impl<'a> Device<'a> for ContentCollector {
             let right = left + get_advance(glyph) * advance_scale;
             let (x, y) = (left.midpoint(right), baseline - font_size / 4.0);
             let center = Bounds::new(x, y, x, y);
-            let is_visible = font_size >= MIN_FONT_SIZE
+            let is_visible = font_sizes.contains(&font_size)
                 && self.clip_bounds(center).is_some()
                 && (!is_white || self.has_background(center));
             if is_visible {

@@ -1,6 +1,6 @@
 //! Classification of vector paths as rules, boxes, ovals or graphics.
 
-use hayro::kurbo::{self, BezPath, PathEl, PathSeg, Shape as _};
+use hayro::kurbo::{self, BezPath, PathEl, Shape as _};
 
 use super::{Bounds, Shape, ShapeKind};
 
@@ -13,6 +13,8 @@ const CLOSURE_TOLERANCE: f64 = 1.0;
 const MIN_BOX_COVERAGE: f64 = 0.88;
 /// An ellipse covers π/4 of its bounds.
 const OVAL_COVERAGE: std::ops::Range<f64> = 0.76..MIN_BOX_COVERAGE;
+/// A frame with rounded corners is at least this straight; handwriting is not.
+const MIN_STRAIGHT_RATIO: f64 = 0.7;
 const MAX_OUTLINE_ELEMENT_COUNT: usize = 20;
 
 /// Returns the shapes of `path`, which is in page coordinates.
@@ -78,18 +80,25 @@ fn add_stroked_subpath(shapes: &mut Vec<Shape>, subpath: &[PathEl], bounds: Boun
         shapes.push(Shape { kind, bounds });
         return;
     }
-    let rules: Option<Vec<Shape>> = kurbo::segments(subpath.iter().copied())
-        .map(|segment| match segment {
-            PathSeg::Line(line) => create_straight_rule(line.bounding_box().into()),
-            _ => None,
-        })
-        .collect();
-    shapes.extend(rules.unwrap_or_else(|| {
-        vec![Shape {
+    let mut rules = Vec::new();
+    let (mut straight_length, mut total_length) = (0.0, 0.0);
+    for segment in kurbo::segments(subpath.iter().copied()) {
+        let segment_bounds = Bounds::from(segment.bounding_box());
+        let length = segment_bounds.width() + segment_bounds.height();
+        total_length += length;
+        if let Some(rule) = create_straight_rule(segment_bounds) {
+            rules.push(rule);
+            straight_length += length;
+        }
+    }
+    if straight_length >= MIN_STRAIGHT_RATIO * total_length {
+        shapes.extend(rules);
+    } else {
+        shapes.push(Shape {
             kind: ShapeKind::Graphic,
             bounds,
-        }]
-    }));
+        });
+    }
 }
 
 /// Rejects the short diagonal segments of handwriting, which are as thin as rules.

@@ -117,6 +117,11 @@ pub const OFFER_CLAUSES: &[Clause] = &[
             will cover such a claim if it arises from their own conduct.",
     },
     Clause {
+        heading: "Counting days",
+        text: "A period starts on the day after the event that begins it. A business day is any \
+            day other than a Saturday, a Sunday or a public holiday in Fairhaven.",
+    },
+    Clause {
         heading: "Default",
         text: "If the Buyers fail to close without a reason that this contract allows, the \
             Sellers may keep the deposit. If the Sellers fail to close, the Buyers may recover \

@@ -61,6 +61,7 @@ impl Canvas<'_> {
         match line {
             "TOP" => self.baseline = MARGIN,
             "FOOTER" => self.baseline = FOOTER_BASELINE,
+            "BACK" => self.baseline -= self.style.line_height,
             "TEXT" => (0..3).for_each(|_| self.draw_line(CLAUSE_LINE)),
             _ => {
                 self.draw_items(line);

@@ -9,7 +9,7 @@
 //! | `*`, `~`, `!`, `@` after it | Shared, optional, in a section, in a choice |
 //! | `__INK__` | A blank that is already signed |
 //! | `TEXT` | Three lines of a clause |
-//! | `TOP`, `FOOTER`, `PAGE` | Moves to the top, to the footer, to a new page |
+//! | `BACK`, `TOP`, `FOOTER`, `PAGE` | Moves up one line, to the top, to the footer, to a new page |
 
 mod drawing;
 mod style;
