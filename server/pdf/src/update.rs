@@ -72,8 +72,8 @@ fn read_page(page: &Page<'_>) -> Option<NormalizedPage> {
     let overlay = page.resources().x_objects.get_ref(OVERLAY_NAME)?;
     let (width, height) = page.render_dimensions();
     Some(NormalizedPage {
-        id: (page.raw().obj_id()?.obj_number as u32, 0),
-        overlay_id: (overlay.obj_number as u32, 0),
+        id: (page.raw().obj_id()?.obj_number, 0),
+        overlay_id: (overlay.obj_number, 0),
         size: PageSize {
             width: width.into(),
             height: height.into(),

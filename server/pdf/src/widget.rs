@@ -18,6 +18,5 @@ pub struct Widget {
     pub page: u32,
     pub rect: Rect,
     pub kind: WidgetKind,
-    pub name: String,
     pub is_filled: bool,
 }

@@ -43,16 +43,10 @@ impl<'a> Field<'a> {
 
     pub(super) fn to_widget(self, page: u32, frame: PageFrame) -> Option<Widget> {
         let rect = self.widget.get_rect("Rect")?;
-        let names = self
-            .widget
-            .list_ancestors()
-            .filter_map(|node| node.get_text("T"))
-            .collect_vec();
         has_area(&rect.intersect(frame.crop_box)).then(|| Widget {
             page,
             rect: frame.convert_to_fractions(rect),
             kind: self.kind,
-            name: names.iter().rev().join("."),
             is_filled: match self.kind {
                 WidgetKind::Signature => self.get_value().is_some(),
                 WidgetKind::Button => self.is_checked(),

@@ -14,18 +14,18 @@ use crate::objects::is_document_structure;
 const MAX_HEADER_OFFSET: usize = 1024;
 
 /// Returns the document and the ids of its pages in order.
-pub(super) fn load_source(
-    bytes: Vec<u8>,
+pub(super) fn load_document(
+    bytes: &[u8],
     max_page_count: usize,
 ) -> Result<(Document, Vec<ObjectId>), Refusal> {
-    check_framing(&bytes)?;
-    let document = parse_document(&bytes, false)?;
+    check_framing(bytes)?;
+    let document = parse_document(bytes, false)?;
     match list_intact_pages(&document, max_page_count) {
         // lopdf skips the objects whose cross-reference offsets are wrong, and scanning finds them.
         // With several revisions, it could find an older value in place of a destroyed one.
         Err(Refusal::Damaged) if document.revision_count() <= 1 => {
             drop(document);
-            let rebuilt = parse_document(&bytes, true)?;
+            let rebuilt = parse_document(bytes, true)?;
             let page_ids = list_intact_pages(&rebuilt, max_page_count)?;
             Ok((rebuilt, page_ids))
         }

@@ -14,13 +14,14 @@ mod load;
 mod node;
 mod packet;
 mod page;
+mod source;
 mod style;
 
-use lopdf::Document;
 use serde::{Deserialize, Serialize};
 
 use crate::{PageSize, PdfError, Widget};
 use packet::Packet;
+use source::read_source;
 
 /// Why an upload cannot be used.
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Serialize, Deserialize, thiserror::Error)]
@@ -81,43 +82,18 @@ pub fn normalize_pdfs(
     let mut files = Vec::new();
     let mut page_ranges = Vec::new();
     for (source_index, bytes) in sources.into_iter().enumerate() {
-        let refuse = |reason: Refusal| NormalizeError::Refused {
-            source_index,
-            reason,
-        };
         let start_index = packet.get_page_count();
-        let available_page_count = (max_page_count as usize).saturating_sub(start_index);
-        let (source, page_ids) = load::load_source(bytes, available_page_count).map_err(refuse)?;
-        let layers = layers::Layers::read(&source);
-        let mut pages = Vec::new();
-        let mut widgets = Vec::new();
-        for (page_number, page_id) in (start_index as u32 + 1..).zip(page_ids) {
-            let mut page =
-                page::read_page(&source, page_id, page_number, &layers).map_err(refuse)?;
-            widgets.append(&mut page.widgets);
-            pages.push(page);
-        }
-        files.push(NormalizedFile {
-            pages: pages
-                .iter()
-                .map(|page| page.frame.get_displayed_size())
-                .collect(),
-            widgets,
-            has_digital_signature: has_digital_signature(&source),
-        });
-        let layer_ids = layers.map_to_fixed_layers(&source);
-        packet.append_pages(source, pages, layer_ids)?;
+        let source =
+            read_source(bytes, start_index, max_page_count as usize).map_err(|reason| {
+                NormalizeError::Refused {
+                    source_index,
+                    reason,
+                }
+            })?;
+        files.push(source.describe_file());
+        packet.append_source(source)?;
         page_ranges.push(start_index..packet.get_page_count());
     }
     let bytes = drawability::check_sources(packet.save()?, page_ranges)?;
     Ok(NormalizedPdf { bytes, files })
-}
-
-/// Looks for a signed field. A usage-rights signature has a `/ByteRange` too, but no field.
-fn has_digital_signature(source: &Document) -> bool {
-    source
-        .objects
-        .values()
-        .filter_map(|object| node::Node::new(source, object)?.get_node("V"))
-        .any(|value| value.get("ByteRange").is_some())
 }

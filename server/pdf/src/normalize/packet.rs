@@ -1,12 +1,11 @@
 //! Assembles the normalized PDF from the pages of its sources.
 
-use std::collections::HashMap;
-
 use hayro::kurbo::{Affine, Size};
 use lopdf::{Dictionary, Document, ObjectId, Stream, dictionary};
 
 use super::annotation::Artwork;
 use super::page::{PageFrame, SourcePage};
+use super::source::Source;
 use crate::PdfError;
 use crate::drawing::{Drawing, convert_to_forms};
 use crate::objects::{Importer, convert_to_form, create_stream, format_xobject_call};
@@ -43,22 +42,16 @@ impl Packet {
         self.page_ids.len()
     }
 
-    /// Moves `pages`, and only what they use, out of `source`. `layer_ids` maps the optional
-    /// content of `source` to the fixed layers.
-    pub(super) fn append_pages(
-        &mut self,
-        source: Document,
-        pages: Vec<SourcePage>,
-        layer_ids: HashMap<ObjectId, ObjectId>,
-    ) -> Result<(), PdfError> {
-        self.has_layers |= !layer_ids.is_empty();
+    /// Moves the pages of `source`, and only what they use, into the packet.
+    pub(super) fn append_source(&mut self, source: Source) -> Result<(), PdfError> {
+        self.has_layers |= !source.layer_ids.is_empty();
         let mut writer = PageWriter {
             target: &mut self.document,
-            importer: Importer::new(source, layer_ids),
+            importer: Importer::new(source.document, source.layer_ids),
             drawings: Vec::new(),
             drawing_ids: Vec::new(),
         };
-        for page in pages {
+        for page in source.pages {
             self.page_ids.push(writer.add_page(page)?);
         }
         writer.write_drawings()

@@ -4,7 +4,9 @@ use hayro::kurbo::{Affine, Rect};
 use lopdf::{Dictionary, Document, ObjectId, Stream};
 
 use super::Refusal;
-use super::annotation::{FlattenedAnnotation, flatten_annotation, list_visible_annotations};
+use super::annotation::{
+    Artwork, FlattenedAnnotation, flatten_annotation, list_visible_annotations,
+};
 use super::content_stream::read_content_stream;
 use super::field::Field;
 use super::layers::Layers;
@@ -28,6 +30,19 @@ pub(super) struct SourcePage {
     pub content: Stream,
     pub annotations: Vec<FlattenedAnnotation>,
     pub widgets: Vec<Widget>,
+}
+
+impl SourcePage {
+    pub(super) fn count_stream_bytes(&self) -> usize {
+        let lengths = self
+            .annotations
+            .iter()
+            .map(|annotation| match &annotation.artwork {
+                Artwork::Stored(form) => form.content.len(),
+                Artwork::Generated(_) => 0,
+            });
+        self.content.content.len() + lengths.sum::<usize>()
+    }
 }
 
 /// How a page's user space is cropped and rotated for display.

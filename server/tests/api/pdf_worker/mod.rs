@@ -34,7 +34,13 @@ fn write_file(directory: &TempDir, name: &str, bytes: Vec<u8>) -> PathBuf {
 /// A child that reads this path blocks for ever without using the CPU.
 fn create_named_pipe(directory: &TempDir) -> PathBuf {
     let path = directory.path().join("pipe");
-    assert!(std::process::Command::new("mkfifo").arg(&path).status().unwrap().success());
+    assert!(
+        std::process::Command::new("mkfifo")
+            .arg(&path)
+            .status()
+            .unwrap()
+            .success()
+    );
     path
 }
 
@@ -53,7 +59,13 @@ async fn refusal_reaches_the_server_with_its_source_index() {
 
     let result = create_worker(|_| {}).normalize(request).await;
 
-    assert_eq!(result, Err(PdfWorkerError::Refused { source_index: 1, reason: Refusal::Damaged }));
+    assert_eq!(
+        result,
+        Err(PdfWorkerError::Refused {
+            source_index: 1,
+            reason: Refusal::Damaged
+        })
+    );
 }
 
 #[tokio::test]
@@ -62,14 +74,21 @@ async fn marks_reach_the_child_unchanged() {
     let path = write_file(&directory, "page.pdf", create_text_pages(1));
     let marks = [(0.2, 2), (0.4, 5), (0.6, 2)].map(|(y, loop_count)| Mark {
         page: 1,
-        rect: Rect { x: 0.1, y, w: 0.5, h: 0.1 },
+        rect: Rect {
+            x: 0.1,
+            y,
+            w: 0.5,
+            h: 0.1,
+        },
         content: MarkContent::Ink {
             image: InkImage::from_upload(&create_signature_png(loop_count)).unwrap(),
             caption: None,
         },
     });
 
-    let image = create_worker(|_| {}).render_page(path, 1, 200, marks.to_vec()).await;
+    let image = create_worker(|_| {})
+        .render_page(path, 1, 200, marks.to_vec())
+        .await;
 
     let pdf = ParsedPdf::open(create_text_pages(1)).unwrap();
     assert_eq!(image.unwrap(), pdf.render_webp(1, 200, &marks).unwrap());
@@ -134,7 +153,10 @@ async fn cancelling_a_request_kills_the_grandchildren() {
     let directory = tempdir().unwrap();
     let pipe = create_named_pipe(&directory);
     let executable = directory.path().join("worker");
-    let script = concat!(env!("CARGO_MANIFEST_DIR"), "/tests/api/pdf_worker/worker_with_child.sh");
+    let script = concat!(
+        env!("CARGO_MANIFEST_DIR"),
+        "/tests/api/pdf_worker/worker_with_child.sh"
+    );
     std::os::unix::fs::symlink(script, &executable).unwrap();
     let worker = PdfWorker::new(executable);
 
@@ -158,12 +180,23 @@ async fn child_ends_itself_and_cleans_up_when_the_server_is_gone() {
         "operation": { "ExtractText": { "path": create_named_pipe(&directory), "page": 1 } },
     });
     let mut command = tokio::process::Command::new(EXECUTABLE);
-    let mut child = command.arg("pdf-worker").stdin(Stdio::piped()).process_group(0).spawn().unwrap();
+    let mut child = command
+        .arg("pdf-worker")
+        .stdin(Stdio::piped())
+        .process_group(0)
+        .spawn()
+        .unwrap();
     let mut stdin = child.stdin.take().unwrap();
-    stdin.write_all(format!("{request}\n").as_bytes()).await.unwrap();
+    stdin
+        .write_all(format!("{request}\n").as_bytes())
+        .await
+        .unwrap();
 
     drop(stdin);
 
-    assert_eq!(child.wait().await.unwrap().signal(), Some(Signal::KILL.as_raw()));
+    assert_eq!(
+        child.wait().await.unwrap().signal(),
+        Some(Signal::KILL.as_raw())
+    );
     assert!(!child_directory.path().exists());
 }
