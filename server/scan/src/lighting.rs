@@ -34,6 +34,14 @@ impl Ink {
         Self { darkness, mask }
     }
 
+    /// Erases the part of `outer` that is outside `inner`.
+    pub fn erase_frame(&mut self, outer: PixelBox, inner: PixelBox) {
+        self.erase_region(PixelBox::new(outer.columns(), outer.top..inner.top));
+        self.erase_region(PixelBox::new(outer.columns(), inner.bottom..outer.bottom));
+        self.erase_region(PixelBox::new(outer.left..inner.left, outer.rows()));
+        self.erase_region(PixelBox::new(inner.right..outer.right, outer.rows()));
+    }
+
     pub fn erase_region(&mut self, region: PixelBox) {
         map_region(&mut self.darkness, region, |_| 0);
         map_region(&mut self.mask, region, |_| 0);

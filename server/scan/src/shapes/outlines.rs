@@ -74,7 +74,10 @@ pub fn extract_boxes(
         strokes
             .vertical
             .retain(|&stroke| !is_side(stroke, interior));
-        erase_sides(ink, interior);
+        ink.erase_frame(
+            interior.expand(OUTLINE_THICKNESS),
+            interior.expand(-OUTLINE_OFFSET),
+        );
     }
     let boxes = interiors
         .iter()
@@ -117,29 +120,6 @@ fn is_table_cell(interior: PixelBox, strokes: &Strokes) -> bool {
     all_strokes.any(|&stroke| {
         is_side(stroke, interior) && !interior.expand(MAX_OVERSHOOT).contains(stroke)
     })
-}
-
-fn erase_sides(ink: &mut Ink, interior: PixelBox) {
-    let (inner, outer) = (
-        interior.expand(-OUTLINE_OFFSET),
-        interior.expand(OUTLINE_THICKNESS / 2),
-    );
-    ink.erase_region(PixelBox {
-        bottom: inner.top,
-        ..outer
-    });
-    ink.erase_region(PixelBox {
-        top: inner.bottom,
-        ..outer
-    });
-    ink.erase_region(PixelBox {
-        right: inner.left,
-        ..outer
-    });
-    ink.erase_region(PixelBox {
-        left: inner.right,
-        ..outer
-    });
 }
 
 fn erase_oval(ink: &mut Ink, interior: PixelBox) {

@@ -17,6 +17,8 @@ const MAX_WORD_GAP: i32 = to_pixels(14.0);
 const MAX_RELATIVE_WORD_GAP: f32 = 1.2;
 /// A phrase's vertical band is that of its last few glyphs, so it follows a slight slope.
 const BAND_GLYPH_COUNT: usize = 4;
+const MIN_JOINED_LINES_WIDTH: i32 = to_pixels(50.0);
+const MIN_PEAK_TO_VALLEY_RATIO: i32 = 3;
 const MIN_FONT_SIZE: i32 = to_pixels(4.4);
 /// The share of a phrase's letters that can rise above its capitals, such as brackets.
 const CAP_LINE_QUANTILE: f32 = 0.1;
@@ -98,7 +100,7 @@ impl Phrase {
 
 /// Returns the phrases from top to bottom.
 pub fn find_phrases(glyphs: &[PixelBox], darkness: &GrayImage) -> Vec<Phrase> {
-    chain_boxes(glyphs.iter().copied(), MAX_WORD_GAP, get_link_cost)
+    chain_glyphs(glyphs, darkness)
         .iter()
         .filter_map(|chain| create_phrase(chain, darkness))
         .sorted_by_key(|phrase| (phrase.baseline, phrase.words[0].start))
@@ -108,6 +110,48 @@ pub fn find_phrases(glyphs: &[PixelBox], darkness: &GrayImage) -> Vec<Phrase> {
 /// Returns the total darkness of each row of `region`.
 pub fn sum_rows(darkness: &GrayImage, region: PixelBox) -> impl Iterator<Item = i32> {
     get_rows(darkness, region).map(|row| row.iter().map(|&value| i32::from(value)).sum())
+}
+
+fn chain_glyphs(glyphs: &[PixelBox], darkness: &GrayImage) -> Vec<Chain> {
+    let mut chains = Vec::new();
+    for chain in chain_boxes(glyphs.iter().copied(), MAX_WORD_GAP, get_link_cost) {
+        let Some(row) = find_line_boundary(chain.bounds, darkness) else {
+            chains.push(chain);
+            continue;
+        };
+        for rows in [chain.bounds.top..row, row..chain.bounds.bottom] {
+            let parts = chain.boxes.iter().map(|glyph| {
+                PixelBox::new(
+                    glyph.columns(),
+                    glyph.top.max(rows.start)..glyph.bottom.min(rows.end),
+                )
+            });
+            chains.extend(chain_glyphs(
+                &parts.filter(|part| part.height() > 0).collect_vec(),
+                darkness,
+            ));
+        }
+    }
+    chains
+}
+
+/// Blur joins the descenders and ascenders of tightly set lines, which then form one chain.
+/// Returns the nearly empty row between two of them.
+fn find_line_boundary(bounds: PixelBox, darkness: &GrayImage) -> Option<i32> {
+    if bounds.width() < MIN_JOINED_LINES_WIDTH {
+        return None;
+    }
+    let sums = sum_rows(darkness, bounds).collect_vec();
+    let is_valley = |&index: &usize| {
+        let has_peak = |side: &[i32]| {
+            side.iter()
+                .any(|&sum| sum > MIN_PEAK_TO_VALLEY_RATIO * sums[index])
+        };
+        has_peak(&sums[..index]) && has_peak(&sums[index..])
+    };
+    let margin = MIN_LETTER_HEIGHT as usize;
+    let valleys = (margin..sums.len().saturating_sub(margin)).filter(is_valley);
+    Some(bounds.top + valleys.min_by_key(|&index| sums[index])? as i32)
 }
 
 fn is_letter(glyph: &PixelBox) -> bool {

@@ -43,7 +43,11 @@ fn map_word(word: &RecognizedWord, strips: &[Strip]) -> Option<Word> {
         .iter()
         .filter(|strip| strip.target.rows().contains(&word.bounds.center_y()))
         .min_by_key(|strip| strip.target.measure_horizontal_gap(word.bounds))?;
-    let text = word.text.trim_matches(RULE_ARTIFACTS);
+    let text = match word.text.as_str() {
+        // Vertical rules have been erased, so a lone bar is the pronoun.
+        "|" => "I",
+        text => text.trim_matches(RULE_ARTIFACTS),
+    };
     let columns = strip.map_to_page(word.bounds.columns());
     (!text.is_empty() && !columns.is_empty())
         .then(|| strip.phrase.create_word(text.to_owned(), columns))
