@@ -3,7 +3,7 @@
 use image::GrayImage;
 
 use crate::raster::{
-    PixelBox, blur, close, combine_images, dilate, find_median, map_region, to_pixels,
+    PixelBox, blur, close, combine_images, dilate, find_median, get_rows, map_region, to_pixels,
 };
 
 /// Dark details up to twice this wide are ink. Wider ones are shading or shadow.
@@ -11,7 +11,9 @@ const BACKGROUND_RADIUS: i32 = to_pixels(2.8);
 /// A prime, so that the samples do not line up with columns.
 const NOISE_SAMPLE_STEP: usize = 101;
 /// About 6%: a grey hairline in a 150 dpi photo is not much darker.
-pub const MIN_INK_DARKNESS: u8 = 14;
+const MIN_INK_DARKNESS: u8 = 14;
+/// A lighter glyph or dot is noise, paper texture or print that shows through from the back.
+pub const MIN_PRINT_DARKNESS: u8 = 40;
 /// The distance over which blur spreads a stroke.
 const BLUR_RADIUS: i32 = to_pixels(1.2);
 
@@ -32,6 +34,13 @@ impl Ink {
             u8::from(value >= MIN_INK_DARKNESS.max(peak / 2 - peak / 16))
         });
         Self { darkness, mask }
+    }
+
+    pub fn find_peak_darkness(&self, region: PixelBox) -> u8 {
+        get_rows(&self.darkness, region)
+            .flatten()
+            .copied()
+            .fold(0, u8::max)
     }
 
     /// Erases the part of `outer` that is outside `inner`.

@@ -7,15 +7,13 @@ use image::GrayImage;
 use crate::ScanError;
 use crate::layout::{PageLayout, analyze_layout};
 use crate::raster::to_points;
-use crate::rectify::{PageMapping, RectifiedPage, rectify_page};
+use crate::rectify::{PageMapping, RectifiedPage, rectify_page, render_photo};
 use crate::shapes::invert_banners;
 use crate::tesseract::Tesseract;
 use crate::text::{
-    Recognition, Selection, measure_uprightness, recognize_phrases, select_text_near_blanks,
+    Phrase, Recognition, Selection, measure_uprightness, recognize_phrases, select_text_near_blanks,
 };
 
-/// 150 dpi on a letter page, which is the resolution of a captured photo.
-const RENDER_SHORT_SIDE_PX: f64 = 1275.0;
 /// Above this magnitude, `measure_uprightness` is trusted even if the text is illegible.
 const MIN_CERTAIN_UPRIGHTNESS: f32 = 0.3;
 /// Tesseract's confidence is about 90 on upright text and about 40 on upside-down text.
@@ -56,12 +54,9 @@ pub fn read_page(
     scope: TextScope,
     tesseract: &mut Tesseract,
 ) -> Result<ScannedPage, ScanError> {
-    let size = pdf.get_page_size(page_number)?;
-    let width_px = RENDER_SHORT_SIDE_PX * (size.width / size.height).max(1.0);
-    let Some(mut page) = rectify_page(&pdf.render_gray(page_number, width_px.round() as u32)?)
-    else {
+    let Some(mut page) = rectify_page(&render_photo(pdf, page_number)?) else {
         let content = PageContent {
-            size,
+            size: pdf.get_page_size(page_number)?,
             words: Vec::new(),
             shapes: Vec::new(),
         };
@@ -122,14 +117,7 @@ fn read_layout(
         mut words,
         confidence,
     } = recognize_phrases(tesseract, &selected, &layout.text_darkness)?;
-    for phrase in &skipped {
-        words.extend(
-            phrase
-                .words
-                .iter()
-                .map(|columns| phrase.create_word(String::new(), columns.clone())),
-        );
-    }
+    words.extend(skipped.iter().flat_map(Phrase::create_unread_words));
     let content = PageContent {
         size: measure_page(&layout.text_darkness),
         words: group_into_lines(words).concat(),

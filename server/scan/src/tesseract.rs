@@ -13,6 +13,18 @@ use crate::raster::{PixelBox, WHITE};
 
 const PROGRAM: &str = "tesseract";
 const LANGUAGE: &str = "eng";
+/// One uniform block of text.
+const PAGE_SEGMENTATION_MODE: &str = "6";
+const SETTINGS: [&str; 6] = [
+    // Reads the names of images from stdin as they arrive.
+    "stream_filelist=1",
+    "tessedit_create_tsv=1",
+    "user_defined_dpi=300",
+    // A montage has no white text, and its pitch and paragraphs are irrelevant.
+    "tessedit_do_invert=0",
+    "textord_disable_pitch_test=1",
+    "paragraph_text_based=0",
+];
 const IMAGE_FILE_NAME: &str = "image.pgm";
 const SENTINEL_FILE_NAME: &str = "sentinel.pgm";
 const SENTINEL_SIDE_PX: u32 = 16;
@@ -60,11 +72,9 @@ impl Tesseract {
         let sentinel = GrayImage::from_pixel(SENTINEL_SIDE_PX, SENTINEL_SIDE_PX, Luma([WHITE]));
         write_pgm(&directory.path().join(SENTINEL_FILE_NAME), &sentinel)?;
         let mut process = Command::new(PROGRAM)
-            .args([
-                "stdin", "stdout", "-l", LANGUAGE, "--psm", "6", "--dpi", "300",
-            ])
-            .args(["-c", "stream_filelist=1", "-c", "tessedit_create_tsv=1"])
-            .args(["-c", "tessedit_do_invert=0"])
+            .args(["stdin", "stdout", "-l", LANGUAGE])
+            .args(["--psm", PAGE_SEGMENTATION_MODE])
+            .args(SETTINGS.iter().flat_map(|setting| ["-c", setting]))
             .env("OMP_THREAD_LIMIT", "1")
             .current_dir(&directory)
             .stdin(Stdio::piped())

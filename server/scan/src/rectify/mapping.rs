@@ -6,9 +6,9 @@ use image::GrayImage;
 use imageproc::geometric_transformations::Projection;
 use itertools::Itertools;
 
-use super::Point;
 use super::curl::{Curl, SlopeSample};
 use super::direction::DirectionSample;
+use super::{Photo, Point};
 use crate::raster::{PIXELS_PER_POINT, WHITE, sample_bicubic};
 
 /// A photo does not show the paper's size. Letter and legal are this wide, and A4 within 3%.
@@ -37,8 +37,7 @@ impl PageMapping {
     /// `corners` are in the photo's pixels, clockwise from the page's top left. Returns `None` if
     /// they are degenerate.
     pub(super) fn new(
-        frame: Rect,
-        photo_size: (u32, u32),
+        photo: &Photo,
         corners: [Point; 4],
         directions: &[DirectionSample],
     ) -> Option<Self> {
@@ -50,8 +49,8 @@ impl PageMapping {
             .map(|direction| project_direction(direction, projection.invert(), (width, height)))
             .collect_vec();
         Some(Self {
-            frame,
-            photo_size,
+            frame: photo.position,
+            photo_size: photo.image.dimensions(),
             width,
             height,
             projection,

@@ -2,8 +2,8 @@
 
 use itertools::Itertools;
 
-use crate::lighting::Ink;
-use crate::raster::{Component, PixelBox, get_rows, to_pixels};
+use crate::lighting::{Ink, MIN_PRINT_DARKNESS};
+use crate::raster::{Component, PixelBox, to_pixels};
 
 const MAX_GLYPH_HEIGHT: i32 = to_pixels(26.0);
 /// A pen stroke is taller than body text and covers less of its bounds than a heading's letter.
@@ -13,8 +13,6 @@ const MAX_HANDWRITING_FILL: f32 = 0.25;
 const MIN_SOLID_WIDTH: i32 = to_pixels(8.0);
 const MIN_SOLID_HEIGHT: i32 = to_pixels(3.6);
 const MIN_SOLID_FILL: f32 = 0.74;
-/// Anything lighter is noise, paper texture or print that shows through from the back.
-const MIN_PEAK_DARKNESS: u8 = 40;
 
 /// Erases and returns the graphics. Also returns the bounds of the glyphs.
 pub fn extract_graphics(
@@ -38,11 +36,10 @@ pub fn extract_graphics(
 }
 
 fn is_dark(component: &Component, ink: &Ink) -> bool {
-    let rows = component
+    component
         .runs
         .iter()
-        .flat_map(|run| get_rows(&ink.darkness, run.to_box()));
-    rows.flatten().any(|&value| value >= MIN_PEAK_DARKNESS)
+        .any(|run| ink.find_peak_darkness(run.to_box()) >= MIN_PRINT_DARKNESS)
 }
 
 fn is_graphic(component: &Component) -> bool {

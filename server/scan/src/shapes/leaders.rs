@@ -3,7 +3,7 @@
 use itertools::Itertools;
 
 use super::strokes::MIN_RULE_LENGTH;
-use crate::lighting::{Ink, MIN_INK_DARKNESS};
+use crate::lighting::{Ink, MIN_PRINT_DARKNESS};
 use crate::raster::{
     Component, PixelBox, chain_boxes, find_median, get_rows, measure_coverage, to_pixels,
 };
@@ -18,6 +18,7 @@ const MAX_DOT_GAP: i32 = to_pixels(6.5);
 /// A leader ends at a gap that is this much wider than its usual gap.
 const DOT_GAP_TOLERANCE: i32 = to_pixels(1.2);
 const MIN_DOT_COUNT: usize = 5;
+const MAX_RINGING_LENGTH: i32 = to_pixels(50.0);
 /// The space above a leader is empty, unlike that above a row of letter fragments or halftone dots.
 const CLEARANCE: i32 = to_pixels(3.0);
 const MAX_CLEARANCE_COVERAGE: f32 = 0.1;
@@ -91,15 +92,11 @@ fn list_gaps(pieces: &[PixelBox]) -> Vec<PixelBox> {
 
 /// Returns the widest stretch of `gap` that has no ink at all, not even ink too faint for the mask.
 fn measure_blank_width(ink: &Ink, gap: PixelBox) -> i32 {
-    let peak = get_rows(&ink.darkness, gap.expand(1))
-        .flatten()
-        .copied()
-        .max();
-    let threshold = MIN_INK_DARKNESS.max(peak.unwrap_or(0) / 3);
+    let threshold = ink.find_peak_darkness(gap.expand(1)) / 3;
     let (mut width, mut max_width) = (0, 0);
     for x in gap.columns() {
         let mut column = get_rows(&ink.darkness, PixelBox::new(x..x + 1, gap.rows())).flatten();
-        width = if column.all(|&value| value < threshold) {
+        width = if column.all(|&value| value <= threshold) {
             width + 1
         } else {
             0
@@ -107,6 +104,12 @@ fn measure_blank_width(ink: &Ink, gap: PixelBox) -> i32 {
         max_width = max_width.max(width);
     }
     max_width
+}
+
+/// JPEG compression leaves short rows of faint specks beside text.
+fn is_ringing(ink: &Ink, rule: PixelBox, dots: &[PixelBox]) -> bool {
+    let peaks = dots.iter().map(|&dot| ink.find_peak_darkness(dot));
+    rule.width() <= MAX_RINGING_LENGTH && find_median(peaks) < MIN_PRINT_DARKNESS
 }
 
 fn is_clear_above(ink: &Ink, bounds: PixelBox) -> bool {
@@ -123,5 +126,9 @@ fn join_pieces(ink: &Ink, pieces: &[PixelBox]) -> Option<PixelBox> {
     let rule = PixelBox::new(extent.columns(), pieces[pieces.len() / 2].rows());
     let ink_length: i32 = pieces.iter().map(|piece| piece.width()).sum();
     let has_enough_ink = pieces.len() >= MIN_DOT_COUNT || ink_length >= MIN_RULE_LENGTH;
-    (has_enough_ink && rule.width() >= MIN_RULE_LENGTH && is_clear_above(ink, rule)).then_some(rule)
+    let is_leader = has_enough_ink
+        && rule.width() >= MIN_RULE_LENGTH
+        && is_clear_above(ink, rule)
+        && !is_ringing(ink, rule, pieces);
+    is_leader.then_some(rule)
 }

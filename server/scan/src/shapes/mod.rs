@@ -65,6 +65,9 @@ pub fn extract_shapes(ink: &mut Ink, background: &GrayImage) -> (Vec<PixelShape>
                 .map(|bounds| PixelShape::new(kind, bounds)),
         );
     }
-    shapes.extend(shading::find_shaded_boxes(background, &rectangles));
+    for shaded_box in shading::find_shaded_boxes(background, &rectangles) {
+        shapes.retain(|shape| !shading::is_outline_fragment(shape.bounds, shaded_box.bounds));
+        shapes.push(shaded_box);
+    }
     (shapes, glyphs)
 }

@@ -46,6 +46,12 @@ pub fn find_shaded_boxes(background: &GrayImage, outlined: &[PixelBox]) -> Vec<P
         .collect()
 }
 
+/// A shaded box often has an outline so faint that only parts of it are found.
+pub fn is_outline_fragment(bounds: PixelBox, shaded_box: PixelBox) -> bool {
+    shaded_box.expand(OUTLINE_TOLERANCE).contains(bounds)
+        && !shaded_box.expand(-OUTLINE_TOLERANCE / 2).intersects(bounds)
+}
+
 fn classify_region(blocks: &GrayImage, region: PixelBox) -> Option<ShapeKind> {
     let surroundings = region.expand(STEP_WIDTH);
     if !PixelBox::from_image(blocks).contains(surroundings) {

@@ -20,8 +20,8 @@ const MAX_THICKNESS: i32 = to_pixels(3.6);
 /// A rule has a bare stretch of this length, or is longer than any word.
 const MIN_BARE_LENGTH: i32 = to_pixels(9.0);
 const MAX_WORD_LENGTH: i32 = to_pixels(60.0);
-/// A shorter vertical stroke can be the stem of a letter, so it must connect two rules.
-const MAX_STEM_LENGTH: i32 = to_pixels(18.0);
+/// A shorter vertical stroke can be the stem of a letter, so it must end at a rule.
+const MAX_STEM_LENGTH: i32 = to_pixels(24.0);
 const JOINT_TOLERANCE: i32 = to_pixels(1.0);
 /// The blur beside a stroke, which is lighter than the mask's threshold.
 const HALO_WIDTH: i32 = to_pixels(0.8);
@@ -49,8 +49,11 @@ pub fn extract_strokes(ink: &mut Ink) -> Strokes {
         .collect_vec();
     let transposed_mask = transpose(&ink.mask);
     let vertical_strokes = find_strokes(&transposed_mask).filter(|stroke| {
-        stroke.is_rule(&transposed_mask, MAX_STEM_LENGTH)
-            || connects_rules(stroke.bounds.transpose(), &horizontal)
+        match count_joints(stroke.bounds.transpose(), &horizontal) {
+            0 => stroke.is_rule(&transposed_mask, MAX_STEM_LENGTH),
+            1 => stroke.is_rule(&transposed_mask, MIN_RULE_LENGTH),
+            _ => true,
+        }
     });
     for stroke in &horizontal_strokes {
         erase_horizontal_stroke(ink, stroke);
@@ -136,11 +139,16 @@ fn count_attached_sides(mask: &GrayImage, x: i32, rows: &Range<i32>) -> usize {
         .count()
 }
 
-fn connects_rules(stroke: PixelBox, rules: &[PixelBox]) -> bool {
-    [stroke.top, stroke.bottom].into_iter().all(|y| {
+/// Counts the ends of the vertical `stroke` that touch one of the horizontal `rules`.
+fn count_joints(stroke: PixelBox, rules: &[PixelBox]) -> usize {
+    let is_joint = |&y: &i32| {
         let end = PixelBox::new(stroke.columns(), y..y).expand(JOINT_TOLERANCE);
         rules.iter().any(|rule| rule.intersects(end))
-    })
+    };
+    [stroke.top, stroke.bottom]
+        .into_iter()
+        .filter(is_joint)
+        .count()
 }
 
 /// Keeps the descenders and the handwriting that cross the stroke, and the letters that touch it.

@@ -1,5 +1,7 @@
 //! Finds the printed text of a rectified page and recognizes the part that detection needs.
 
+mod blanks;
+mod excerpts;
 mod montage;
 mod orientation;
 mod phrases;

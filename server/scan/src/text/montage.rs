@@ -8,12 +8,11 @@ use itertools::iproduct;
 use super::Phrase;
 use crate::raster::{PixelBox, WHITE, find_quantile, get_rows, sample_bicubic};
 
-/// Tesseract scales each line to a height of 36 px, so a larger font gains nothing.
-const FONT_SIZE_PX: f32 = 32.0;
-const LINE_HEIGHT_PX: i32 = 52;
-const LINE_WIDTH_PX: i32 = 1400;
-const MARGIN_PX: i32 = 16;
-const STRIP_GAP_PX: i32 = 24;
+const FONT_SIZE_PX: f32 = 28.0;
+/// Recognition takes time in proportion to a line's width, and condensed text reads as well.
+const WIDTH_FACTOR: f32 = 0.78;
+const LINE_HEIGHT_PX: i32 = 42;
+const MARGIN_PX: i32 = 12;
 /// The darkness at this quantile of a strip becomes black.
 const BLACK_QUANTILE: f32 = 0.98;
 
@@ -29,22 +28,8 @@ pub struct Strip<'a> {
     pub target: PixelBox,
 }
 
-impl Strip<'_> {
-    /// Maps `columns` of the montage to the page, within the phrase.
-    pub fn map_to_page(&self, columns: Range<i32>) -> Range<i32> {
-        let bounds = self.phrase.get_bounds();
-        let map_column = |x: i32| {
-            let offset = (x - self.target.left) as f32 / get_scale(self.phrase);
-            (self.source.left + offset.round() as i32).clamp(bounds.left, bounds.right)
-        };
-        map_column(columns.start)..map_column(columns.end)
-    }
-}
-
-pub fn lay_out_strips(phrases: &[Phrase]) -> Vec<Strip<'_>> {
-    let (mut left, mut top) = (MARGIN_PX, MARGIN_PX);
-    let mut strips = Vec::new();
-    for phrase in phrases {
+impl<'a> Strip<'a> {
+    fn new(phrase: &'a Phrase, top: i32) -> Self {
         let source = PixelBox::new(
             phrase
                 .get_bounds()
@@ -53,35 +38,50 @@ pub fn lay_out_strips(phrases: &[Phrase]) -> Vec<Strip<'_>> {
             phrase.baseline - phrase.convert_ems(ASCENT)
                 ..phrase.baseline + phrase.convert_ems(DESCENT),
         );
-        let [width, height] = [source.width(), source.height()]
-            .map(|length| (length as f32 * get_scale(phrase)) as i32);
-        if left > MARGIN_PX && left + width > LINE_WIDTH_PX {
-            (left, top) = (MARGIN_PX, top + LINE_HEIGHT_PX);
-        }
-        let target = PixelBox::new(left..left + width, top..top + height);
-        left = target.right + STRIP_GAP_PX;
-        strips.push(Strip {
+        let (scale_x, scale_y) = get_scales(phrase);
+        let target = PixelBox::new(
+            MARGIN_PX..MARGIN_PX + (source.width() as f32 * scale_x) as i32,
+            top..top + (source.height() as f32 * scale_y) as i32,
+        );
+        Self {
             phrase,
             source,
             target,
-        });
+        }
     }
-    strips
+
+    /// Maps `columns` of the montage to the page, within the phrase.
+    pub fn map_to_page(&self, columns: Range<i32>) -> Range<i32> {
+        let bounds = self.phrase.get_bounds();
+        let map_column = |x: i32| {
+            let offset = (x - self.target.left) as f32 / get_scales(self.phrase).0;
+            (self.source.left + offset.round() as i32).clamp(bounds.left, bounds.right)
+        };
+        map_column(columns.start)..map_column(columns.end)
+    }
 }
 
-/// Returns `None` if there are no `strips`.
-pub fn draw_montage(strips: &[Strip], darkness: &GrayImage) -> Option<GrayImage> {
-    let extent = strips
+/// Gives each phrase its own line: Tesseract loses word spaces on a line that also has wider gaps.
+pub fn lay_out_strips(phrases: &[Phrase]) -> Vec<Strip<'_>> {
+    let tops = (MARGIN_PX..).step_by(LINE_HEIGHT_PX as usize);
+    phrases
         .iter()
-        .map(|strip| strip.target)
-        .reduce(PixelBox::union)?
+        .zip(tops)
+        .map(|(phrase, top)| Strip::new(phrase, top))
+        .collect()
+}
+
+pub fn draw_montage(strips: &[Strip], darkness: &GrayImage) -> GrayImage {
+    let targets = strips.iter().map(|strip| strip.target);
+    let extent = targets
+        .fold(PixelBox::new(0..0, 0..0), PixelBox::union)
         .expand(MARGIN_PX);
     let mut montage =
         GrayImage::from_pixel(extent.right as u32, extent.bottom as u32, Luma([WHITE]));
     for strip in strips {
         draw_strip(&mut montage, strip, darkness);
     }
-    Some(montage)
+    montage
 }
 
 fn draw_strip(montage: &mut GrayImage, strip: &Strip, darkness: &GrayImage) {
@@ -91,10 +91,10 @@ fn draw_strip(montage: &mut GrayImage, strip: &Strip, darkness: &GrayImage) {
         BLACK_QUANTILE,
     );
     let gain = f32::from(WHITE) / f32::from(black.max(1));
-    let scale = get_scale(strip.phrase);
+    let (scale_x, scale_y) = get_scales(strip.phrase);
     for (y, x) in iproduct!(target.rows(), target.columns()) {
-        let source_x = source.left as f32 + ((x - target.left) as f32 + 0.5) / scale;
-        let source_y = source.top as f32 + ((y - target.top) as f32 + 0.5) / scale;
+        let source_x = source.left as f32 + ((x - target.left) as f32 + 0.5) / scale_x;
+        let source_y = source.top as f32 + ((y - target.top) as f32 + 0.5) / scale_y;
         let value = sample_bicubic(darkness, source_x, source_y).unwrap_or(0);
         montage.put_pixel(
             x as u32,
@@ -104,6 +104,7 @@ fn draw_strip(montage: &mut GrayImage, strip: &Strip, darkness: &GrayImage) {
     }
 }
 
-fn get_scale(phrase: &Phrase) -> f32 {
-    FONT_SIZE_PX / phrase.font_size
+fn get_scales(phrase: &Phrase) -> (f32, f32) {
+    let scale = FONT_SIZE_PX / phrase.font_size;
+    (WIDTH_FACTOR * scale, scale)
 }

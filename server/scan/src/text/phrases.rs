@@ -76,6 +76,13 @@ impl Phrase {
             .collect()
     }
 
+    /// Returns the words with empty text, which still show where the page is printed on.
+    pub fn create_unread_words(&self) -> impl Iterator<Item = Word> {
+        self.words
+            .iter()
+            .map(|columns| self.create_word(String::new(), columns.clone()))
+    }
+
     pub fn create_word(&self, text: String, columns: Range<i32>) -> Word {
         let baseline = to_points(self.baseline);
         let font_size = to_points(self.convert_ems(1.0));

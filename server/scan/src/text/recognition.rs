@@ -7,12 +7,16 @@ use itertools::Itertools;
 use super::Phrase;
 use super::montage::{Strip, draw_montage, lay_out_strips};
 use crate::ScanError;
+use crate::raster::to_pixels;
 use crate::tesseract::{RecognizedWord, Tesseract};
 
 /// What Tesseract makes of the remains of a rule.
 const RULE_ARTIFACTS: [char; 5] = ['_', '|', '—', '~', '‘'];
+/// Tesseract refuses an image that is more than 32,767 px high.
+const MAX_MONTAGE_LINE_COUNT: usize = 500;
+/// Illegible ink of this width can be handwriting that fills a blank. Narrower ink is dirt.
+const MIN_ILLEGIBLE_WIDTH: i32 = to_pixels(9.0);
 
-#[derive(Default)]
 pub struct Recognition {
     pub words: Vec<Word>,
     /// The mean over all characters, from 0 to 100.
@@ -24,33 +28,48 @@ pub fn recognize_phrases(
     phrases: &[Phrase],
     darkness: &GrayImage,
 ) -> Result<Recognition, ScanError> {
-    let strips = lay_out_strips(phrases);
-    let Some(montage) = draw_montage(&strips, darkness) else {
-        return Ok(Recognition::default());
-    };
-    let words = tesseract.recognize_words(&montage)?;
+    let (mut words, mut all_results) = (Vec::new(), Vec::new());
+    for batch in phrases.chunks(MAX_MONTAGE_LINE_COUNT) {
+        let strips = lay_out_strips(batch);
+        let results = tesseract.recognize_words(&draw_montage(&strips, darkness))?;
+        words.extend(
+            strips
+                .iter()
+                .flat_map(|strip| map_strip_words(strip, &results)),
+        );
+        all_results.extend(results);
+    }
     Ok(Recognition {
-        words: words
-            .iter()
-            .filter_map(|word| map_word(word, &strips))
-            .collect_vec(),
-        confidence: measure_confidence(&words),
+        words,
+        confidence: measure_confidence(&all_results),
     })
 }
 
-fn map_word(word: &RecognizedWord, strips: &[Strip]) -> Option<Word> {
-    let strip = strips
+fn map_strip_words(strip: &Strip, results: &[RecognizedWord]) -> Vec<Word> {
+    let words = results
         .iter()
-        .filter(|strip| strip.target.rows().contains(&word.bounds.center_y()))
-        .min_by_key(|strip| strip.target.measure_horizontal_gap(word.bounds))?;
-    let text = match word.text.as_str() {
+        .filter(|result| strip.target.rows().contains(&result.bounds.center_y()))
+        .map(|result| {
+            (
+                clean_text(&result.text),
+                strip.map_to_page(result.bounds.columns()),
+            )
+        })
+        .filter(|(text, columns)| !text.is_empty() && !columns.is_empty())
+        .map(|(text, columns)| strip.phrase.create_word(text.to_owned(), columns))
+        .collect_vec();
+    if words.is_empty() && strip.phrase.get_bounds().width() >= MIN_ILLEGIBLE_WIDTH {
+        return strip.phrase.create_unread_words().collect();
+    }
+    words
+}
+
+fn clean_text(text: &str) -> &str {
+    match text {
         // Vertical rules have been erased, so a lone bar is the pronoun.
         "|" => "I",
-        text => text.trim_matches(RULE_ARTIFACTS),
-    };
-    let columns = strip.map_to_page(word.bounds.columns());
-    (!text.is_empty() && !columns.is_empty())
-        .then(|| strip.phrase.create_word(text.to_owned(), columns))
+        _ => text.trim_matches(RULE_ARTIFACTS),
+    }
 }
 
 fn measure_confidence(words: &[RecognizedWord]) -> f32 {
