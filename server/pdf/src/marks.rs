@@ -16,9 +16,10 @@ const CAPTION_STYLE: TextStyle = TextStyle::new(5.0, Color::from_hex(0x50597f));
 const MAX_SIDE_PADDING: f64 = 2.0;
 const SIDE_PADDING_RATIO: f64 = 0.03;
 
-/// The width that a caption beside the ink needs, and its distance from the ink.
-const CAPTION_WIDTH: f64 = 72.0;
+/// At this width a caption beside the ink wraps between its date and its time.
+const CAPTION_WIDTH: f64 = 60.0;
 const CAPTION_GAP: f64 = 5.0;
+const CAPTION_BOTTOM_PADDING: f64 = 1.0;
 
 /// The height of a caption above the ink: this many points, or this share of a lower box.
 const MAX_CAPTION_STRIP_HEIGHT: f64 = 6.0;
@@ -134,7 +135,8 @@ fn draw_signature(
     let (ink_size, caption_bounds) = if size_beside.height >= size_below.height {
         let x0 = bounds.x0 + size_beside.width + CAPTION_GAP;
         let x1 = x0 + CAPTION_WIDTH;
-        (size_beside, kurbo::Rect { x0, x1, ..bounds })
+        let y1 = bounds.y1 - CAPTION_BOTTOM_PADDING;
+        (size_beside, kurbo::Rect::new(x0, bounds.y0, x1, y1))
     } else {
         let y1 = bounds.y1 - size_below.height;
         (size_below, kurbo::Rect { y1, ..bounds })
