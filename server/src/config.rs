@@ -1,6 +1,6 @@
 //! Settings, read from `CURBSIGN_*` environment variables or the equivalent flags.
 
-use std::net::{IpAddr, SocketAddr};
+use std::net::IpAddr;
 use std::path::PathBuf;
 use std::time::Duration;
 
@@ -20,9 +20,9 @@ pub struct ServeConfig {
     #[command(flatten)]
     pub config: Config,
 
-    /// IP address and port to listen on, such as 127.0.0.1:8080
+    /// Host and port to listen on, such as 127.0.0.1:8080
     #[arg(long, env = "CURBSIGN_BIND_ADDRESS")]
-    pub bind_address: SocketAddr,
+    pub bind_address: String,
 
     /// SMTP server, such as smtps://user:password@smtp.example.com
     #[arg(long, env = "CURBSIGN_SMTP_URL", hide_env_values = true)]

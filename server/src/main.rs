@@ -74,7 +74,7 @@ async fn serve(serve_config: ServeConfig) -> anyhow::Result<()> {
 
     let services = create_services(&serve_config).await?;
     let context = server::prepare_context(serve_config.config, services).await?;
-    let listener = TcpListener::bind(serve_config.bind_address)
+    let listener = TcpListener::bind(&serve_config.bind_address)
         .await
         .with_context(|| format!("cannot listen on {}", serve_config.bind_address))?;
     report_missing_capabilities(&context);

@@ -1,3 +1,14 @@
+@font-face {
+  font-family: Inter;
+  src: url("regular.ttf");
+}
+
+@font-face {
+  font-family: Inter;
+  font-weight: 600 700;
+  src: url("semibold.ttf");
+}
+
 :root {
   --screen: #f5f6f9;
   --card: #ffffff;

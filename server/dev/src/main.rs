@@ -69,10 +69,6 @@ fn main() -> anyhow::Result<ExitCode> {
 
 #[tokio::main]
 async fn run_dev_server(mut arguments: Arguments) -> anyhow::Result<()> {
-    tracing::subscriber::set_global_default(logging::create_subscriber(
-        io::stderr,
-        LevelFilter::WARN,
-    ))?;
     web::check_assets()?;
 
     if arguments.in_memory {
@@ -109,9 +105,12 @@ async fn serve(
         println!("Creating the demo documents...");
         demo::create_demo_data(&context, &stand_ins)
             .await
-            .context("cannot create the demo data")?;
+            .context("cannot create the demo data; delete the data directory to try again")?;
     }
 
+    // Logging starts here, because the demo data includes an email that is meant to fail.
+    let subscriber = logging::create_subscriber(io::stderr, LevelFilter::WARN);
+    tracing::subscriber::set_global_default(subscriber)?;
     println!("Listening on {}", context.config.build_url(""));
     let router = routes::create_router(&context, stand_ins, arguments.preview_directory);
     server::run_server(context, router, listener, shutdown).await;

@@ -66,6 +66,20 @@ fn create_mailbox_page_router() -> Router<DevState> {
             serve_bytes("text/javascript", include_bytes!("../mailbox/mailbox.js")),
         )
         .route(
+            "/dev/regular.ttf",
+            serve_bytes(
+                "font/ttf",
+                include_bytes!("../../../assets/fonts/Inter-Regular.ttf"),
+            ),
+        )
+        .route(
+            "/dev/semibold.ttf",
+            serve_bytes(
+                "font/ttf",
+                include_bytes!("../../../assets/fonts/Inter-SemiBold.ttf"),
+            ),
+        )
+        .route(
             "/dev/mark.svg",
             serve_bytes(
                 "image/svg+xml",

@@ -5,8 +5,9 @@ use std::time::Duration;
 use anyhow::Context;
 use async_trait::async_trait;
 use lettre::message::Mailbox;
-use lettre::transport::smtp::Error as SmtpError;
+use lettre::transport::smtp::{Error as SmtpError, PoolConfig};
 use lettre::{AsyncSmtpTransport, AsyncTransport, Tokio1Executor};
+use tokio::sync::Semaphore;
 use tokio::task::spawn_blocking;
 use tokio::time::timeout;
 
@@ -14,7 +15,9 @@ use super::message::build_message;
 use super::{MailError, Mailer, OutgoingEmail};
 
 const BASE_SEND_TIMEOUT: Duration = Duration::from_secs(30);
-const MIN_UPLOAD_BYTES_PER_SECOND: usize = 100_000;
+const SEND_TIMEOUT_PER_MEBIBYTE: Duration = Duration::from_secs(10);
+/// Bounds the attachments being sent at once, since encoding holds several copies of each.
+const MAX_IN_FLIGHT_MEBIBYTES: u32 = 32;
 
 /// RFC 3463 status codes and phrases that identify the cause of a permanent reply.
 const SIZE_MARKERS: [&str; 6] = ["5.3.4", "5.2.3", "too large", "too big", "too long", "size"];
@@ -31,21 +34,31 @@ const CONFIGURATION_MARKERS: [&str; 6] = [
 pub struct SmtpMailer {
     transport: AsyncSmtpTransport<Tokio1Executor>,
     sender: Mailbox,
+    attachment_permits: Semaphore,
 }
 
 impl SmtpMailer {
     pub fn new(smtp_url: &str, sender: Mailbox) -> anyhow::Result<Self> {
         let transport = AsyncSmtpTransport::<Tokio1Executor>::from_url(smtp_url)
             .context("CURBSIGN_SMTP_URL must be an smtp:// or smtps:// URL")?
+            // lettre would return a timed-out connection to its pool, where it stalls later emails.
+            .pool_config(PoolConfig::new().max_size(0))
             .build();
-        Ok(Self { transport, sender })
+        Ok(Self {
+            transport,
+            sender,
+            attachment_permits: Semaphore::new(MAX_IN_FLIGHT_MEBIBYTES as usize),
+        })
     }
 }
 
 #[async_trait]
 impl Mailer for SmtpMailer {
     async fn send(&self, email: OutgoingEmail) -> Result<(), MailError> {
-        let send_timeout = compute_send_timeout(&email);
+        let mebibytes = count_attachment_mebibytes(&email);
+        let permit_count = mebibytes.min(MAX_IN_FLIGHT_MEBIBYTES);
+        let _permits = self.attachment_permits.acquire_many(permit_count).await;
+
         let recipient = email.to.email.clone();
         let sender = self.sender.clone();
         let message = spawn_blocking(move || build_message(&sender, email))
@@ -53,6 +66,7 @@ impl Mailer for SmtpMailer {
             .map_err(|_| MailError::Temporary)??;
 
         // lettre's own timeout does not interrupt a reply that never arrives.
+        let send_timeout = BASE_SEND_TIMEOUT + SEND_TIMEOUT_PER_MEBIBYTE * mebibytes;
         match timeout(send_timeout, self.transport.send(message)).await {
             Ok(Ok(_)) => Ok(()),
             Ok(Err(error)) => Err(report_error(&error, &recipient)),
@@ -64,9 +78,10 @@ impl Mailer for SmtpMailer {
     }
 }
 
-fn compute_send_timeout(email: &OutgoingEmail) -> Duration {
+/// Rounds down, so that a small email never waits for a large one.
+fn count_attachment_mebibytes(email: &OutgoingEmail) -> u32 {
     let byte_count = email.attachment.as_ref().map_or(0, |file| file.bytes.len());
-    BASE_SEND_TIMEOUT + Duration::from_secs((byte_count / MIN_UPLOAD_BYTES_PER_SECOND) as u64)
+    (byte_count / (1024 * 1024)) as u32
 }
 
 fn report_error(error: &SmtpError, recipient: &str) -> MailError {

@@ -45,23 +45,21 @@ impl PushRelay {
     }
 
     fn build_notification(&self, message: &PushMessage, device: &Device) -> Value {
-        let data = json!({ "documentId": message.document_id });
-        let mut notification = match device.platform {
-            // On iOS, expo-notifications exposes only the payload's `body` key as data.
-            DevicePlatform::Ios => json!({
-                "platform": GORUSH_PLATFORM_IOS,
-                "topic": self.ios_bundle_id,
-                "sound": "default",
-                "data": { "body": data },
-            }),
-            // No `topic` here: on Android it would broadcast to an FCM topic.
-            DevicePlatform::Android => json!({ "platform": GORUSH_PLATFORM_ANDROID, "data": data }),
+        // On Android, a `topic` would broadcast to the FCM topic of that name.
+        let (platform, topic) = match device.platform {
+            DevicePlatform::Ios => (GORUSH_PLATFORM_IOS, Some(&self.ios_bundle_id)),
+            DevicePlatform::Android => (GORUSH_PLATFORM_ANDROID, None),
         };
-        notification["tokens"] = json!([device.token]);
-        notification["title"] = json!(message.title);
-        notification["message"] = json!(message.body);
-        notification["priority"] = json!("high");
-        notification
+        json!({
+            "tokens": [device.token],
+            "platform": platform,
+            "topic": topic,
+            "title": message.title,
+            "message": message.body,
+            "priority": "high",
+            "sound": "default",
+            "data": { "documentId": message.document_id },
+        })
     }
 
     async fn post_notifications(&self, message: &PushMessage) -> reqwest::Result<RelayResponse> {

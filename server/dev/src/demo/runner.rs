@@ -12,6 +12,7 @@ use super::client::{ApiClient, get_array, get_string};
 use super::scenarios::{Person, Scenario, Step};
 use crate::stand_ins::StandIns;
 
+const TIME_ZONE: &str = "America/Toronto";
 const ACTION_INTERVAL: TimeDelta = TimeDelta::minutes(2);
 
 pub struct ScenarioRunner<'server> {
@@ -105,7 +106,10 @@ impl ScenarioRunner<'_> {
             )
             .await?;
         self.agent
-            .post(&format!("{document_path}/send"), json!({}))
+            .post(
+                &format!("{document_path}/send"),
+                json!({ "timeZone": TIME_ZONE }),
+            )
             .await
     }
 
@@ -116,7 +120,7 @@ impl ScenarioRunner<'_> {
             .and_then(|email| email.find_signing_path())
             .with_context(|| format!("{} has no invitation", person.email))?;
         let client = self.agent.create_anonymous_client(person.ip);
-        let body = json!({ "timeZone": "America/Toronto", "locale": "en-US" });
+        let body = json!({ "timeZone": TIME_ZONE, "locale": "en-US" });
         Ok(Signer {
             session: client.post(&format!("{signing_path}/view"), body).await?,
             signing_path: signing_path.to_owned(),

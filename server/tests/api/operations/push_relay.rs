@@ -49,11 +49,11 @@ async fn request_has_the_gorush_format_of_each_platform() {
         {
             "tokens": ["apns-token"], "platform": 1, "topic": "com.example.curbsign",
             "title": "Maria signed", "message": "Offer", "priority": "high", "sound": "default",
-            "data": { "body": { "documentId": "document" } },
+            "data": { "documentId": "document" },
         },
         {
-            "tokens": ["fcm-token"], "platform": 2,
-            "title": "Maria signed", "message": "Offer", "priority": "high",
+            "tokens": ["fcm-token"], "platform": 2, "topic": null,
+            "title": "Maria signed", "message": "Offer", "priority": "high", "sound": "default",
             "data": { "documentId": "document" },
         },
     ] });

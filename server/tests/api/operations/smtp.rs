@@ -26,9 +26,12 @@ fn create_email(address: &str) -> OutgoingEmail {
     }
 }
 
+fn create_mailer(smtp_url: &str) -> SmtpMailer {
+    SmtpMailer::new(smtp_url, "Curbsign <sign@example.com>".parse().unwrap()).unwrap()
+}
+
 async fn send_email(smtp_url: &str, email: OutgoingEmail) -> Result<(), MailError> {
-    let sender = "Curbsign <sign@example.com>".parse().unwrap();
-    SmtpMailer::new(smtp_url, sender).unwrap().send(email).await
+    create_mailer(smtp_url).send(email).await
 }
 
 #[tokio::test]
@@ -127,4 +130,20 @@ async fn closed_connection_is_a_temporary_failure() {
     let result = send_email(&smtp_url, create_email("zoe@example.com")).await;
 
     assert_eq!(result, Err(MailError::Temporary));
+}
+
+#[tokio::test]
+async fn abandoned_connection_does_not_stall_later_emails() {
+    let mut server = SmtpServer::start().await;
+    let mailer = create_mailer(&server.url);
+    let mut stalled_email = create_email("zoe@example.com");
+    stalled_email.content.subject = "Stall".into();
+    tokio::select! {
+        result = mailer.send(stalled_email) => panic!("the server answered: {result:?}"),
+        _ = server.receive_message() => {}
+    }
+    // lettre releases a dropped connection in a spawned task.
+    tokio::task::yield_now().await;
+
+    assert_eq!(mailer.send(create_email("zoe@example.com")).await, Ok(()));
 }

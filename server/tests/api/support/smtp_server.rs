@@ -1,10 +1,11 @@
-use std::io;
+use std::{future, io};
 
 use tokio::io::{AsyncBufReadExt, AsyncWriteExt, BufReader};
 use tokio::net::{TcpListener, TcpStream};
 use tokio::sync::mpsc::{UnboundedReceiver, UnboundedSender, unbounded_channel};
 
-/// A minimal SMTP server on loopback. It refuses `unknown@` and defers `busy@` recipients.
+/// A minimal SMTP server on loopback. It refuses the recipient `unknown@` and defers `busy@`.
+/// It never answers a message whose subject is "Stall".
 pub struct SmtpServer {
     pub url: String,
     messages: UnboundedReceiver<String>,
@@ -49,7 +50,12 @@ async fn serve_session(stream: TcpStream, messages: UnboundedSender<String>) -> 
                 message += line.strip_prefix('.').unwrap_or(&line);
                 message += "\r\n";
             }
-            accept_message(message, &messages)
+            let is_stalled = message.contains("Subject: Stall\r\n");
+            let reply = accept_message(message, &messages);
+            if is_stalled {
+                return future::pending().await;
+            }
+            reply
         } else if command.starts_with("RCPT TO:<unknown@") {
             "550 5.1.1 User unknown\r\n"
         } else if command.starts_with("RCPT TO:<busy@") {
