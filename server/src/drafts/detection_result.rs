@@ -6,6 +6,8 @@ use crate::documents::field::{Field, FieldSource, FieldType};
 use crate::documents::role::Role;
 use crate::token::generate_id;
 
+const USUAL_SIGNERS_PER_ROLE: u32 = 2;
+
 /// A field that detection found. `x`, `y`, `w` and `h` are fractions of the displayed page.
 #[derive(Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
@@ -58,7 +60,7 @@ pub fn create_fields(results: &[DetectionResult], existing: &[Field]) -> Vec<Fie
             role: result.role_guess,
             role_index: resolve_role_index(result, existing),
             role_label: result.role_label.clone(),
-            enabled: result.role_guess != Some(Role::Other) && result.section.is_none(),
+            enabled: is_enabled_by_default(result),
             confidence: Some(result.confidence),
             section: result.section.clone(),
             shared_group: result.is_shared.then(generate_id),
@@ -69,6 +71,12 @@ pub fn create_fields(results: &[DetectionResult], existing: &[Field]) -> Vec<Fie
         })
         .map(|field| inherit_enabled(field, existing))
         .collect()
+}
+
+/// Witnesses and agents, later blocks and a form's spare lines wait for the agent to enable them.
+fn is_enabled_by_default(result: &DetectionResult) -> bool {
+    let is_spare_line = result.role_index.is_some_and(|index| index > USUAL_SIGNERS_PER_ROLE);
+    result.role_guess != Some(Role::Other) && result.section.is_none() && !is_spare_line
 }
 
 /// An `other` signer keeps the index that its label already has, and otherwise gets an unused one.

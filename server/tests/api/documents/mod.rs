@@ -1,1 +1,19 @@
-
+mod audit_trail;
+mod deadlines;
+mod deal;
+mod delivery;
+mod detection;
+mod downloads;
+mod expiry;
+mod fields;
+mod follow_up;
+mod in_person;
+mod links;
+mod list;
+mod new_drafts;
+mod packets;
+mod sealing;
+mod send;
+mod submit;
+mod upload;
+mod verification;
