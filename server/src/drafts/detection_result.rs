@@ -75,7 +75,9 @@ pub fn create_fields(results: &[DetectionResult], existing: &[Field]) -> Vec<Fie
 
 /// Witnesses and agents, later blocks and a form's spare lines wait for the agent to enable them.
 fn is_enabled_by_default(result: &DetectionResult) -> bool {
-    let is_spare_line = result.role_index.is_some_and(|index| index > USUAL_SIGNERS_PER_ROLE);
+    let is_spare_line = result
+        .role_index
+        .is_some_and(|index| index > USUAL_SIGNERS_PER_ROLE);
     result.role_guess != Some(Role::Other) && result.section.is_none() && !is_spare_line
 }
 

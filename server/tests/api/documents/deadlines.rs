@@ -6,7 +6,11 @@ use super::deal::{AGENT, Deal, MARIA, SAM};
 async fn send_with_six_hour_deadline() -> Deal {
     let deal = Deal::create_draft().await;
     let sign_by = deal.app.context.now() + TimeDelta::hours(6);
-    deal.run_action("/send", json!({ "signBy": sign_by, "timeZone": "America/Phoenix" })).await;
+    deal.run_action(
+        "/send",
+        json!({ "signBy": sign_by, "timeZone": "America/Phoenix" }),
+    )
+    .await;
     deal
 }
 
@@ -30,7 +34,10 @@ async fn only_unsigned_parties_get_two_automatic_reminders() {
     let deal = send_with_six_hour_deadline().await;
     deal.sign(MARIA).await;
     advance_half_hours(&deal, 16).await;
-    assert_eq!((deal.list_emails(MARIA).len(), deal.list_emails(SAM).len()), (1, 3));
+    assert_eq!(
+        (deal.list_emails(MARIA).len(), deal.list_emails(SAM).len()),
+        (1, 3)
+    );
 }
 
 #[tokio::test]
@@ -61,6 +68,8 @@ async fn deadline_in_the_past_or_after_link_expiry_is_refused() {
     let deal = Deal::create_draft().await;
     for offset in [TimeDelta::minutes(-1), TimeDelta::days(15)] {
         let request = json!({ "signBy": deal.app.context.now() + offset });
-        deal.post("/send", request).await.expect_error(422, "invalid_deadline");
+        deal.post("/send", request)
+            .await
+            .expect_error(422, "invalid_deadline");
     }
 }

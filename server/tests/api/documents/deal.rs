@@ -32,17 +32,27 @@ pub fn build_party(name: &str, email: &str, role_index: u32) -> Value {
 }
 
 pub fn build_upload(file_name: &str, bytes: impl Into<Vec<u8>>) -> Form {
-    Form::new().text("title", TITLE).part("file", create_file_part(file_name, bytes))
+    Form::new()
+        .text("title", TITLE)
+        .part("file", create_file_part(file_name, bytes))
 }
 
 /// Returns the property `key` of each object in `array`.
 pub fn get_column(array: &Value, key: &str) -> Vec<Value> {
-    array.as_array().unwrap().iter().map(|item| item[key].clone()).collect()
+    array
+        .as_array()
+        .unwrap()
+        .iter()
+        .map(|item| item[key].clone())
+        .collect()
 }
 
 pub fn count_pdfs(app: &TestApp) -> usize {
     let paths = app.list_data_files();
-    paths.iter().filter(|path| path.extension().is_some_and(|extension| extension == "pdf")).count()
+    paths
+        .iter()
+        .filter(|path| path.extension().is_some_and(|extension| extension == "pdf"))
+        .count()
 }
 
 pub struct Deal {
@@ -54,8 +64,15 @@ pub struct Deal {
 impl Deal {
     pub async fn upload(app: TestApp, form: Form) -> Self {
         let agent = app.sign_in(AGENT).await;
-        agent.patch("/account", json!({ "name": "Dana Reyes" })).await.expect_json();
-        let mut deal = Self { app, agent, id: String::new() };
+        agent
+            .patch("/account", json!({ "name": "Dana Reyes" }))
+            .await
+            .expect_json();
+        let mut deal = Self {
+            app,
+            agent,
+            id: String::new(),
+        };
         deal.switch_to(deal.agent.post_multipart("/documents", form).await);
         deal
     }
@@ -80,7 +97,11 @@ impl Deal {
     /// Sends a document that Maria signs before Sam.
     pub async fn create_sent_in_order() -> Self {
         let deal = Self::create_draft().await;
-        deal.save_second_party(merge(build_party("Sam Santos", SAM, 2), json!({ "order": 2 }))).await;
+        deal.save_second_party(merge(
+            build_party("Sam Santos", SAM, 2),
+            json!({ "order": 2 }),
+        ))
+        .await;
         deal.send().await;
         deal
     }
@@ -98,14 +119,20 @@ impl Deal {
 
     pub async fn prepare(&self) {
         self.save_extra_fields(&[]).await;
-        self.save_second_party(build_party("Sam Santos", SAM, 2)).await;
+        self.save_second_party(build_party("Sam Santos", SAM, 2))
+            .await;
     }
 
     /// Saves both buyers' signatures and `extra_fields`.
     pub async fn save_extra_fields(&self, extra_fields: &[Value]) {
-        let signatures = [build_field("maria", "signature", 1), build_field("sam", "signature", 2)];
+        let signatures = [
+            build_field("maria", "signature", 1),
+            build_field("sam", "signature", 2),
+        ];
         let fields = [&signatures, extra_fields].concat();
-        self.put("/fields", json!({ "fields": fields })).await.expect_json();
+        self.put("/fields", json!({ "fields": fields }))
+            .await
+            .expect_json();
     }
 
     pub async fn save_text_markup(&self, text: &str) {
@@ -116,7 +143,9 @@ impl Deal {
 
     pub async fn save_second_party(&self, party: Value) {
         let parties = [build_party("Maria Santos", MARIA, 1), party];
-        self.put("/parties", json!({ "parties": parties })).await.expect_json();
+        self.put("/parties", json!({ "parties": parties }))
+            .await
+            .expect_json();
     }
 
     pub async fn send(&self) {
@@ -168,7 +197,11 @@ impl Deal {
     pub async fn get_party(&self, email: &str) -> Value {
         let detail = self.get_detail().await;
         let parties = detail["parties"].as_array().unwrap();
-        parties.iter().find(|party| party["email"] == email).unwrap().clone()
+        parties
+            .iter()
+            .find(|party| party["email"] == email)
+            .unwrap()
+            .clone()
     }
 
     pub async fn build_party_request(&self, email: &str) -> Value {
@@ -178,7 +211,11 @@ impl Deal {
     pub async fn list_events(&self, event_type: &str) -> Vec<Value> {
         let detail = self.get_detail().await;
         let events = detail["auditEvents"].as_array().unwrap();
-        events.iter().filter(|event| event["type"] == event_type).cloned().collect()
+        events
+            .iter()
+            .filter(|event| event["type"] == event_type)
+            .cloned()
+            .collect()
     }
 
     /// Returns the emails to `address`, except sign-in codes.
@@ -195,11 +232,20 @@ impl Deal {
     /// Returns the newest link that was emailed to `address`.
     pub fn get_link(&self, address: &str) -> Link {
         let emails = self.list_emails(address);
-        self.create_link(emails.iter().rev().find_map(CaughtEmail::find_signing_path).unwrap())
+        self.create_link(
+            emails
+                .iter()
+                .rev()
+                .find_map(CaughtEmail::find_signing_path)
+                .unwrap(),
+        )
     }
 
     pub fn create_link(&self, path: &str) -> Link {
-        Link { client: self.app.create_client(), path: path.to_owned() }
+        Link {
+            client: self.app.create_client(),
+            path: path.to_owned(),
+        }
     }
 
     pub async fn sign(&self, address: &str) {
@@ -210,7 +256,11 @@ impl Deal {
     /// Fetches the signed URL in the property `url_key` of the download response.
     pub async fn download(&self, url_key: &str) -> TestResponse {
         let download = self.get("/download").await.expect_json();
-        self.app.create_client().get(download[url_key].as_str().unwrap()).await.expect_status(200)
+        self.app
+            .create_client()
+            .get(download[url_key].as_str().unwrap())
+            .await
+            .expect_status(200)
     }
 
     pub async fn execute_sql(&self, sql: &'static str) -> sqlx::Result<()> {
@@ -231,17 +281,27 @@ impl Link {
     }
 
     pub async fn post(&self, suffix: &str, body: Value) -> TestResponse {
-        self.client.post(&format!("{}{suffix}", self.path), body).await
+        self.client
+            .post(&format!("{}{suffix}", self.path), body)
+            .await
     }
 
     pub async fn view(&self) -> TestResponse {
-        self.post("/view", json!({ "timeZone": "America/Toronto", "locale": "en-US" })).await
+        self.post(
+            "/view",
+            json!({ "timeZone": "America/Toronto", "locale": "en-US" }),
+        )
+        .await
     }
 
     /// Opens the link and builds a submission that fills every field.
     pub async fn build_submission(&self) -> Value {
         let session = self.view().await.expect_json();
-        build_submission(session["signer"]["name"].as_str().unwrap(), session["fields"].as_array().unwrap()).unwrap()
+        build_submission(
+            session["signer"]["name"].as_str().unwrap(),
+            session["fields"].as_array().unwrap(),
+        )
+        .unwrap()
     }
 
     pub async fn sign(&self) -> TestResponse {
@@ -249,6 +309,7 @@ impl Link {
     }
 
     pub async fn sign_with(&self, overrides: Value) -> TestResponse {
-        self.post("/submit", merge(self.build_submission().await, overrides)).await
+        self.post("/submit", merge(self.build_submission().await, overrides))
+            .await
     }
 }

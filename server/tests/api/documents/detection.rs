@@ -15,7 +15,10 @@ async fn detection_saves_one_field_per_result() {
     let results = deal.post("/detect", json!({})).await.expect_json();
 
     assert!(get_column(&results, "type").contains(&json!("signature")));
-    assert_eq!(get_column(&deal.get_fields().await, "role"), get_column(&results, "roleGuess"));
+    assert_eq!(
+        get_column(&deal.get_fields().await, "role"),
+        get_column(&results, "roleGuess")
+    );
     assert_eq!(deal.get_detail().await["status"], "ready");
 }
 
@@ -36,7 +39,10 @@ async fn only_the_witnesses_of_an_offer_start_disabled() {
 async fn document_without_fields_becomes_ready() {
     let form = build_upload("guide.pdf", create_document_without_fields());
     let deal = Deal::upload(TestApp::start_with_worker().await, form).await;
-    assert_eq!(deal.post("/detect", json!({})).await.expect_json(), json!([]));
+    assert_eq!(
+        deal.post("/detect", json!({})).await.expect_json(),
+        json!([])
+    );
     assert_eq!(deal.get_detail().await["status"], "ready");
 }
 
@@ -47,7 +53,10 @@ async fn failed_detection_gives_no_results_and_becomes_ready() {
 
     deal.app.run_due_jobs().await;
 
-    assert_eq!(deal.post("/detect", json!({})).await.expect_json(), json!([]));
+    assert_eq!(
+        deal.post("/detect", json!({})).await.expect_json(),
+        json!([])
+    );
     assert_eq!(deal.get_detail().await["status"], "ready");
 }
 
@@ -62,7 +71,10 @@ async fn late_detection_does_not_overwrite_saved_fields() {
 async fn skipped_detection_adds_no_fields() {
     let deal = upload_offer(TestApp::start().await).await;
 
-    deal.agent.delete(&deal.build_path("/detect")).await.expect_status(204);
+    deal.agent
+        .delete(&deal.build_path("/detect"))
+        .await
+        .expect_status(204);
     deal.app.run_due_jobs().await;
 
     assert_eq!(deal.get_fields().await, json!([]));

@@ -5,7 +5,10 @@ use super::deal::Deal;
 use super::sealing::extract_text;
 
 async fn get_download_url(deal: &Deal) -> String {
-    deal.get("/download").await.expect_json()["url"].as_str().unwrap().to_owned()
+    deal.get("/download").await.expect_json()["url"]
+        .as_str()
+        .unwrap()
+        .to_owned()
 }
 
 #[tokio::test]
@@ -22,8 +25,16 @@ async fn signed_url_lasts_five_minutes() {
 async fn signature_is_valid_for_its_own_url_only() {
     let deal = Deal::create_sealed().await;
     let url = get_download_url(&deal).await;
-    for changed_url in [url.replace("/pdf", "/audit-trail"), url.replace("expires=", "expires=9"), format!("{url}0")] {
-        deal.app.create_client().get(&changed_url).await.expect_status(403);
+    for changed_url in [
+        url.replace("/pdf", "/audit-trail"),
+        url.replace("expires=", "expires=9"),
+        format!("{url}0"),
+    ] {
+        deal.app
+            .create_client()
+            .get(&changed_url)
+            .await
+            .expect_status(403);
     }
 }
 
@@ -31,19 +42,30 @@ async fn signature_is_valid_for_its_own_url_only() {
 async fn title_stays_text_in_the_file_name() {
     let deal = Deal::create_draft().await;
     let title = json!({ "title": "../\"Zoë\"\r\n<script>" });
-    deal.agent.patch(&deal.build_path(""), title).await.expect_json();
+    deal.agent
+        .patch(&deal.build_path(""), title)
+        .await
+        .expect_json();
     deal.complete().await;
-    assert_eq!(deal.get("/download").await.expect_json()["fileName"], "Zoë script (signed).pdf");
+    assert_eq!(
+        deal.get("/download").await.expect_json()["fileName"],
+        "Zoë script (signed).pdf"
+    );
 }
 
 #[tokio::test]
 async fn voided_document_downloads_with_its_trail() {
     let deal = Deal::create_sent().await;
-    deal.run_action("/void", json!({ "reason": "Financing fell through" })).await;
+    deal.run_action("/void", json!({ "reason": "Financing fell through" }))
+        .await;
     assert!(extract_text(&deal.download("url").await.bytes).contains("Financing fell through"));
 }
 
 #[tokio::test]
 async fn open_document_has_no_final_download() {
-    Deal::create_sent().await.get("/download").await.expect_error(409, "wrong_status");
+    Deal::create_sent()
+        .await
+        .get("/download")
+        .await
+        .expect_error(409, "wrong_status");
 }

@@ -5,12 +5,19 @@ use super::deal::{AGENT, Deal, MARIA, SAM, merge};
 const NEW_ADDRESS: &str = "samuel@example.com";
 
 async fn resend_to_sam(deal: &Deal, corrections: Value) {
-    deal.run_action("/resend", merge(deal.build_party_request(SAM).await, corrections)).await;
+    deal.run_action(
+        "/resend",
+        merge(deal.build_party_request(SAM).await, corrections),
+    )
+    .await;
 }
 
 async fn create_declined_deal() -> Deal {
     let deal = Deal::create_sent().await;
-    deal.get_link(SAM).post("/decline", json!({ "reason": "Wrong price" })).await.expect_json();
+    deal.get_link(SAM)
+        .post("/decline", json!({ "reason": "Wrong price" }))
+        .await
+        .expect_json();
     deal.app.run_due_jobs().await;
     deal
 }
@@ -34,7 +41,10 @@ async fn new_address_takes_over_the_fields_and_nothing_else() {
 
     earlier_link.view().await.expect_error(410, "link_replaced");
     assert_eq!(deal.get_party(NEW_ADDRESS).await["status"], "pending");
-    assert_eq!(deal.get_link(NEW_ADDRESS).view().await.json()["fields"][0]["id"], "sam");
+    assert_eq!(
+        deal.get_link(NEW_ADDRESS).view().await.json()["fields"][0]["id"],
+        "sam"
+    );
 }
 
 #[tokio::test]
@@ -42,14 +52,22 @@ async fn correction_records_both_addresses() {
     let deal = Deal::create_sent().await;
     resend_to_sam(&deal, json!({ "email": NEW_ADDRESS })).await;
     let metadata = &deal.list_events("link_resent").await[0]["metadata"];
-    assert_eq!([&metadata["previousEmail"], &metadata["email"]], [SAM, NEW_ADDRESS]);
+    assert_eq!(
+        [&metadata["previousEmail"], &metadata["email"]],
+        [SAM, NEW_ADDRESS]
+    );
 }
 
 #[tokio::test]
 async fn correction_to_another_partys_address_is_refused() {
     let deal = Deal::create_sent().await;
-    let request = merge(deal.build_party_request(SAM).await, json!({ "email": "MARIA@example.com" }));
-    deal.post("/resend", request).await.expect_error(422, "duplicate_email");
+    let request = merge(
+        deal.build_party_request(SAM).await,
+        json!({ "email": "MARIA@example.com" }),
+    );
+    deal.post("/resend", request)
+        .await
+        .expect_error(422, "duplicate_email");
 }
 
 #[tokio::test]
@@ -65,7 +83,9 @@ async fn party_who_has_signed_cannot_be_resent_or_reminded() {
     let deal = Deal::create_sent().await;
     deal.sign(SAM).await;
     for action in ["/resend", "/remind"] {
-        deal.post(action, deal.build_party_request(SAM).await).await.expect_error(409, "wrong_party_status");
+        deal.post(action, deal.build_party_request(SAM).await)
+            .await
+            .expect_error(409, "wrong_party_status");
     }
 }
 
@@ -73,7 +93,8 @@ async fn party_who_has_signed_cannot_be_resent_or_reminded() {
 async fn reminder_leaves_the_earlier_link_valid() {
     let deal = Deal::create_sent().await;
     let earlier_link = deal.get_link(SAM);
-    deal.run_action("/remind", deal.build_party_request(SAM).await).await;
+    deal.run_action("/remind", deal.build_party_request(SAM).await)
+        .await;
     assert_ne!(deal.get_link(SAM).path, earlier_link.path);
     earlier_link.view().await.expect_json();
 }
@@ -85,7 +106,9 @@ async fn resends_and_reminders_share_a_limit_of_ten_a_day() {
     for action in ["/resend", "/remind"].repeat(5) {
         deal.post(action, request.clone()).await.expect_json();
     }
-    deal.post("/remind", request).await.expect_error(429, "rate_limited");
+    deal.post("/remind", request)
+        .await
+        .expect_error(429, "rate_limited");
 }
 
 #[tokio::test]
@@ -105,7 +128,10 @@ async fn others_can_sign_after_a_party_declines() {
 #[tokio::test]
 async fn party_who_declined_can_sign_only_after_a_resend() {
     let deal = create_declined_deal().await;
-    deal.get_link(SAM).sign().await.expect_error(409, "wrong_party_status");
+    deal.get_link(SAM)
+        .sign()
+        .await
+        .expect_error(409, "wrong_party_status");
     resend_to_sam(&deal, json!({})).await;
     deal.get_link(SAM).sign().await.expect_json();
 }
@@ -113,7 +139,8 @@ async fn party_who_declined_can_sign_only_after_a_resend() {
 #[tokio::test]
 async fn void_tells_only_those_already_invited() {
     let deal = Deal::create_sent_in_order().await;
-    deal.run_action("/void", json!({ "reason": "New offer coming" })).await;
+    deal.run_action("/void", json!({ "reason": "New offer coming" }))
+        .await;
     assert!(deal.get_last_email(MARIA).text.contains("New offer coming"));
     assert!(deal.list_emails(SAM).is_empty());
 }
@@ -124,11 +151,15 @@ async fn page_opened_before_a_void_cannot_finish() {
     let link = deal.get_link(MARIA);
     let submission = link.build_submission().await;
     deal.run_action("/void", json!({})).await;
-    link.post("/submit", submission).await.expect_error(410, "document_voided");
+    link.post("/submit", submission)
+        .await
+        .expect_error(410, "document_voided");
 }
 
 #[tokio::test]
 async fn completed_document_cannot_be_voided() {
     let deal = Deal::create_sealed().await;
-    deal.post("/void", json!({})).await.expect_error(409, "wrong_status");
+    deal.post("/void", json!({}))
+        .await
+        .expect_error(409, "wrong_status");
 }

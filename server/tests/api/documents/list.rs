@@ -5,11 +5,20 @@ use super::deal::{Deal, SAM, build_party, get_column};
 use crate::support::TestResponse;
 
 async fn fetch_list(deal: &Deal, query: &[(&str, &str)]) -> Value {
-    TestResponse::fetch(deal.agent.build_request(Method::GET, "/documents").query(query)).await.expect_json()
+    TestResponse::fetch(
+        deal.agent
+            .build_request(Method::GET, "/documents")
+            .query(query),
+    )
+    .await
+    .expect_json()
 }
 
 async fn count_listed(deal: &Deal, key: &str, value: &str) -> usize {
-    fetch_list(deal, &[(key, value)]).await["documents"].as_array().unwrap().len()
+    fetch_list(deal, &[(key, value)]).await["documents"]
+        .as_array()
+        .unwrap()
+        .len()
 }
 
 async fn count_by_tab(deal: &Deal) -> [usize; 3] {
@@ -52,8 +61,17 @@ async fn cursor_visits_each_document_once_newest_first() {
 #[tokio::test]
 async fn search_matches_prefixes_of_title_name_and_address() {
     let deal = Deal::create_draft().await;
-    deal.save_second_party(build_party("Zoë O'Neil", SAM, 2)).await;
-    for search in ["48 ald", " ALDER, ", "zoe", "O’Neil", "sam@exam", "offer - maria", "offer – maria"] {
+    deal.save_second_party(build_party("Zoë O'Neil", SAM, 2))
+        .await;
+    for search in [
+        "48 ald",
+        " ALDER, ",
+        "zoe",
+        "O’Neil",
+        "sam@exam",
+        "offer - maria",
+        "offer – maria",
+    ] {
         assert_eq!(count_listed(&deal, "search", search).await, 1, "{search}");
     }
 }
@@ -61,7 +79,13 @@ async fn search_matches_prefixes_of_title_name_and_address() {
 #[tokio::test]
 async fn search_operators_are_plain_text() {
     let deal = Deal::create_draft().await;
-    for search in ["birch OR alder", "NOT birch", "birch\" OR \"alder", "words:birch", "NEAR(birch"] {
+    for search in [
+        "birch OR alder",
+        "NOT birch",
+        "birch\" OR \"alder",
+        "words:birch",
+        "NEAR(birch",
+    ] {
         assert_eq!(count_listed(&deal, "search", search).await, 0, "{search}");
     }
 }
@@ -69,7 +93,8 @@ async fn search_operators_are_plain_text() {
 #[tokio::test]
 async fn search_forgets_a_party_who_was_removed() {
     let deal = Deal::create_draft().await;
-    deal.save_second_party(build_party("Lee Tran", "lee@example.com", 2)).await;
+    deal.save_second_party(build_party("Lee Tran", "lee@example.com", 2))
+        .await;
     assert_eq!(count_listed(&deal, "search", "sam").await, 0);
 }
 
@@ -77,5 +102,8 @@ async fn search_forgets_a_party_who_was_removed() {
 async fn earlier_parties_are_suggested_by_word_prefix() {
     let deal = Deal::create_sent().await;
     let response = deal.agent.get("/contacts?search=MAR").await.expect_json();
-    assert_eq!(response["contacts"], json!([{ "name": "Maria Santos", "email": "maria@example.com" }]));
+    assert_eq!(
+        response["contacts"],
+        json!([{ "name": "Maria Santos", "email": "maria@example.com" }])
+    );
 }

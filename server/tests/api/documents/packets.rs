@@ -10,16 +10,26 @@ fn build_addendum() -> Form {
 }
 
 async fn add_files(deal: &Deal, form: Form) -> TestResponse {
-    let response = deal.agent.post_multipart(&deal.build_path("/files"), form).await;
+    let response = deal
+        .agent
+        .post_multipart(&deal.build_path("/files"), form)
+        .await;
     deal.app.run_due_jobs().await;
     response
 }
 
 #[tokio::test]
 async fn files_of_a_packet_follow_each_other() {
-    let form = build_upload("offer.pdf", create_purchase_offer(3)).part("file", create_file_part("addendum.pdf", create_amendment()));
-    let detail = Deal::upload(TestApp::start().await, form).await.get_detail().await;
-    assert_eq!(get_column(&detail["files"], "name"), ["offer.pdf", "addendum.pdf"]);
+    let form = build_upload("offer.pdf", create_purchase_offer(3))
+        .part("file", create_file_part("addendum.pdf", create_amendment()));
+    let detail = Deal::upload(TestApp::start().await, form)
+        .await
+        .get_detail()
+        .await;
+    assert_eq!(
+        get_column(&detail["files"], "name"),
+        ["offer.pdf", "addendum.pdf"]
+    );
     assert_eq!(get_column(&detail["files"], "firstPage"), [1, 4]);
 }
 
@@ -39,7 +49,10 @@ async fn adding_a_file_keeps_the_fields_and_detects_only_its_pages() {
 #[tokio::test]
 async fn signer_who_was_turned_off_stays_off_on_added_pages() {
     let deal = Deal::create_draft().await;
-    let seller = merge(build_field("seller", "signature", 1), json!({ "role": "seller", "enabled": false }));
+    let seller = merge(
+        build_field("seller", "signature", 1),
+        json!({ "role": "seller", "enabled": false }),
+    );
     deal.save_extra_fields(&[seller]).await;
 
     add_files(&deal, build_addendum()).await.expect_json();
@@ -74,8 +87,12 @@ async fn retried_addition_adds_its_pages_once() {
 #[tokio::test]
 async fn eleventh_file_is_refused() {
     let deal = Deal::create_draft().await;
-    let form = (0..10).fold(Form::new(), |form, _| form.part("file", create_file_part("a.pdf", create_amendment())));
-    add_files(&deal, form).await.expect_error(422, "too_many_files");
+    let form = (0..10).fold(Form::new(), |form, _| {
+        form.part("file", create_file_part("a.pdf", create_amendment()))
+    });
+    add_files(&deal, form)
+        .await
+        .expect_error(422, "too_many_files");
 }
 
 #[tokio::test]

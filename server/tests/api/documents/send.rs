@@ -1,25 +1,37 @@
 use curbsign_samples::create_amendment;
 use serde_json::{Value, json};
 
-use super::deal::{AGENT, Deal, MARIA, SAM, TITLE, build_field, build_party, build_upload, get_column, merge};
+use super::deal::{
+    AGENT, Deal, MARIA, SAM, TITLE, build_field, build_party, build_upload, get_column, merge,
+};
 use crate::support::TestApp;
 
 /// Asserts that Send is blocked by one problem with `code`, and returns that problem.
 async fn expect_problem(deal: &Deal, code: &str) -> Value {
-    let mut error = deal.post("/send", json!({})).await.expect_error(422, "send_blocked");
+    let mut error = deal
+        .post("/send", json!({}))
+        .await
+        .expect_error(422, "send_blocked");
     assert_eq!(get_column(&error["problems"], "code"), [code]);
     assert_eq!(deal.get_detail().await["status"], "ready");
     error["problems"][0].take()
 }
 
 fn build_disabled_field() -> Value {
-    merge(build_field("witness", "signature", 1), json!({ "role": "other", "enabled": false }))
+    merge(
+        build_field("witness", "signature", 1),
+        json!({ "role": "other", "enabled": false }),
+    )
 }
 
 #[tokio::test]
 async fn acceptance_05_field_without_a_party_blocks_send_by_name() {
     let deal = Deal::create_draft().await;
-    deal.save_extra_fields(&[merge(build_field("loose", "initials", 1), json!({ "page": 3, "role": null }))]).await;
+    deal.save_extra_fields(&[merge(
+        build_field("loose", "initials", 1),
+        json!({ "page": 3, "role": null }),
+    )])
+    .await;
 
     let problem = expect_problem(&deal, "unassigned_field").await;
 
@@ -30,24 +42,45 @@ async fn acceptance_05_field_without_a_party_blocks_send_by_name() {
 #[tokio::test]
 async fn draft_without_parties_is_blocked() {
     let deal = Deal::create_draft().await;
-    deal.put("/fields", json!({ "fields": [] })).await.expect_json();
-    deal.put("/parties", json!({ "parties": [] })).await.expect_json();
+    deal.put("/fields", json!({ "fields": [] }))
+        .await
+        .expect_json();
+    deal.put("/parties", json!({ "parties": [] }))
+        .await
+        .expect_json();
     expect_problem(&deal, "no_parties").await;
 }
 
 #[tokio::test]
 async fn role_with_fields_needs_a_party() {
     let deal = Deal::create_draft().await;
-    deal.save_extra_fields(&[build_field("a", "signature", 3), build_field("b", "date", 3)]).await;
-    assert!(expect_problem(&deal, "missing_party").await["message"].as_str().unwrap().contains("Buyer 3"));
+    deal.save_extra_fields(&[
+        build_field("a", "signature", 3),
+        build_field("b", "date", 3),
+    ])
+    .await;
+    assert!(
+        expect_problem(&deal, "missing_party").await["message"]
+            .as_str()
+            .unwrap()
+            .contains("Buyer 3")
+    );
 }
 
 #[tokio::test]
 async fn party_with_only_initials_is_blocked() {
     let deal = Deal::create_draft().await;
-    let fields = [build_field("a", "signature", 1), build_field("b", "initials", 2)];
-    deal.put("/fields", json!({ "fields": fields })).await.expect_json();
-    assert_eq!(expect_problem(&deal, "missing_signature").await["partyId"], deal.get_party(SAM).await["id"]);
+    let fields = [
+        build_field("a", "signature", 1),
+        build_field("b", "initials", 2),
+    ];
+    deal.put("/fields", json!({ "fields": fields }))
+        .await
+        .expect_json();
+    assert_eq!(
+        expect_problem(&deal, "missing_signature").await["partyId"],
+        deal.get_party(SAM).await["id"]
+    );
 }
 
 #[tokio::test]
@@ -62,15 +95,22 @@ async fn unfinished_party_is_saved_but_blocks_send() {
 #[tokio::test]
 async fn addresses_that_differ_in_case_are_duplicates() {
     let deal = Deal::create_draft().await;
-    deal.save_second_party(build_party("Sam", " Maria <Maria@Example.com> ", 2)).await;
+    deal.save_second_party(build_party("Sam", " Maria <Maria@Example.com> ", 2))
+        .await;
     let problem = expect_problem(&deal, "duplicate_email").await;
-    assert!(problem["message"].as_str().unwrap().contains("maria+2@example.com"));
+    assert!(
+        problem["message"]
+            .as_str()
+            .unwrap()
+            .contains("maria+2@example.com")
+    );
 }
 
 #[tokio::test]
 async fn plus_address_is_another_address() {
     let deal = Deal::create_draft().await;
-    deal.save_second_party(build_party("Sam", "maria+sam@example.com", 2)).await;
+    deal.save_second_party(build_party("Sam", "maria+sam@example.com", 2))
+        .await;
     deal.send().await;
     assert_eq!(deal.list_emails("maria+sam@example.com").len(), 1);
 }
@@ -78,7 +118,11 @@ async fn plus_address_is_another_address() {
 #[tokio::test]
 async fn choice_with_one_option_is_blocked() {
     let deal = Deal::create_draft().await;
-    deal.save_extra_fields(&[merge(build_field("a", "checkbox", 1), json!({ "choiceGroup": "g" }))]).await;
+    deal.save_extra_fields(&[merge(
+        build_field("a", "checkbox", 1),
+        json!({ "choiceGroup": "g" }),
+    )])
+    .await;
     expect_problem(&deal, "invalid_choice").await;
 }
 
@@ -96,14 +140,23 @@ async fn blocked_send_keeps_disabled_fields() {
     deal.save_extra_fields(&[build_disabled_field()]).await;
     deal.save_second_party(build_party("", SAM, 2)).await;
     expect_problem(&deal, "missing_name").await;
-    assert_eq!(get_column(&deal.get_fields().await, "id"), ["maria", "sam", "witness"]);
+    assert_eq!(
+        get_column(&deal.get_fields().await, "id"),
+        ["maria", "sam", "witness"]
+    );
 }
 
 #[tokio::test]
 async fn double_tap_sends_once() {
     let deal = Deal::create_draft().await;
     tokio::join!(deal.send(), deal.send());
-    assert_eq!((deal.list_events("sent").await.len(), deal.list_emails(MARIA).len()), (1, 1));
+    assert_eq!(
+        (
+            deal.list_events("sent").await.len(),
+            deal.list_emails(MARIA).len()
+        ),
+        (1, 1)
+    );
 }
 
 #[tokio::test]
@@ -120,8 +173,15 @@ async fn sent_document_cannot_be_edited_or_deleted() {
     let responses = [
         deal.put("/fields", json!({ "fields": [] })).await,
         deal.put("/parties", json!({ "parties": [] })).await,
-        deal.agent.patch(&deal.build_path(""), json!({ "title": "Other" })).await,
-        deal.agent.post_multipart(&deal.build_path("/files"), build_upload("a.pdf", create_amendment())).await,
+        deal.agent
+            .patch(&deal.build_path(""), json!({ "title": "Other" }))
+            .await,
+        deal.agent
+            .post_multipart(
+                &deal.build_path("/files"),
+                build_upload("a.pdf", create_amendment()),
+            )
+            .await,
         deal.agent.delete(&deal.build_path("")).await,
     ];
     assert_eq!(responses.map(|response| response.status), [409; 5]);
@@ -137,8 +197,11 @@ async fn next_order_is_invited_when_the_earlier_one_has_signed() {
 
 #[tokio::test]
 async fn send_over_the_daily_invitation_limit_sends_nothing() {
-    let app = TestApp::start_with_config(|config| config.rate_limits.invitations_per_account = 1).await;
+    let app =
+        TestApp::start_with_config(|config| config.rate_limits.invitations_per_account = 1).await;
     let deal = Deal::create_draft_in(app).await;
-    deal.post("/send", json!({})).await.expect_error(429, "rate_limited");
+    deal.post("/send", json!({}))
+        .await
+        .expect_error(429, "rate_limited");
     assert_eq!(deal.get_detail().await["status"], "ready");
 }

@@ -15,20 +15,30 @@ async fn send_with_fields(extra_fields: &[Value]) -> Deal {
 
 /// Submits Maria's signature and the fields with `extra_ids`.
 async fn submit_ids(deal: &Deal, extra_ids: &[&str]) -> TestResponse {
-    let fields: Vec<_> = ["maria"].iter().chain(extra_ids).map(|id| json!({ "id": id })).collect();
-    deal.get_link(MARIA).sign_with(json!({ "fields": fields })).await
+    let fields: Vec<_> = ["maria"]
+        .iter()
+        .chain(extra_ids)
+        .map(|id| json!({ "id": id }))
+        .collect();
+    deal.get_link(MARIA)
+        .sign_with(json!({ "fields": fields }))
+        .await
 }
 
 fn encode_transparent_png(width: u32) -> String {
     let mut png = std::io::Cursor::new(Vec::new());
-    RgbaImage::new(width, 40).write_to(&mut png, ImageFormat::Png).unwrap();
+    RgbaImage::new(width, 40)
+        .write_to(&mut png, ImageFormat::Png)
+        .unwrap();
     BASE64_STANDARD.encode(png.get_ref())
 }
 
 #[tokio::test]
 async fn acceptance_07_finish_needs_every_required_field() {
     let deal = send_with_fields(&[build_field("initials", "initials", 1)]).await;
-    submit_ids(&deal, &[]).await.expect_error(422, "missing_field");
+    submit_ids(&deal, &[])
+        .await
+        .expect_error(422, "missing_field");
     assert_eq!(deal.get_party(MARIA).await["status"], "viewed");
 
     submit_ids(&deal, &["initials"]).await.expect_json();
@@ -38,7 +48,11 @@ async fn acceptance_07_finish_needs_every_required_field() {
 
 #[tokio::test]
 async fn optional_field_can_stay_empty() {
-    let deal = send_with_fields(&[merge(build_field("a", "initials", 1), json!({ "required": false }))]).await;
+    let deal = send_with_fields(&[merge(
+        build_field("a", "initials", 1),
+        json!({ "required": false }),
+    )])
+    .await;
     submit_ids(&deal, &[]).await.expect_json();
     assert_eq!(deal.get_fields().await[2]["value"], Value::Null);
 }
@@ -46,31 +60,55 @@ async fn optional_field_can_stay_empty() {
 #[tokio::test]
 async fn required_text_must_have_1_to_500_characters() {
     let deal = send_with_fields(&[build_field("note", "text", 1)]).await;
-    for (text, code) in [("  ".to_owned(), "missing_field"), ("x".repeat(501), "text_too_long")] {
+    for (text, code) in [
+        ("  ".to_owned(), "missing_field"),
+        ("x".repeat(501), "text_too_long"),
+    ] {
         let fields = json!([{ "id": "maria" }, { "id": "note", "text": text }]);
-        deal.get_link(MARIA).sign_with(json!({ "fields": fields })).await.expect_error(422, code);
+        deal.get_link(MARIA)
+            .sign_with(json!({ "fields": fields }))
+            .await
+            .expect_error(422, code);
     }
 }
 
 #[tokio::test]
 async fn choice_needs_exactly_one_option() {
-    let build_option = |id, field_type| merge(build_field(id, field_type, 1), json!({ "choiceGroup": "g" }));
-    let deal = send_with_fields(&[build_option("yes", "checkbox"), build_option("no", "initials")]).await;
-    submit_ids(&deal, &[]).await.expect_error(422, "invalid_choice");
-    submit_ids(&deal, &["yes", "no"]).await.expect_error(422, "invalid_choice");
+    let build_option = |id, field_type| {
+        merge(
+            build_field(id, field_type, 1),
+            json!({ "choiceGroup": "g" }),
+        )
+    };
+    let deal = send_with_fields(&[
+        build_option("yes", "checkbox"),
+        build_option("no", "initials"),
+    ])
+    .await;
+    submit_ids(&deal, &[])
+        .await
+        .expect_error(422, "invalid_choice");
+    submit_ids(&deal, &["yes", "no"])
+        .await
+        .expect_error(422, "invalid_choice");
     submit_ids(&deal, &["yes"]).await.expect_json();
 }
 
 #[tokio::test]
 async fn another_partys_field_is_refused() {
     let deal = Deal::create_sent().await;
-    submit_ids(&deal, &["sam"]).await.expect_error(422, "unknown_field");
+    submit_ids(&deal, &["sam"])
+        .await
+        .expect_error(422, "unknown_field");
 }
 
 #[tokio::test]
 async fn finish_needs_consent() {
     let deal = Deal::create_sent().await;
-    deal.get_link(MARIA).sign_with(json!({ "consent": false })).await.expect_error(422, "consent_required");
+    deal.get_link(MARIA)
+        .sign_with(json!({ "consent": false }))
+        .await
+        .expect_error(422, "consent_required");
 }
 
 #[tokio::test]
@@ -83,7 +121,10 @@ async fn blank_invalid_and_oversized_images_are_refused() {
     ];
     for (png, code) in cases {
         let signature = json!({ "signature": { "method": "drawn", "pngBase64": png } });
-        deal.get_link(MARIA).sign_with(signature).await.expect_error(422, code);
+        deal.get_link(MARIA)
+            .sign_with(signature)
+            .await
+            .expect_error(422, code);
     }
 }
 
@@ -101,12 +142,16 @@ async fn date_is_the_signers_own_at_finish_whatever_the_client_says() {
     let fields = json!({ "fields": [{ "id": "maria" }, { "id": "date", "text": "Jan 1, 1999" }] });
     let submission = merge(link.build_submission().await, fields);
     let toronto_date = deal.app.context.now().date_naive() + TimeDelta::days(2);
-    let utc_time = (toronto_date + TimeDelta::days(1)).and_time(NaiveTime::from_hms_opt(2, 30, 0).unwrap());
+    let utc_time =
+        (toronto_date + TimeDelta::days(1)).and_time(NaiveTime::from_hms_opt(2, 30, 0).unwrap());
     deal.app.clock.set_time(utc_time.and_utc());
 
     link.post("/submit", submission).await.expect_json();
 
-    assert_eq!(deal.get_fields().await[2]["value"], toronto_date.format("%b %-d, %Y").to_string());
+    assert_eq!(
+        deal.get_fields().await[2]["value"],
+        toronto_date.format("%b %-d, %Y").to_string()
+    );
 }
 
 #[tokio::test]
@@ -116,9 +161,15 @@ async fn repeated_finish_succeeds_and_changes_nothing() {
     let earlier_state = (deal.get_fields().await, deal.get_detail().await);
 
     let fields = json!([{ "id": "maria" }, { "id": "note", "text": "Changed" }]);
-    deal.get_link(MARIA).sign_with(json!({ "fields": fields })).await.expect_json();
+    deal.get_link(MARIA)
+        .sign_with(json!({ "fields": fields }))
+        .await
+        .expect_json();
 
-    assert_eq!((deal.get_fields().await, deal.get_detail().await), earlier_state);
+    assert_eq!(
+        (deal.get_fields().await, deal.get_detail().await),
+        earlier_state
+    );
 }
 
 #[tokio::test]
@@ -131,7 +182,10 @@ async fn finish_from_a_page_loaded_earlier_keeps_the_other_signers_values() {
     let session = link.post("/submit", submission).await.expect_json();
 
     assert_eq!(session["waitingFor"], json!([]));
-    assert_eq!(get_column(&deal.get_fields().await, "value"), ["typed", "typed"]);
+    assert_eq!(
+        get_column(&deal.get_fields().await, "value"),
+        ["typed", "typed"]
+    );
 }
 
 #[tokio::test]
@@ -139,7 +193,10 @@ async fn signed_event_records_disclosure_method_and_values_hash() {
     let deal = Deal::create_sent().await;
     deal.sign(MARIA).await;
     let metadata = &deal.list_events("signed").await[0]["metadata"];
-    assert_eq!(metadata["disclosureVersion"], curbsign::web::DISCLOSURE_VERSION);
+    assert_eq!(
+        metadata["disclosureVersion"],
+        curbsign::web::DISCLOSURE_VERSION
+    );
     assert_eq!(metadata["signatureMethod"], "typed");
     assert_eq!(metadata["valuesHash"].as_str().unwrap().len(), 64);
 }

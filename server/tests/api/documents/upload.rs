@@ -9,35 +9,61 @@ use crate::support::{TestApp, create_file_part};
 async fn expect_refusal(form: Form, status: u16, code: &str) -> Value {
     let app = TestApp::start().await;
     let agent = app.sign_in(AGENT).await;
-    let error = agent.post_multipart("/documents", form).await.expect_error(status, code);
+    let error = agent
+        .post_multipart("/documents", form)
+        .await
+        .expect_error(status, code);
     assert_eq!(agent.get("/documents").await.json()["documents"], json!([]));
     assert_eq!(count_pdfs(&app), 0);
     error
 }
 
 fn build_titled_upload(title: String) -> Form {
-    Form::new().part("file", create_file_part("a.pdf", create_amendment())).text("title", title)
+    Form::new()
+        .part("file", create_file_part("a.pdf", create_amendment()))
+        .text("title", title)
 }
 
 #[tokio::test]
 async fn upload_starts_detection() {
     let form = build_upload("offer.pdf", create_purchase_offer(3));
-    let detail = Deal::upload(TestApp::start().await, form).await.get_detail().await;
-    assert_eq!((&detail["status"], &detail["pageCount"]), (&json!("detecting"), &json!(3)));
+    let detail = Deal::upload(TestApp::start().await, form)
+        .await
+        .get_detail()
+        .await;
+    assert_eq!(
+        (&detail["status"], &detail["pageCount"]),
+        (&json!("detecting"), &json!(3))
+    );
 }
 
 #[tokio::test]
 async fn upload_is_kept_byte_for_byte() {
     let pdf = create_amendment();
-    let deal = Deal::upload(TestApp::start().await, build_upload("../../a.pdf", pdf.clone())).await;
+    let deal = Deal::upload(
+        TestApp::start().await,
+        build_upload("../../a.pdf", pdf.clone()),
+    )
+    .await;
     let paths = deal.app.list_data_files();
-    assert_eq!(paths.iter().filter(|path| std::fs::read(path).unwrap() == pdf).count(), 1);
+    assert_eq!(
+        paths
+            .iter()
+            .filter(|path| std::fs::read(path).unwrap() == pdf)
+            .count(),
+        1
+    );
 }
 
 #[tokio::test]
 async fn file_that_is_not_a_pdf_is_refused_by_name() {
     let error = expect_refusal(build_upload("notes.docx", "plain text"), 422, "not_pdf").await;
-    assert!(error["message"].as_str().unwrap().starts_with("“notes.docx” isn't a PDF"));
+    assert!(
+        error["message"]
+            .as_str()
+            .unwrap()
+            .starts_with("“notes.docx” isn't a PDF")
+    );
 }
 
 #[tokio::test]
@@ -48,12 +74,22 @@ async fn empty_file_is_refused() {
 #[tokio::test]
 async fn file_cut_off_halfway_is_refused() {
     let pdf = create_purchase_offer(3);
-    expect_refusal(build_upload("a.pdf", &pdf[..pdf.len() / 2]), 422, "damaged_pdf").await;
+    expect_refusal(
+        build_upload("a.pdf", &pdf[..pdf.len() / 2]),
+        422,
+        "damaged_pdf",
+    )
+    .await;
 }
 
 #[tokio::test]
 async fn file_over_25_mebibytes_is_refused() {
-    expect_refusal(build_upload("a.pdf", vec![0; 25 * 1024 * 1024 + 1]), 413, "file_too_large").await;
+    expect_refusal(
+        build_upload("a.pdf", vec![0; 25 * 1024 * 1024 + 1]),
+        413,
+        "file_too_large",
+    )
+    .await;
 }
 
 #[tokio::test]
@@ -85,7 +121,12 @@ async fn capture_with_a_missing_page_is_refused() {
 async fn concurrent_retries_of_an_upload_make_one_document() {
     let app = TestApp::start().await;
     let agent = app.sign_in(AGENT).await;
-    let upload = || agent.post_multipart("/documents", build_upload("a.pdf", create_amendment()).text("uploadId", "retry"));
+    let upload = || {
+        agent.post_multipart(
+            "/documents",
+            build_upload("a.pdf", create_amendment()).text("uploadId", "retry"),
+        )
+    };
 
     let (first, second) = tokio::join!(upload(), upload());
 
@@ -96,7 +137,17 @@ async fn concurrent_retries_of_an_upload_make_one_document() {
 #[tokio::test]
 async fn deleting_a_draft_removes_its_files() {
     let deal = Deal::create_draft().await;
-    deal.agent.delete(&deal.build_path("")).await.expect_status(204);
+    deal.agent
+        .delete(&deal.build_path(""))
+        .await
+        .expect_status(204);
     deal.get("").await.expect_status(404);
-    assert!(!deal.app.context.storage.get_document_directory(&deal.id).exists());
+    assert!(
+        !deal
+            .app
+            .context
+            .storage
+            .get_document_directory(&deal.id)
+            .exists()
+    );
 }

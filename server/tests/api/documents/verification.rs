@@ -12,7 +12,12 @@ async fn verify_copy(client: &TestClient, path: &str, pdf: Vec<u8>) -> Value {
 
 async fn create_altered_deal() -> Deal {
     let deal = Deal::create_sealed().await;
-    let path = deal.app.context.storage.get_document_directory(&deal.id).join("sealed.pdf");
+    let path = deal
+        .app
+        .context
+        .storage
+        .get_document_directory(&deal.id)
+        .join("sealed.pdf");
     let mut pdf = std::fs::read(&path).unwrap();
     pdf[1000] ^= 1;
     std::fs::write(path, pdf).unwrap();
@@ -22,25 +27,40 @@ async fn create_altered_deal() -> Deal {
 #[tokio::test]
 async fn acceptance_10_one_changed_byte_flags_the_document_as_altered() {
     let deal = create_altered_deal().await;
-    assert_eq!(deal.run_action("/verify", json!({})).await["verificationStatus"], "altered");
+    assert_eq!(
+        deal.run_action("/verify", json!({})).await["verificationStatus"],
+        "altered"
+    );
     assert_eq!(deal.get_detail().await["verificationStatus"], "altered");
 }
 
 #[tokio::test]
 async fn download_verifies_the_stored_file() {
     let deal = create_altered_deal().await;
-    assert_eq!(deal.get("/download").await.expect_json()["verificationStatus"], "altered");
+    assert_eq!(
+        deal.get("/download").await.expect_json()["verificationStatus"],
+        "altered"
+    );
 }
 
 #[tokio::test]
 async fn altered_document_cannot_be_continued() {
-    create_altered_deal().await.post("/continue", json!({})).await.expect_error(409, "document_altered");
+    create_altered_deal()
+        .await
+        .post("/continue", json!({}))
+        .await
+        .expect_error(409, "document_altered");
 }
 
 #[tokio::test]
 async fn public_verification_reveals_only_the_status() {
     let deal = Deal::create_sealed().await;
-    let result = verify_copy(&deal.app.create_client(), "/verify", deal.download("url").await.bytes).await;
+    let result = verify_copy(
+        &deal.app.create_client(),
+        "/verify",
+        deal.download("url").await.bytes,
+    )
+    .await;
     assert_eq!(result, json!({ "verificationStatus": "intact" }));
 }
 
@@ -56,7 +76,11 @@ async fn copy_with_one_changed_byte_is_altered_wherever_the_byte_is() {
     let deal = Deal::create_sealed().await;
     let pdf = deal.download("url").await.bytes;
     let id_offsets = (0..pdf.len()).filter(|offset| pdf[*offset..].starts_with(deal.id.as_bytes()));
-    for offset in (0..pdf.len()).step_by(pdf.len() / 20).chain(id_offsets).chain([pdf.len() - 1]) {
+    for offset in (0..pdf.len())
+        .step_by(pdf.len() / 20)
+        .chain(id_offsets)
+        .chain([pdf.len() - 1])
+    {
         let mut copy = pdf.clone();
         copy[offset] ^= 1;
         let result = verify_copy(&deal.app.create_client(), "/verify", copy).await;
