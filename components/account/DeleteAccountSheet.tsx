@@ -37,7 +37,7 @@ export default function DeleteAccountSheet(
       onClosed={handleClosed}
     >
       <RowGroup>
-        <ExportRow description="Your brokerage may need these records" />
+        <ExportRow description="Keep your records first" />
       </RowGroup>
       <TextField
         label={`Type ${CONFIRMATION_WORD} to confirm`}

@@ -1,5 +1,5 @@
 import Pencil from "lucide-react-native/icons/pencil";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { Agent } from "@/api/generated/types.gen";
 import AppText from "@/components/common/AppText";
@@ -8,6 +8,7 @@ import Card from "@/components/common/Card";
 import IconButton from "@/components/common/IconButton";
 import { useIsNarrowScreen } from "@/hooks/useIsNarrowScreen";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { useSheet } from "@/hooks/useSheet";
 import ProfileSheet from "./ProfileSheet";
 
 export type ProfileCardProps = { agent: Agent };
@@ -15,15 +16,17 @@ export type ProfileCardProps = { agent: Agent };
 export default function ProfileCard({ agent }: ProfileCardProps): ReactElement {
   const isOnline = useIsOnline();
   const isNarrow = useIsNarrowScreen();
-  const [isEditing, setIsEditing] = useState(false);
+  const sheet = useSheet();
 
   return (
     <Card className="flex-row items-center gap-3">
       {!isNarrow && <Avatar name={agent.name ?? ""} isLarge />}
       <View className="flex-1">
-        <AppText variant="header">{agent.name ?? "Add your name"}</AppText>
+        <AppText variant="header" numberOfLines={2}>
+          {agent.name ?? "Add your name"}
+        </AppText>
         {agent.brokerage ? (
-          <AppText variant="secondary" color="text">
+          <AppText variant="secondary" color="text" numberOfLines={2}>
             {agent.brokerage}
           </AppText>
         ) : null}
@@ -37,13 +40,9 @@ export default function ProfileCard({ agent }: ProfileCardProps): ReactElement {
         icon={Pencil}
         label="Edit your details"
         isDisabled={!isOnline}
-        onPress={() => setIsEditing(true)}
+        onPress={sheet.open}
       />
-      <ProfileSheet
-        agent={agent}
-        isVisible={isEditing}
-        onClose={() => setIsEditing(false)}
-      />
+      <ProfileSheet agent={agent} {...sheet.props} />
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import KeyRound from "lucide-react-native/icons/key-round";
 import Mail from "lucide-react-native/icons/mail";
-import { type ReactElement, useState } from "react";
+import type { ReactElement } from "react";
 import { View } from "react-native";
 import type { Agent } from "@/api/generated/types.gen";
 import MenuRow from "@/components/common/MenuRow";
@@ -8,18 +8,16 @@ import RowGroup from "@/components/common/RowGroup";
 import RowLabel from "@/components/common/RowLabel";
 import SectionLabel from "@/components/common/SectionLabel";
 import { useIsOnline } from "@/hooks/useIsOnline";
+import { useSheet } from "@/hooks/useSheet";
 import PasswordSheet, { type PasswordSheetProps } from "./PasswordSheet";
 
 export type SignInSectionProps = { agent: Agent };
 
 export default function SignInSection({
-  agent: { hasPassword },
+  agent: { hasPassword, signInMethod },
 }: SignInSectionProps): ReactElement {
   const isOnline = useIsOnline();
-  // `purpose` is fixed on opening, so the sheet does not change while it closes after a save.
-  const [sheet, setSheet] = useState<
-    Pick<PasswordSheetProps, "purpose" | "isVisible">
-  >({ purpose: "set", isVisible: false });
+  const sheet = useSheet<PasswordSheetProps["purpose"]>();
 
   return (
     <>
@@ -30,7 +28,7 @@ export default function SignInSection({
             icon={Mail}
             label="Sign-in method"
             description={
-              hasPassword ? "Password or emailed code" : "Emailed code"
+              signInMethod === "password" ? "Password" : "Emailed code"
             }
           />
         </View>
@@ -38,18 +36,10 @@ export default function SignInSection({
           icon={KeyRound}
           label={hasPassword ? "Change password" : "Set a password"}
           isDisabled={!isOnline}
-          onPress={() =>
-            setSheet({
-              purpose: hasPassword ? "change" : "set",
-              isVisible: true,
-            })
-          }
+          onPress={() => sheet.open(hasPassword ? "change" : "set")}
         />
       </RowGroup>
-      <PasswordSheet
-        {...sheet}
-        onClose={() => setSheet({ ...sheet, isVisible: false })}
-      />
+      <PasswordSheet purpose={sheet.subject ?? "set"} {...sheet.props} />
     </>
   );
 }

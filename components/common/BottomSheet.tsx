@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { Modal, Pressable, ScrollView, StyleSheet, View } from "react-native";
+import { Modal, Pressable, StyleSheet, View } from "react-native";
 import {
   GestureDetector,
   GestureHandlerRootView,
@@ -9,6 +9,7 @@ import Animated from "react-native-reanimated";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { shadows } from "@/constants/theme";
 import { useSheetTransition } from "@/hooks/useSheetTransition";
+import BottomSheetBody from "./BottomSheetBody";
 import BottomSheetHeader from "./BottomSheetHeader";
 
 const TOP_MARGIN = 16;
@@ -89,13 +90,7 @@ export default function BottomSheet({
                   <BottomSheetHeader title={title} onClose={onClose} />
                 </View>
               </GestureDetector>
-              <ScrollView
-                alwaysBounceVertical={false}
-                keyboardShouldPersistTaps="handled"
-                contentContainerClassName="gap-3 px-4 pb-4 pt-1"
-              >
-                {children}
-              </ScrollView>
+              <BottomSheetBody>{children}</BottomSheetBody>
               {footer && <View className="gap-1 px-4 pb-3">{footer}</View>}
             </View>
           </Animated.View>

@@ -1,4 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
+import { useKeyboardState } from "react-native-keyboard-controller";
 import AppText from "./AppText";
 import BottomSheet, { type BottomSheetProps } from "./BottomSheet";
 import Button from "./Button";
@@ -32,6 +33,8 @@ export default function ConfirmSheet({
   children,
   ...sheetProps
 }: ConfirmSheetProps): ReactElement {
+  // With the keyboard open the inputs need the space, and the close button still cancels.
+  const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
   const footer = (
     <>
       <Button
@@ -41,11 +44,13 @@ export default function ConfirmSheet({
         isLoading={isLoading}
         onPress={onConfirm}
       />
-      <Button
-        label={cancelLabel}
-        variant="neutralText"
-        onPress={sheetProps.onClose}
-      />
+      {!isKeyboardVisible && (
+        <Button
+          label={cancelLabel}
+          variant="neutralText"
+          onPress={sheetProps.onClose}
+        />
+      )}
     </>
   );
   return (

@@ -20,7 +20,7 @@ const EMPTY_ACCOUNT: EmptyStateProps = {
   icon: FilePenLine,
   title: "No documents yet",
   message:
-    "Choose a PDF or photograph a paper form. Curbsign finds where everyone signs.",
+    "Choose a PDF or photograph a form. Curbsign finds where everyone signs.",
 };
 
 const EMPTY_TABS: Record<DocumentTab, EmptyStateProps> = {

@@ -51,7 +51,8 @@ export default function CodeStep({
         </AppText>
         <AppText color="muted">
           Enter the {CODE_LENGTH}-digit code we sent to{" "}
-          <AppText variant="strong">{email}</AppText>. It works for 10 minutes.
+          <AppText variant="strong">{email}</AppText>
+          {".\nIt works for 10 minutes."}
         </AppText>
       </View>
       <CodeInput

@@ -45,7 +45,7 @@ export default function CredentialsCard({
           onSubmitEditing={form.submitPassword}
         />
       )}
-      <ErrorBanner error={form.failure?.error} onRetry={form.failure?.retry} />
+      <ErrorBanner error={form.requestError} />
       {isUsingPassword ? (
         <PasswordActions form={form} />
       ) : (

@@ -24,7 +24,7 @@ export default function CredentialsStep({
       <CredentialsCard form={form} />
       <AppText variant="secondary" className="text-center">
         {form.isUsingPassword
-          ? "New here, or forgot your password? Use a code."
+          ? "No password, or forgot it? Use a code."
           : "New here? Your account is created when you sign in."}
       </AppText>
     </Screen>

@@ -12,7 +12,7 @@ export type CredentialsForm = {
   isRequestingCode: boolean;
   isCheckingPassword: boolean;
   /** A failure that belongs to no field, such as an unreachable server. */
-  failure: { error: Error; retry: () => void } | null;
+  requestError: Error | null;
   setIsUsingPassword: (isUsingPassword: boolean) => void;
   focusPassword: () => void;
   requestCode: () => void;
@@ -24,7 +24,7 @@ export function useCredentialsForm(
 ): CredentialsForm {
   const { haptics } = useDevice();
   const [isUsingPassword, setIsUsingPassword] = useState(false);
-  const [failure, setFailure] = useState<CredentialsForm["failure"]>(null);
+  const [requestError, setRequestError] = useState<Error | null>(null);
   const codeRequest = useRequestCode();
   const passwordSignIn = usePasswordSignIn();
   const { control, handleSubmit, setError, setFocus } = useForm({
@@ -32,27 +32,27 @@ export function useCredentialsForm(
     defaultValues: { email: "", password: "" },
   });
 
-  function showError(error: Error, retry: () => void): void {
+  function showError(error: Error): void {
     haptics.playError();
     if (hasErrorCode(error, "invalid_email"))
       setError("email", { message: error.body.message });
     else if (hasErrorCode(error, "wrong_password"))
       setError("password", { message: error.body.message });
-    else setFailure({ error, retry });
+    else setRequestError(error);
   }
 
   const requestCode = handleSubmit(({ email }) => {
     if (codeRequest.isPending) return;
-    setFailure(null);
+    setRequestError(null);
     codeRequest.mutate(email, {
       onSuccess: () => onCodeSent(email),
-      onError: (error) => showError(error, requestCode),
+      onError: showError,
     });
   });
 
   const submitPassword = handleSubmit((credentials) => {
     if (passwordSignIn.isPending) return;
-    setFailure(null);
+    setRequestError(null);
     if (!credentials.password) {
       setError(
         "password",
@@ -61,9 +61,7 @@ export function useCredentialsForm(
       );
       return;
     }
-    passwordSignIn.mutate(credentials, {
-      onError: (error) => showError(error, submitPassword),
-    });
+    passwordSignIn.mutate(credentials, { onError: showError });
   });
 
   return {
@@ -71,7 +69,7 @@ export function useCredentialsForm(
     isUsingPassword,
     isRequestingCode: codeRequest.isPending,
     isCheckingPassword: passwordSignIn.isPending,
-    failure,
+    requestError,
     setIsUsingPassword,
     focusPassword: () => setFocus("password"),
     requestCode,

@@ -1,8 +1,9 @@
 import * as z from "zod";
+import { MAX_NAME_LENGTH } from "@/constants/limits";
+import { emailAddressSchema } from "@/services/emailAddress";
 
 export const MIN_PASSWORD_LENGTH = 10;
 const MAX_PASSWORD_LENGTH = 128;
-const MAX_NAME_LENGTH = 120;
 const MAX_PHONE_LENGTH = 40;
 
 function createLineSchema(maxLength: number): z.ZodString {
@@ -13,11 +14,7 @@ function createLineSchema(maxLength: number): z.ZodString {
 }
 
 export const signInSchema = z.object({
-  email: z
-    .string()
-    .trim()
-    .toLowerCase()
-    .pipe(z.email("Enter an email address like name@example.com.")),
+  email: emailAddressSchema,
   password: z.string(),
 });
 
