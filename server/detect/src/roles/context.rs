@@ -13,6 +13,8 @@ const OTHER_COLUMN_RIGHT_COST: f64 = 90.0;
 const HORIZONTAL_COST: f64 = 0.05;
 const SENTENCE_COST: f64 = 70.0;
 const SECOND_LINE_COST: f64 = 25.0;
+/// A name above a signature can end the previous block, so its distance counts twice, up to this.
+const MAX_NAME_ABOVE_COST: f64 = 20.0;
 /// A name below a signature can start the next block, so it must be much nearer than one above.
 const NAME_BELOW_COST_FACTOR: f64 = 3.0;
 
@@ -84,36 +86,44 @@ fn get_named_signer(phrase: &Phrase) -> Option<Signer> {
 
 /// Returns how unlikely it is that `phrase` names the signer of `field`.
 fn compute_cost(phrase: &Phrase, field: &Field) -> Option<f64> {
-    let kind = phrase.meaning.kind;
     get_named_signer(phrase)?;
     let gap = -phrase.bounds.measure_overlap_x(field.column);
-    let distance_below = phrase.bounds.top - field.blank.bounds.bottom;
     if phrase.bounds.center_y() > field.blank.bounds.bottom {
-        return match kind {
-            _ if gap > 0.0 => None,
-            CaptionKind::Party
-                if distance_below <= SECOND_LINE_DISTANCE
-                    && field.column == field.blank.bounds
-                    && !phrase.ends_with_colon() =>
-            {
-                Some(SECOND_LINE_COST + distance_below)
-            }
-            CaptionKind::Name => Some(NAME_BELOW_COST_FACTOR * (distance_below + 1.0)),
-            _ => None,
-        };
+        return compute_cost_below(phrase, field).filter(|_| gap <= 0.0);
     }
-    let column_cost = match gap > 0.0 {
-        false => 0.0,
-        true if phrase.bounds.left < field.column.left => {
-            OTHER_COLUMN_LEFT_COST + HORIZONTAL_COST * gap
-        }
-        true => OTHER_COLUMN_RIGHT_COST + HORIZONTAL_COST * gap,
+    let kind = phrase.meaning.kind;
+    let distance = (field.blank.get_text_band().top - phrase.bounds.bottom).max(0.0);
+    let is_on_left = phrase.bounds.left < field.column.left;
+    let column_cost = if gap <= 0.0 || is_on_left && distance == 0.0 && kind.is_known() {
+        0.0
+    } else if is_on_left {
+        OTHER_COLUMN_LEFT_COST
+    } else {
+        OTHER_COLUMN_RIGHT_COST
     };
-    let distance = field.blank.get_text_band().top - phrase.bounds.bottom;
-    if distance <= 0.0 && kind.is_known() && phrase.bounds.left < field.column.left {
-        return Some(HORIZONTAL_COST * gap);
+    let kind_cost = match kind {
+        CaptionKind::Name => distance.min(MAX_NAME_ABOVE_COST),
+        _ if kind.is_known() => 0.0,
+        _ => SENTENCE_COST,
+    };
+    Some(distance + HORIZONTAL_COST * gap.max(0.0) + column_cost + kind_cost)
+}
+
+/// Below a blank, only the second line of its caption or a printed name can name its signer.
+fn compute_cost_below(phrase: &Phrase, field: &Field) -> Option<f64> {
+    let distance = phrase.bounds.top - field.blank.bounds.bottom;
+    let has_left_caption = field.column != field.blank.bounds;
+    match phrase.meaning.kind {
+        CaptionKind::Party
+            if distance <= SECOND_LINE_DISTANCE
+                && !has_left_caption
+                && !phrase.ends_with_colon() =>
+        {
+            Some(SECOND_LINE_COST + distance)
+        }
+        CaptionKind::Name => Some(NAME_BELOW_COST_FACTOR * (distance + 1.0)),
+        _ => None,
     }
-    Some(distance.max(0.0) + column_cost + if kind.is_known() { 0.0 } else { SENTENCE_COST })
 }
 
 fn find_last_heading(page: &Page) -> Option<Signer> {
@@ -133,9 +143,10 @@ pub fn infer_agent_sides(fields: &mut [Field], pages: &[Page]) {
         .filter(|field| matches!(field.get_party(), Some(Party::Agent(_, None))))
         .collect();
     // Initials have no heading, and would end up with another signer than their signature.
-    if agents
-        .iter()
-        .any(|field| field.field_type == FieldType::Initials)
+    if agents.len() < 2
+        || agents
+            .iter()
+            .any(|field| field.field_type == FieldType::Initials)
     {
         return;
     }

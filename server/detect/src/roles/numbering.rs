@@ -5,13 +5,13 @@ use std::collections::HashMap;
 
 use crate::FieldType;
 use crate::field::Field;
-use crate::language::Party;
+use crate::language::{CaptionKind, Party};
 use crate::page::Page;
 
 /// The distance between the rows of one group of initials.
 const MAX_INITIALS_ROW_DISTANCE: f64 = 32.0;
 /// This many lines of text after a role's only signature start a new block. After several, one does.
-const BLOCK_SEPARATOR_LINE_COUNT: usize = 3;
+const BLOCK_SEPARATOR_LINE_COUNT: usize = 2;
 
 #[derive(Clone, Copy, Default)]
 pub struct SignerPosition {
@@ -106,12 +106,28 @@ fn count_prose_lines_between(upper: &Field, lower: &Field, pages: &[Page]) -> us
     let (top, bottom) = (upper.blank.bounds.bottom, lower.blank.bounds.bottom);
     let (upper_page, lower_page) = (&pages[upper.page_index], &pages[lower.page_index]);
     if upper.page_index == lower.page_index {
-        return upper_page.layout.count_prose_lines(top, bottom);
+        return count_separating_lines(upper_page, top, bottom);
     }
-    upper_page
-        .layout
-        .count_prose_lines(top, upper_page.get_footer_top())
-        + lower_page.layout.count_prose_lines(0.0, bottom)
+    count_separating_lines(upper_page, top, upper_page.get_footer_top())
+        + count_separating_lines(lower_page, 0.0, bottom)
+}
+
+/// Counts up to `BLOCK_SEPARATOR_LINE_COUNT`, without text that the page repeats for each signer.
+fn count_separating_lines(page: &Page, top: f64, bottom: f64) -> usize {
+    let layout = &page.layout;
+    layout
+        .find_phrases_between(top, bottom)
+        .filter(|phrase| phrase.meaning.kind == CaptionKind::Prose)
+        .filter(|phrase| {
+            layout
+                .phrases
+                .iter()
+                .filter(|other| other.text == phrase.text)
+                .count()
+                == 1
+        })
+        .take(BLOCK_SEPARATOR_LINE_COUNT)
+        .count()
 }
 
 /// Returns whether all signers of the role use `field` if the form gives them no other.

@@ -1,6 +1,6 @@
 //! Blocks that apply only later, such as the rejection of an offer.
 
-use std::collections::HashMap;
+use std::collections::HashSet;
 
 use crate::FieldType;
 use crate::field::Field;
@@ -17,7 +17,7 @@ const MAX_HEADING_TOKEN_COUNT: usize = 9;
 /// The gap between "This offer is rejected" and its blank.
 const MAX_STATEMENT_GAP: f64 = 20.0;
 
-/// A party's first signature is the form's purpose whatever the text above it, so a counter-offer
+/// A party's only signature is the form's purpose whatever the text above it, so a counter-offer
 /// form, and the one line on which a seller accepts, counters or rejects, are not sections.
 pub fn assign_sections(fields: &mut [Field], pages: &[Page]) {
     let (mut signatures, initials): (Vec<&mut Field>, Vec<&mut Field>) = fields
@@ -27,31 +27,53 @@ pub fn assign_sections(fields: &mut [Field], pages: &[Page]) {
         field.section = find_statement_label(field, &pages[field.page_index]);
     }
 
-    let mut last_signed_page: HashMap<Option<Party>, usize> = HashMap::new();
+    let mut ordinary_signatures = OrdinarySignatures::default();
     let mut previous: Option<Field> = None;
     for row in signatures.chunk_by_mut(|field, next| field.is_in_row_with(next)) {
-        let page = &pages[row[0].page_index];
-        let has_signed = row.iter().all(|field| {
-            last_signed_page
-                .get(&get_principal(field))
-                .is_some_and(|index| index + 1 >= page.index)
-        });
-        let section = find_section(row[0], previous.as_ref(), has_signed, page);
+        let has_signed = row
+            .iter()
+            .all(|field| ordinary_signatures.has_signer_of(field));
+        let section = find_section(
+            row[0],
+            previous.as_ref(),
+            has_signed,
+            &pages[row[0].page_index],
+        );
         for field in row.iter_mut() {
             field.section = section;
-            if section.is_none() {
-                last_signed_page.extend([(get_principal(field), page.index), (None, page.index)]);
-            }
+            ordinary_signatures.record_field(field);
         }
         previous = Some(row[0].clone());
     }
+    for field in signatures {
+        field.section = field
+            .section
+            .filter(|_| ordinary_signatures.has_signer_of(field));
+    }
 }
 
-/// `None` stands for anyone.
-fn get_principal(field: &Field) -> Option<Party> {
-    field
-        .get_party()
-        .filter(|party| matches!(party, Party::Principal(_)))
+/// The page index and party of each signature outside a section. `None` stands for any party.
+#[derive(Default)]
+struct OrdinarySignatures(HashSet<(usize, Option<Party>)>);
+
+impl OrdinarySignatures {
+    fn record_field(&mut self, field: &Field) {
+        if field.section.is_none() {
+            self.0.extend([
+                (field.page_index, field.get_party()),
+                (field.page_index, None),
+            ]);
+        }
+    }
+
+    /// Looks only at adjacent pages, since further ones can belong to another form of a packet.
+    fn has_signer_of(&self, field: &Field) -> bool {
+        let party = field
+            .get_party()
+            .filter(|party| matches!(party, Party::Principal(_)));
+        (field.page_index.saturating_sub(1)..=field.page_index + 1)
+            .any(|page_index| self.0.contains(&(page_index, party)))
+    }
 }
 
 fn find_statement_label(field: &Field, page: &Page) -> Option<&'static str> {
@@ -81,44 +103,47 @@ fn find_section(
 ) -> Option<&'static str> {
     let previous = previous.filter(|previous| previous.page_index == field.page_index);
     let bottom = field.blank.get_text_band().top;
-    let top = bottom
-        - if has_signed {
-            HEADING_DISTANCE
-        } else {
-            OWN_HEADING_DISTANCE
-        };
+    let top = previous.map_or(0.0, |previous| previous.blank.bounds.bottom);
     let introduction: Vec<&Phrase> = page
         .layout
-        .find_phrases_between(
-            previous.map_or(top, |previous| previous.blank.bounds.bottom.max(top)),
-            bottom,
-        )
+        .find_phrases_between(top.max(bottom - HEADING_DISTANCE), bottom)
         .filter(|phrase| !phrase.meaning.is_exact)
         .collect();
     let continues_block = introduction
         .iter()
         .all(|phrase| phrase.meaning.kind != CaptionKind::Prose);
-    read_section_label(&introduction, has_signed)
-        .or_else(|| previous?.section.filter(|_| continues_block))
+    // Only a rejection is ever printed before a party's ordinary signature.
+    let is_plausible = |(label, heading): &(&str, &Phrase)| -> bool {
+        has_signed
+            || *label == REJECTION_LABEL && bottom - heading.bounds.bottom <= OWN_HEADING_DISTANCE
+    };
+    match read_section_label(&introduction).filter(is_plausible) {
+        Some((label, _)) => Some(label),
+        None => previous?.section.filter(|_| continues_block),
+    }
 }
 
-fn read_section_label(introduction: &[&Phrase], has_signed: bool) -> Option<&'static str> {
+/// Returns the label that `introduction` gives its block, and the heading that it is from.
+fn read_section_label<'a>(introduction: &[&'a Phrase]) -> Option<(&'static str, &'a Phrase)> {
     let mentions_acceptance = introduction
         .iter()
         .any(|phrase| contains_term(&phrase.tokens, Term::Acceptance));
-    if mentions_acceptance && !has_signed {
-        return None;
-    }
-    introduction
+    let can_accept = introduction
         .iter()
         .filter_map(|phrase| find_heading(phrase))
-        .flatten()
-        .find_map(|token| match token.term {
-            Term::LaterEvent(label) if has_signed || label == REJECTION_LABEL => Some(label),
-            Term::Confirmation if mentions_acceptance => Some("Confirmation of acceptance"),
+        .any(|heading| contains_term(heading, Term::Acceptance));
+    let read_label = |token: &Token| -> Option<&'static str> {
+        match token.term {
+            Term::LaterEvent(_) if can_accept => Some("Response"),
+            Term::LaterEvent(label) => Some(label),
+            Term::Confirmation if can_accept => Some("Confirmation of acceptance"),
             Term::Acknowledgement if mentions_acceptance => Some("Acknowledgement"),
             _ => None,
-        })
+        }
+    };
+    introduction
+        .iter()
+        .find_map(|&phrase| Some((find_heading(phrase)?.iter().find_map(read_label)?, phrase)))
 }
 
 /// Returns the words of `phrase` before its first verb or full stop, if they are few.

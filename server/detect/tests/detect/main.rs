@@ -1,9 +1,12 @@
 mod clause_initials;
+mod content;
 mod dates;
 mod initials;
 mod lookalikes;
 mod roles;
+mod samples;
 mod signature_blocks;
 mod signatures;
 mod sketch;
 mod tables;
+mod widgets;

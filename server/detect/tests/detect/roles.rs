@@ -116,6 +116,37 @@ fn each_block_starts_with_the_first_signer() {
 }
 
 #[test]
+fn text_repeated_for_each_signer_does_not_end_the_block() {
+    assert_fields(
+        "
+        Buyer's signature ________S:b1______________________
+        Tick here if this person acts for a company or a trust, and attach a copy of the
+        document that gives them the authority to do so, unless it has been provided.
+
+        Buyer's signature ________S:b2______________________
+        Tick here if this person acts for a company or a trust, and attach a copy of the
+        document that gives them the authority to do so, unless it has been provided.
+        ",
+    );
+}
+
+#[test]
+fn headings_tell_two_brokers_apart() {
+    assert_fields(
+        "
+        Broker for the buyer
+
+        Broker's signature ________S:o1______________________
+        TEXT
+
+        Broker for the seller
+
+        Broker's signature ________S:o2______________________
+        ",
+    );
+}
+
+#[test]
 fn block_continues_on_the_next_page() {
     assert_fields(
         "
@@ -196,6 +227,21 @@ fn only_answer_to_an_offer_applies_now() {
 
         ________S:s1________________________
         Seller's signature
+        ",
+    );
+}
+
+#[test]
+fn rejection_before_the_ordinary_signatures_applies_later() {
+    assert_fields(
+        "
+        Offer rejected by the seller
+
+        ________S:s1!_______________________
+        Seller's signature
+        PAGE
+        ________S:b1________________________          ________S:s1________________________
+        Buyer's signature                             Seller's signature
         ",
     );
 }

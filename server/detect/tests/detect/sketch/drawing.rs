@@ -9,7 +9,7 @@ const COLUMN_WIDTH: f64 = 5.6;
 const START_BASELINE: f64 = 280.0;
 const FOOTER_BASELINE: f64 = 725.0;
 const CLAUSE_LINE: &str =
-    "Each term of this contract remains in force until it has been fully performed";
+    "Each term of this contract remains in force until it has been performed under line";
 
 #[derive(Debug)]
 pub struct ExpectedField {
@@ -62,7 +62,9 @@ impl Canvas<'_> {
             "TOP" => self.baseline = MARGIN,
             "FOOTER" => self.baseline = FOOTER_BASELINE,
             "BACK" => self.baseline -= self.style.line_height,
-            "TEXT" => (0..3).for_each(|_| self.draw_line(CLAUSE_LINE)),
+            "TEXT" => {
+                (0..3).for_each(|_| self.draw_line(&format!("{CLAUSE_LINE} {:.0}", self.baseline)))
+            }
             _ => {
                 self.draw_items(line);
                 self.baseline += self.style.line_height;
