@@ -42,7 +42,7 @@ pub struct Blank {
     /// The space for writing.
     pub bounds: Bounds,
     pub style: BlankStyle,
-    /// Whether text or a form value is already in it.
+    /// Whether its cell or widget holds a value. `is_filled` also looks for text on its line.
     pub has_value: bool,
     pub has_signature_widget: bool,
 }
@@ -103,7 +103,9 @@ impl Blank {
 
     /// Returns whether someone has already signed or filled the blank.
     pub fn is_filled(&self, layout: &PageLayout) -> bool {
+        let mut values = layout.find_phrases_on_rule(self.bounds.get_area_below(0.0));
         self.has_value
+            || values.next().is_some()
             || layout
                 .shapes
                 .graphics

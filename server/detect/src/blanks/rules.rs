@@ -1,9 +1,10 @@
 //! Blanks above rules.
 
 use curbsign_pdf::content::Bounds;
+use itertools::{Itertools, chain};
 
-use super::{Blank, BlankStyle, MIN_BLANK_WIDTH, TEXT_LINE_HEIGHT};
-use crate::layout::{JOINT_TOLERANCE, PageLayout, Phrase, rests_on_rule};
+use super::{Blank, BlankStyle, MIN_BLANK_WIDTH};
+use crate::layout::{JOINT_TOLERANCE, PageLayout, Phrase};
 use crate::spatial::Neighborhood;
 
 /// On a shorter rule, "X" is a check mark and any other text is a value.
@@ -18,38 +19,21 @@ pub fn find_rule_blanks(rule: Bounds, layout: &PageLayout) -> Vec<Blank> {
             ..Blank::from_rule(rule, layout)
         }];
     }
-    let (mut captions, values): (Vec<&Phrase>, Vec<&Phrase>) = layout
-        .phrases
-        .find_items(rule.get_area_above(TEXT_LINE_HEIGHT))
-        .filter(|phrase| {
-            rests_on_rule(phrase.bounds, phrase.baseline, rule) && !phrase.is_placeholder()
-        })
-        .partition(|phrase| rule.width() >= MIN_CAPTIONED_RULE_WIDTH && is_caption(phrase, layout));
-    captions.sort_by(|first, second| first.bounds.left.total_cmp(&second.bounds.left));
-
-    let starts = [rule.left].into_iter().chain(
-        captions
-            .iter()
-            .map(|caption| caption.bounds.right + CAPTION_PADDING),
-    );
-    let ends = captions
-        .iter()
-        .map(|caption| caption.bounds.left - CAPTION_PADDING)
-        .chain([rule.right]);
-    starts
-        .zip(ends)
+    let caption_ends = layout
+        .find_phrases_on_rule(rule)
+        .filter(|phrase| rule.width() >= MIN_CAPTIONED_RULE_WIDTH && is_caption(phrase, layout))
+        .map(|caption| caption.bounds.inflate(CAPTION_PADDING, 0.0))
+        .sorted_by(|first, second| first.left.total_cmp(&second.left))
+        .flat_map(|caption| [caption.left, caption.right]);
+    chain!([rule.left], caption_ends, [rule.right])
+        .tuples()
         .map(|(left, right)| Bounds {
             left,
             right,
             ..rule
         })
         .filter(|part| part.width() >= MIN_BLANK_WIDTH)
-        .map(|part| Blank {
-            has_value: values
-                .iter()
-                .any(|value| value.bounds.measure_overlap_x(part) > 0.0),
-            ..Blank::from_rule(part, layout)
-        })
+        .map(|part| Blank::from_rule(part, layout))
         .collect()
 }
 

@@ -9,6 +9,7 @@ use crate::layout::{PageLayout, Phrase};
 use crate::spatial::{Neighborhood, SpatialIndex};
 
 const SIGNATURE_WIDTH: f64 = 190.0;
+const SIGNATURE_HEIGHT: f64 = 36.0;
 const DATE_WIDTH: f64 = 100.0;
 const CAPTION_PADDING: f64 = 3.0;
 const PAGE_MARGIN: f64 = 30.0;
@@ -30,7 +31,10 @@ pub fn add_implied_blanks(
                 && phrase.meaning.is_exact
                 && !is_heading(phrase, blanks)
         })
-        .filter_map(|(phrase, _)| create_implied_blank(phrase, blanks, layout))
+        .filter_map(|(phrase, _)| {
+            create_blank_below(phrase, blanks, layout)
+                .or_else(|| create_blank_beside(phrase, blanks, layout))
+        })
         .collect();
     implied_blanks
         .into_iter()
@@ -53,7 +57,37 @@ fn is_heading(phrase: &Phrase, blanks: &SpatialIndex<CaptionedBlank>) -> bool {
             })
 }
 
-fn create_implied_blank(
+/// Free space under a caption is the blank if the form continues on the right of that space.
+fn create_blank_below(
+    phrase: &Phrase,
+    blanks: &SpatialIndex<CaptionedBlank>,
+    layout: &PageLayout,
+) -> Option<CaptionedBlank> {
+    let column = Bounds {
+        right: phrase.bounds.left + SIGNATURE_WIDTH,
+        ..phrase.bounds
+    };
+    let mut bounds = column
+        .inflate(0.0, CAPTION_PADDING)
+        .get_area_below(SIGNATURE_HEIGHT);
+    let texts = layout
+        .phrases
+        .find_items(bounds.union(bounds.get_area_right(DATE_WIDTH)));
+    bounds.right = texts
+        .map(|text| text.bounds.left - CAPTION_PADDING)
+        .reduce(f64::min)?
+        .min(bounds.right);
+    let is_free = bounds.width() >= SIGNATURE_WIDTH / 2.0
+        && blanks
+            .find_items(bounds)
+            .all(|other| !bounds.contains_center(other.blank.bounds));
+    (is_free && phrase.meaning.kind == CaptionKind::Signature).then(|| CaptionedBlank {
+        above: Some(phrase.into()),
+        ..CaptionedBlank::new(Blank::new(bounds, BlankStyle::Enclosed))
+    })
+}
+
+fn create_blank_beside(
     phrase: &Phrase,
     blanks: &SpatialIndex<CaptionedBlank>,
     layout: &PageLayout,

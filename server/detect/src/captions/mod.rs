@@ -81,7 +81,9 @@ impl CaptionedBlank {
             Some(SignatureMark),
             Some(kind @ (Signature | Initials | Date)),
             ..,
-        ] = kinds
+        ]
+        | [Some(Name), Some(kind @ Signature), ..] = kinds
+            && self.below.is_some_and(|caption| !caption.has_colon)
         {
             return Some(kind);
         }

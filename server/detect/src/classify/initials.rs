@@ -118,7 +118,11 @@ fn assess_evidence(
     } else if run.len() > 1 || page.is_in_footer(bounds) || has_instruction(INSTRUCTION_DISTANCE) {
         Some(Evidence::Context)
     } else {
-        None
+        let band = captioned.blank.get_text_band();
+        let mut row_texts = page.layout.find_phrases_between(band.top, band.bottom);
+        row_texts
+            .all(|phrase| phrase.meaning.is_exact)
+            .then_some(Evidence::Position)
     }
 }
 

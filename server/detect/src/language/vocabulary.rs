@@ -154,6 +154,18 @@ const MIN_DOUBLE_FUZZY_LENGTH: usize = 8;
 
 static TERMS_BY_WORD: LazyLock<HashMap<&str, Term>> = LazyLock::new(|| list_entries().collect());
 
+static TERMS_BY_SHAPE: LazyLock<HashMap<String, Term>> = LazyLock::new(|| {
+    let caption_entries = list_entries().filter(|(_, term)| {
+        matches!(
+            term,
+            Term::Date | Term::Name | Term::Time | Term::Sign | Term::SignatureMark | Term::Initial
+        )
+    });
+    caption_entries
+        .map(|(word, term)| (reduce_to_shape(word), term))
+        .collect()
+});
+
 fn list_entries() -> impl Iterator<Item = (&'static str, Term)> {
     VOCABULARY
         .iter()
@@ -170,6 +182,21 @@ pub fn find_term(word: &str) -> Option<Term> {
 
 /// Returns the caption term that the lower-case `word` is probably a misreading of.
 pub fn find_similar_term(word: &str) -> Option<Term> {
+    TERMS_BY_SHAPE
+        .get(&reduce_to_shape(word))
+        .copied()
+        .or_else(|| find_term_by_distance(word))
+}
+
+/// Replaces the letters that OCR confuses with one of each group, so "dote" equals "date".
+fn reduce_to_shape(word: &str) -> String {
+    word.replace("rn", "m")
+        .replace('o', "a")
+        .replace('c', "e")
+        .replace(['f', 'i', 'l'], "t")
+}
+
+fn find_term_by_distance(word: &str) -> Option<Term> {
     list_entries()
         .filter(|(entry, term)| {
             entry.len() >= MIN_FUZZY_LENGTH

@@ -6,7 +6,8 @@ mod shapes;
 use curbsign_pdf::PageSize;
 use curbsign_pdf::content::{Bounds, PageContent, Word, group_into_lines};
 
-pub use phrases::{Phrase, rests_on_rule};
+pub use phrases::Phrase;
+use phrases::{MAX_HEIGHT_ABOVE_RULE, rests_on_rule};
 pub use shapes::{JOINT_TOLERANCE, PageShapes};
 
 use crate::language::CaptionKind;
@@ -62,6 +63,15 @@ impl PageLayout {
         bottom: f64,
     ) -> impl DoubleEndedIterator<Item = &Phrase> {
         self.find_phrases_within(Bounds::new(0.0, top, self.size.width, bottom))
+    }
+
+    /// Returns the text that is written on `rule`, apart from placeholders.
+    pub fn find_phrases_on_rule(&self, rule: Bounds) -> impl Iterator<Item = &Phrase> {
+        self.phrases
+            .find_items(rule.get_area_above(MAX_HEIGHT_ABOVE_RULE))
+            .filter(move |phrase| {
+                rests_on_rule(phrase.bounds, phrase.baseline, rule) && !phrase.is_placeholder()
+            })
     }
 
     pub fn count_prose_lines(&self, top: f64, bottom: f64) -> usize {

@@ -14,7 +14,7 @@ const MAX_WORD_GAP: f64 = 1.5;
 /// In ems. A wider gap separates two captions, but not the words of justified text.
 const MAX_CAPTION_WORD_GAP: f64 = 0.7;
 /// In points: how far a baseline can be above and below a rule that its text is written on.
-const MAX_HEIGHT_ABOVE_RULE: f64 = 6.5;
+pub const MAX_HEIGHT_ABOVE_RULE: f64 = 6.5;
 const MAX_DEPTH_BELOW_RULE: f64 = 2.0;
 const OVERHEAD_RULE_DISTANCE: f64 = 8.0;
 /// No caption has more words, so longer text needs no interpretation to be split.

@@ -11,6 +11,7 @@ const MAX_CHECKBOX_SIDE: f64 = 18.0;
 const MAX_GRAPHIC_HEIGHT: f64 = 110.0;
 /// Words cover at least this fraction of their underline.
 const MIN_UNDERLINE_COVERAGE: f64 = 0.78;
+const YEAR_DIGIT_COUNT: usize = 4;
 /// Rules whose ends are this close meet.
 pub const JOINT_TOLERANCE: f64 = 2.5;
 
@@ -82,13 +83,21 @@ impl PageShapes {
         self.horizontal_rules = SpatialIndex::new(rules, page_size);
     }
 
+    /// A date can fill its blank from end to end, so text with a year in it is never underlined.
     fn is_underline(&self, rule: Bounds, words: &SpatialIndex<Word>) -> bool {
-        let covered_width: f64 = words
+        let resting_words: Vec<&Word> = words
             .find_items(rule.inflate(0.0, JOINT_TOLERANCE))
             .filter(|word| rests_on_rule(word.bounds, word.baseline, rule))
+            .collect();
+        let covered_width: f64 = resting_words
+            .iter()
             .map(|word| word.bounds.measure_overlap_x(rule))
             .sum();
+        let has_year = resting_words
+            .iter()
+            .any(|word| word.text.matches(char::is_numeric).count() >= YEAR_DIGIT_COUNT);
         covered_width >= MIN_UNDERLINE_COVERAGE * rule.width()
+            && !has_year
             && self.find_joined_rules(rule).next().is_none()
     }
 }

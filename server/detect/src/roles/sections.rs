@@ -14,6 +14,8 @@ const HEADING_DISTANCE: f64 = 130.0;
 /// A heading this close to a signature cannot be that of an earlier clause.
 const OWN_HEADING_DISTANCE: f64 = 30.0;
 const MAX_HEADING_TOKEN_COUNT: usize = 9;
+/// A heading has a capital among this many first characters. Small capitals extract in mixed case.
+const HEADING_CASE_SAMPLE_SIZE: usize = 10;
 /// The gap between "This offer is rejected" and its blank.
 const MAX_STATEMENT_GAP: f64 = 20.0;
 
@@ -159,6 +161,10 @@ fn find_heading(phrase: &Phrase) -> Option<&[Token]> {
     let heading = clauses.find(|clause| !is_enumerator(clause))?;
     let is_heading = heading.len() <= MAX_HEADING_TOKEN_COUNT
         && !contains_term(heading, Term::Condition)
-        && !phrase.text.starts_with(char::is_lowercase);
+        && phrase
+            .text
+            .chars()
+            .take(HEADING_CASE_SAMPLE_SIZE)
+            .any(char::is_uppercase);
     is_heading.then_some(heading)
 }

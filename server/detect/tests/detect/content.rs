@@ -110,7 +110,7 @@ fn boxes_are_relative_to_the_displayed_page() {
 
     assert_eq!(
         [rect.x * 500.0, (rect.y + rect.h) * 400.0].map(f64::round),
-        [99.0, 101.0]
+        [98.0, 101.0]
     );
 }
 

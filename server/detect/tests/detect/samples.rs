@@ -3,6 +3,7 @@
 use curbsign_detect::{Detection, FieldType, Role, detect_fields, extract_page_text};
 use curbsign_pdf::{InkImage, Mark, MarkContent, ParsedPdf, normalize_pdfs, stamp_pdf};
 use curbsign_samples::fixtures::create_signature_png;
+use curbsign_samples::photos::{Camera, photograph_form};
 use curbsign_samples::{
     create_amendment, create_disclosure, create_document_without_fields, create_purchase_offer,
     create_representation_agreement,
@@ -175,13 +176,24 @@ fn stamped_fields_are_skipped_and_the_others_are_unchanged() {
 }
 
 #[test]
+fn photographed_page_between_pages_with_text_is_read_by_ocr() {
+    let form = create_amendment();
+    let photo = photograph_form(&form, &Camera::HANDHELD);
+
+    let detections = detect_in_pdf(join_pdfs(vec![form.clone(), photo, form]));
+
+    assert_eq!(format_page(&detections, 2), format_page(&detections, 1));
+    assert_eq!(format_page(&detections, 3), format_page(&detections, 1));
+}
+
+#[test]
 fn guess_without_a_caption_has_low_confidence() {
     let pdf = create_pdf(
         "
         The undersigned certifies that this statement is complete.
 
         ______________________________     Date: ______________
-
+        TEXT
 
         ______________________________
         Signature of owner

@@ -164,6 +164,18 @@ fn caption_without_a_line() {
 }
 
 #[test]
+fn caption_above_free_space() {
+    assert_fields(
+        "
+        Signature of tenant:
+
+
+        ^^^^^^^^S:b1^^^^^^^^^^^^^^^^^^^^   on the _____ day of ______________
+        ",
+    );
+}
+
+#[test]
 fn caption_at_the_end_of_a_sentence() {
     assert_fields(
         "

@@ -14,9 +14,11 @@ const SCAN_THRESHOLDS: [(f64, usize); 3] = [(0.7, 1200), (0.3, 100), (0.05, 0)];
 /// A page with this many more freehand paths than glyphs has its text converted to outlines.
 const MIN_OUTLINE_COUNT: usize = 150;
 const MAX_UNREADABLE_GLYPH_RATIO: f64 = 0.4;
-/// Fewer words than this are too small a sample to be judged as noise.
-const MIN_NOISE_SAMPLE_SIZE: usize = 8;
-const MIN_PLAUSIBLE_WORD_RATIO: f64 = 0.45;
+/// Fewer characters than this are too small a sample to be judged as noise.
+const MIN_NOISE_SAMPLE_SIZE: u32 = 40;
+/// Real text has about 0.65.
+const MIN_PLAUSIBLE_LETTER_RATIO: f64 = 0.38;
+const FIRST_NON_LATIN_LETTER: char = '\u{370}';
 
 /// Extracts pages on one thread, with one cache of the document's fonts.
 pub struct ContentExtractor<'pdf> {
@@ -80,29 +82,22 @@ fn has_usable_glyphs(collector: &ContentCollector, page_area: f64) -> bool {
 
 /// Returns whether `words` come from a font whose codes map to the wrong characters.
 fn is_noise(words: &[Word]) -> bool {
-    let sample: Vec<&str> = words
-        .iter()
-        .map(|word| word.text.as_str())
-        .filter(|text| text.len() >= 3 && !is_number(text))
-        .collect();
-    let plausible_count = sample.iter().filter(|text| is_plausible_word(text)).count();
-    sample.len() >= MIN_NOISE_SAMPLE_SIZE
-        && (plausible_count as f64) < MIN_PLAUSIBLE_WORD_RATIO * sample.len() as f64
+    let (mut sample_size, mut plausible_count) = (0, 0);
+    let characters = words.iter().flat_map(|word| word.text.chars());
+    for character in
+        characters.filter(|character| !matches!(character, '0'..='9' | '$' | '%' | ','..='/'))
+    {
+        sample_size += 1;
+        plausible_count += u32::from(is_plausible_letter(character));
+    }
+    sample_size >= MIN_NOISE_SAMPLE_SIZE
+        && f64::from(plausible_count) < MIN_PLAUSIBLE_LETTER_RATIO * f64::from(sample_size)
 }
 
-fn is_number(text: &str) -> bool {
-    text.chars()
-        .all(|character| character.is_ascii_digit() || "$%().,-/:".contains(character))
-}
-
-/// A plausible word is mostly letters, and at least a fifth of its ASCII letters are vowels.
-fn is_plausible_word(text: &str) -> bool {
-    let count_characters =
-        |predicate: fn(&char) -> bool| -> usize { text.chars().filter(predicate).count() };
-    let letter_count = count_characters(|character| character.is_alphabetic());
-    let vowel_count = count_characters(|character| {
-        matches!(character.to_ascii_lowercase(), 'a' | 'e' | 'i' | 'o' | 'u')
-    });
-    2 * letter_count > text.chars().count()
-        && 5 * vowel_count >= count_characters(char::is_ascii_alphabetic)
+/// Returns whether `character` is one of the most frequent Latin letters, or of another script.
+fn is_plausible_letter(character: char) -> bool {
+    matches!(
+        character.to_ascii_lowercase(),
+        'a' | 'e' | 'i' | 'n' | 'o' | 'r' | 's' | 't'
+    ) || character >= FIRST_NON_LATIN_LETTER && character.is_alphabetic()
 }
