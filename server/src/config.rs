@@ -1,4 +1,6 @@
 //! Settings, read from `CURBSIGN_*` environment variables or the equivalent flags.
+//!
+//! A required setting repeats its variable as `value_name`, so that clap names it when it is missing.
 
 use std::net::IpAddr;
 use std::path::PathBuf;
@@ -21,15 +23,24 @@ pub struct ServeConfig {
     pub config: Config,
 
     /// Host and port to listen on, such as 127.0.0.1:8080
-    #[arg(long, env = "CURBSIGN_BIND_ADDRESS")]
+    #[arg(
+        long,
+        env = "CURBSIGN_BIND_ADDRESS",
+        value_name = "CURBSIGN_BIND_ADDRESS"
+    )]
     pub bind_address: String,
 
     /// SMTP server, such as smtps://user:password@smtp.example.com
-    #[arg(long, env = "CURBSIGN_SMTP_URL", hide_env_values = true)]
+    #[arg(
+        long,
+        env = "CURBSIGN_SMTP_URL",
+        value_name = "CURBSIGN_SMTP_URL",
+        hide_env_values = true
+    )]
     pub smtp_url: String,
 
     /// Sender of every email, such as "Curbsign <sign@example.com>"
-    #[arg(long, env = "CURBSIGN_MAIL_FROM")]
+    #[arg(long, env = "CURBSIGN_MAIL_FROM", value_name = "CURBSIGN_MAIL_FROM")]
     pub mail_from: Mailbox,
 
     /// Push endpoint of a gorush relay, such as http://127.0.0.1:8088/api/push
@@ -50,11 +61,15 @@ pub struct ServeConfig {
 #[derive(Args, Clone, Debug)]
 pub struct Config {
     /// Directory of the database, the documents and the generated keys
-    #[arg(long, env = "CURBSIGN_DATA_DIRECTORY")]
+    #[arg(
+        long,
+        env = "CURBSIGN_DATA_DIRECTORY",
+        value_name = "CURBSIGN_DATA_DIRECTORY"
+    )]
     pub data_directory: PathBuf,
 
     /// Origin at which clients reach this server, such as https://sign.example.com
-    #[arg(long, env = "CURBSIGN_PUBLIC_URL", value_parser = parse_public_url)]
+    #[arg(long, env = "CURBSIGN_PUBLIC_URL", value_name = "CURBSIGN_PUBLIC_URL", value_parser = parse_public_url)]
     pub public_url: Url,
 
     /// Comma-separated addresses or CIDR ranges whose X-Forwarded-For header is trusted

@@ -80,7 +80,10 @@ function renderSelectedEmail() {
     href: attachment?.url ?? "",
     textContent: attachment?.fileName,
   });
-  getElement("content").srcdoc = `${email.html}<base target="_blank">`;
+  // Navigating the existing frame would add an entry to the browser's history.
+  const frame = getElement("content").cloneNode();
+  frame.srcdoc = `${email.html}<base target="_blank">`;
+  getElement("content").replaceWith(frame);
 }
 
 async function fetchJson(path) {

@@ -1,8 +1,9 @@
 //! "Export everything": a ZIP archive with one directory per document, written as it is downloaded.
 
+use std::cell::Cell;
 use std::collections::HashSet;
 use std::fs::File;
-use std::io::{self, Write};
+use std::io::{self, Seek, Write};
 
 use axum::body::{Body, Bytes};
 use chrono::{DateTime, Datelike, Timelike, Utc};
@@ -16,6 +17,7 @@ use utoipa::ToSchema;
 use zip::ZipWriter;
 use zip::write::SimpleFileOptions;
 
+use super::abortable_writer::AbortableWriter;
 use crate::context::AppContext;
 use crate::documents::{self, ExportContent, ExportEntry};
 use crate::error::{ApiError, ApiResult};
@@ -101,7 +103,18 @@ fn write_archive(
     documents: &[ExportedDocument],
     output: impl Write,
 ) -> anyhow::Result<()> {
-    let mut archive = ZipWriter::new_stream(output);
+    let is_aborted = &Cell::new(false);
+    let mut archive = ZipWriter::new_stream(AbortableWriter { output, is_aborted });
+    add_documents(context, documents, &mut archive).inspect_err(|_| is_aborted.set(true))?;
+    archive.finish()?;
+    Ok(())
+}
+
+fn add_documents(
+    context: &AppContext,
+    documents: &[ExportedDocument],
+    archive: &mut ZipWriter<impl Write + Seek>,
+) -> anyhow::Result<()> {
     let mut used_names = HashSet::new();
     for document in documents {
         let directory_name = reserve_directory_name(document, &mut used_names);
@@ -111,12 +124,11 @@ fn write_archive(
         for entry in list_entries(context, &document.id)? {
             archive.start_file(format!("{directory_name}/{}", entry.name), options)?;
             match entry.content {
-                ExportContent::File(path) => _ = io::copy(&mut File::open(path)?, &mut archive)?,
+                ExportContent::File(path) => _ = io::copy(&mut File::open(path)?, archive)?,
                 ExportContent::Bytes(bytes) => archive.write_all(&bytes)?,
             }
         }
     }
-    archive.finish()?;
     Ok(())
 }
 

@@ -1,5 +1,6 @@
 //! The signed-in agent's own account.
 
+mod abortable_writer;
 mod deletion;
 mod export;
 mod password;

@@ -1,3 +1,4 @@
+mod code_rate_limits;
 mod code_sign_in;
 mod deletion;
 mod export;
