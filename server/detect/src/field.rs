@@ -41,6 +41,7 @@ pub struct Field {
     pub blank: Blank,
     /// The blank together with the caption on its left.
     pub column: Bounds,
+    pub has_caption_below: bool,
     pub evidence: Evidence,
     pub signer: Option<Signer>,
     pub date: Option<SigningDate>,
@@ -72,6 +73,7 @@ impl Field {
             field_type,
             blank: captioned.blank,
             column: captioned.get_column(),
+            has_caption_below: captioned.below.is_some(),
             evidence,
             signer: captioned.get_signer(),
             date: None,

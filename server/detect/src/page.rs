@@ -49,6 +49,12 @@ impl Page {
             })
     }
 
+    pub fn is_in_blank(&self, text: Bounds) -> bool {
+        self.blanks
+            .find_items(text)
+            .any(|captioned| captioned.blank.bounds.contains_center(text))
+    }
+
     pub fn is_in_footer(&self, bounds: Bounds) -> bool {
         bounds.bottom >= self.get_footer_top()
     }

@@ -15,6 +15,7 @@ const MIN_BACKGROUND_WIDTH_RATIO: f64 = 0.8;
 /// A shape must be wider than a checkbox to make the cell around it a frame.
 const MIN_INNER_BLANK_WIDTH: f64 = 20.0;
 
+const MAX_COMB_GAP: f64 = 7.0;
 const MIN_DOUBLE_LINE_GAP: f64 = 0.5;
 const MAX_DOUBLE_LINE_GAP: f64 = 6.0;
 
@@ -55,6 +56,7 @@ pub fn find_cells(layout: &PageLayout) -> Grid {
         }
     }
     add_panels(&mut cells, layout);
+    list_comb_boxes(layout).for_each(|bounds| cells.push(bounds));
 
     let (frames, cells): (Vec<Bounds>, Vec<Bounds>) = cells
         .iter()
@@ -115,6 +117,20 @@ fn find_cell_above(span: Bounds, corners: [Corner; 2], layout: &PageLayout) -> O
 
 fn has_cell_size(cell: Bounds) -> bool {
     cell.width() >= MIN_BLANK_WIDTH && (MIN_BLANK_HEIGHT..=MAX_CELL_HEIGHT).contains(&cell.height())
+}
+
+/// Returns the small boxes that stand in a row, one for each digit or signer, unlike a checkbox.
+fn list_comb_boxes(layout: &PageLayout) -> impl Iterator<Item = Bounds> {
+    let boxes = &layout.shapes.checkboxes;
+    boxes
+        .iter()
+        .copied()
+        .filter(|&bounds| {
+            let mut neighbors =
+                boxes.find_items(bounds.inflate(MAX_COMB_GAP, -bounds.height() / 2.0));
+            has_cell_size(bounds) && neighbors.any(|other| !bounds.contains_center(*other))
+        })
+        .dedup_by(|bounds, copy| bounds.contains_center(*copy))
 }
 
 /// Adds the ovals and shaded boxes that are not the background of a cell, largest first.

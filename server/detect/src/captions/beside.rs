@@ -112,7 +112,7 @@ pub fn assign_right_captions(
                 None if gap <= MAX_RUN_GAP => row[index + 1].continues_run = true,
                 Some(phrase_index)
                     if !claimed[phrase_index]
-                        && is_right_caption(&layout.phrases[phrase_index]) =>
+                        && is_right_caption(&layout.phrases[phrase_index], &row[0]) =>
                 {
                     row[index].right = row[index].following;
                     claimed[phrase_index] = true;
@@ -137,8 +137,15 @@ fn find_following_phrase(blank: &Blank, gap: f64, layout: &PageLayout) -> Option
         .filter(|_| blank.style != BlankStyle::TopEdge)
 }
 
-fn is_right_caption(phrase: &Phrase) -> bool {
-    phrase.meaning.kind.is_known() && !phrase.ends_with_colon()
+/// In a row whose first blank has its caption elsewhere, "Date" starts a blank of its own.
+fn is_right_caption(phrase: &Phrase, row_start: &CaptionedBlank) -> bool {
+    let kind = phrase.meaning.kind;
+    let has_other_convention = [row_start.left, row_start.above, row_start.below]
+        .iter()
+        .any(Option::is_some);
+    let starts_blank = phrase.ends_with_colon()
+        || kind == CaptionKind::Date && has_other_convention && !phrase.text.starts_with('(');
+    kind.is_known() && !starts_blank
 }
 
 /// Text between two blanks first goes to the second. In "____ Buyer ____ Seller", where the row

@@ -27,7 +27,7 @@ pub fn add_implied_blanks(
         .zip(claimed)
         .filter(|(phrase, is_claimed)| {
             !**is_claimed
-                && phrase.ends_with_colon()
+                && announces_blank(phrase, layout)
                 && phrase.meaning.is_exact
                 && !is_heading(phrase, blanks)
         })
@@ -39,6 +39,20 @@ pub fn add_implied_blanks(
     implied_blanks
         .into_iter()
         .for_each(|blank| blanks.push(blank));
+}
+
+/// Returns whether a colon, or the slashes of "Date   /   /", follow `phrase`.
+fn announces_blank(phrase: &Phrase, layout: &PageLayout) -> bool {
+    match phrase.meaning.kind {
+        CaptionKind::Signature => phrase.ends_with_colon(),
+        CaptionKind::Date => {
+            phrase.text.ends_with([':', '/'])
+                || layout
+                    .find_phrases_within(phrase.bounds.get_area_right(DATE_WIDTH))
+                    .any(|next| next.text.starts_with('/'))
+        }
+        _ => false,
+    }
 }
 
 fn is_heading(phrase: &Phrase, blanks: &SpatialIndex<CaptionedBlank>) -> bool {
@@ -92,10 +106,10 @@ fn create_blank_beside(
     blanks: &SpatialIndex<CaptionedBlank>,
     layout: &PageLayout,
 ) -> Option<CaptionedBlank> {
-    let width = match phrase.meaning.kind {
-        CaptionKind::Signature => SIGNATURE_WIDTH,
-        CaptionKind::Date => DATE_WIDTH,
-        _ => return None,
+    let width = if phrase.meaning.kind == CaptionKind::Date {
+        DATE_WIDTH
+    } else {
+        SIGNATURE_WIDTH
     };
     let area = phrase
         .bounds
@@ -103,9 +117,13 @@ fn create_blank_beside(
         .get_area_right(width);
     let other_blanks = blanks
         .find_items(area)
-        .filter(|other| other.blank.style != BlankStyle::TopEdge)
+        .filter(|other| other.blank.bounds.left > phrase.bounds.left)
         .map(|other| other.blank.get_text_band());
-    let right = (layout.phrases.find_items(area).map(|other| other.bounds))
+    let right = layout
+        .phrases
+        .find_items(area)
+        .filter(|other| !other.is_placeholder())
+        .map(|other| other.bounds)
         .chain(layout.shapes.vertical_rules.find_items(area).copied())
         .chain(other_blanks.filter(|band| band.intersects(area)))
         .map(|obstacle| obstacle.left - CAPTION_PADDING)

@@ -1,6 +1,7 @@
 //! Stage 4: which text belongs to which blank.
 
 mod beside;
+mod division;
 mod implied;
 mod inherited;
 mod inner;
@@ -76,7 +77,7 @@ impl CaptionedBlank {
     /// Returns what the captions together ask for. The most specific one decides.
     pub fn get_kind(&self) -> Option<CaptionKind> {
         use CaptionKind::*;
-        let kinds = [self.left, self.below, self.right, self.above].map(get_kind);
+        let kinds = [self.left, self.below, self.above, self.right].map(get_kind);
         if let [
             Some(SignatureMark),
             Some(kind @ (Signature | Initials | Date)),

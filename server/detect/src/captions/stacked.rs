@@ -1,8 +1,9 @@
-//! Captions below and above a blank, and the division of a rule that carries several.
+//! Captions below and above a blank.
 
 use curbsign_pdf::content::Bounds;
 use itertools::Itertools;
 
+use super::division::divide_blank;
 use super::{Caption, CaptionedBlank, ClaimedPhrases, get_kind};
 use crate::blanks::{Blank, BlankStyle};
 use crate::language::CaptionKind;
@@ -18,9 +19,8 @@ const MAX_GAP_ABOVE: f64 = 16.0;
 /// Less space between a heading and a rule makes the rule a decoration.
 const MIN_HEIGHT_UNDER_CAPTION: f64 = 12.0;
 const ALIGNMENT_TOLERANCE: f64 = 8.0;
-/// The most that a part of a rule starts before its caption.
-const MAX_CAPTION_INDENT: f64 = 20.0;
-const MIN_DATE_WIDTH: f64 = 58.0;
+/// Other text that is this much wider than a blank only passes under it.
+const MAX_CAPTION_OVERHANG: f64 = 20.0;
 
 /// Works from the bottom up: the last rule of a stack shows whether captions are above or below.
 pub fn assign_stacked_captions(
@@ -87,12 +87,6 @@ impl Stack<'_> {
             blank.bounds.get_area_below(MAX_EXACT_GAP_BELOW),
         );
         below.retain(|&index| self.is_caption_below(&self.layout.phrases[index], blank));
-        below.dedup_by(|index, previous| {
-            is_name_prompt(
-                &self.layout.phrases[*index],
-                &self.layout.phrases[*previous],
-            )
-        });
         let has_known_caption = below
             .iter()
             .any(|&index| self.layout.phrases[index].meaning.kind.is_known());
@@ -170,7 +164,7 @@ impl Stack<'_> {
         };
         let fits_blank = phrase.meaning.kind.is_field() && is_exact
             || phrase.meaning.kind == CaptionKind::Signature
-            || phrase.bounds.width() <= blank.bounds.width() + MAX_CAPTION_INDENT;
+            || phrase.bounds.width() <= blank.bounds.width() + MAX_CAPTION_OVERHANG;
         phrase.meaning.kind != CaptionKind::Prose
             && fits_blank
             && (gap <= TIGHT_GAP || gap <= max_gap && !self.has_nearer_blank(phrase.bounds, gap))
@@ -220,65 +214,6 @@ impl Stack<'_> {
     }
 }
 
-/// Returns whether `phrase` is the "Print name" right after a signature's caption. The name then
-/// goes below the rule, which is too short there for a signature.
-fn is_name_prompt(phrase: &Phrase, previous: &Phrase) -> bool {
-    (previous.meaning.kind, phrase.meaning.kind) == (CaptionKind::Signature, CaptionKind::Name)
-        && phrase.bounds.left - previous.bounds.right <= MAX_CAPTION_INDENT
-}
-
 fn measure_gap(text: Bounds, blank: Bounds) -> f64 {
     -text.intersect(blank).height()
-}
-
-/// Returns one part of `whole` for each of `captions`, with that caption in `get_slot`.
-fn divide_blank(
-    whole: &CaptionedBlank,
-    captions: &[Caption],
-    get_slot: fn(&mut CaptionedBlank) -> &mut Option<Caption>,
-) -> Vec<CaptionedBlank> {
-    let mut parts = vec![whole.clone()];
-    for (index, &caption) in captions.iter().enumerate() {
-        if index > 0 {
-            let previous = &mut parts[index - 1].blank.bounds;
-            let end = captions
-                .get(index + 1)
-                .map_or(previous.right, |next| next.bounds.left);
-            previous.right = compute_boundary(
-                Bounds {
-                    right: end,
-                    ..*previous
-                },
-                captions[index - 1],
-                caption,
-            );
-            let bounds = Bounds {
-                left: previous.right,
-                ..whole.blank.bounds
-            };
-            parts.push(CaptionedBlank::new(Blank {
-                bounds,
-                has_signature_widget: false,
-                ..whole.blank
-            }));
-        }
-        *get_slot(&mut parts[index]) = Some(caption);
-    }
-    parts
-}
-
-/// Returns where the part for `caption` starts within `span`, which it shares with `previous`.
-fn compute_boundary(span: Bounds, previous: Caption, caption: Caption) -> f64 {
-    let half_gap = (caption.bounds.left - previous.bounds.right) / 2.0;
-    let indent = (previous.bounds.left - span.left)
-        .min(half_gap)
-        .clamp(0.0, MAX_CAPTION_INDENT);
-    let boundary = (caption.bounds.left - indent)
-        .max(span.left)
-        .min(span.right);
-    if caption.meaning.kind == CaptionKind::Date {
-        boundary.min((span.right - MIN_DATE_WIDTH).max(span.center_x()))
-    } else {
-        boundary
-    }
 }

@@ -14,15 +14,14 @@ const MAX_SHARED_DATE_RATIO: f64 = 0.45;
 /// The width of one part of "___ / ___ / _____".
 const MAX_DATE_PART_WIDTH: f64 = 50.0;
 const MAX_DATE_PART_GAP: f64 = 14.0;
-const MAX_GAP_TO_INITIALS: f64 = 100.0;
+/// Only a signature on the left of a date can be further from it than this.
+const MAX_ROW_GAP: f64 = 100.0;
 const MAX_QUALIFIER_GAP: f64 = 150.0;
 /// A name and a title can come between a signature and its date.
 const MAX_DISTANCE_BELOW: f64 = 105.0;
 const MAX_DISTANCE_ABOVE: f64 = 45.0;
 /// A date outside the column of its signature can only be this far above or below it.
 const MAX_DIAGONAL_DISTANCE: f64 = 45.0;
-/// The weight of horizontal against vertical distance.
-const HORIZONTAL_COST: f64 = 0.15;
 
 /// `fields` are those of `page`, in reading order.
 pub fn attach_dates(fields: &mut [Field], page: &Page) {
@@ -87,7 +86,7 @@ fn is_unqualified(date: &CaptionedBlank, page: &Page) -> bool {
         .is_some_and(|caption| caption.has_colon && caption.meaning.kind == CaptionKind::Date);
     let has_qualifier = texts
         .next_back()
-        .is_some_and(|phrase| !phrase.meaning.is_exact);
+        .is_some_and(|phrase| !phrase.meaning.is_exact && !page.is_in_blank(phrase.bounds));
     date.has_exact_caption() && (is_own_caption || !has_qualifier)
 }
 
@@ -131,6 +130,7 @@ fn are_date_parts(part: &CaptionedBlank, next: &CaptionedBlank) -> bool {
 /// Returns the nearest undated field on the left of `date`, or else on its right. A witness has
 /// the date only if nobody else in the row needs it.
 fn find_row_partner(date: &CaptionedBlank, fields: &[Field], indices: Vec<usize>) -> Option<usize> {
+    let is_on_right = |field: &Field| -> bool { field.blank.bounds.left > date.blank.bounds.left };
     let measure_gap = |field: &Field| -> f64 { -field.column.measure_overlap_x(date.get_column()) };
     indices
         .into_iter()
@@ -138,14 +138,13 @@ fn find_row_partner(date: &CaptionedBlank, fields: &[Field], indices: Vec<usize>
             let field = &fields[index];
             field.date.is_none()
                 && field.blank.is_in_row_with(&date.blank)
-                && (field.field_type == FieldType::Signature
-                    || measure_gap(field) <= MAX_GAP_TO_INITIALS)
+                && (field.field_type == FieldType::Signature && !is_on_right(field)
+                    || measure_gap(field) <= MAX_ROW_GAP)
         })
         .min_by_key(|&index| {
             let field = &fields[index];
-            let is_on_right = field.blank.bounds.left > date.blank.bounds.left;
             (
-                is_on_right,
+                is_on_right(field),
                 field.get_party() == Some(Party::Witness),
                 measure_gap(field) as i64,
             )
@@ -187,7 +186,7 @@ fn find_block_partner(
             MAX_DISTANCE_BELOW - distance
         };
         (is_available && (-MAX_DISTANCE_ABOVE..=max_distance).contains(&distance))
-            .then_some(vertical_cost + HORIZONTAL_COST * gap)
+            .then_some(vertical_cost + gap)
     };
     let costs = indices
         .into_iter()

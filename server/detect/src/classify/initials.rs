@@ -65,7 +65,7 @@ fn is_part_of_name(captioned: &CaptionedBlank, page: &Page) -> bool {
         && count_neighbors(CaptionKind::Name) >= 2 + count_neighbors(CaptionKind::Initials)
 }
 
-/// Returns the captions of `captioned`, then those of the rest of its `run`, the nearest first.
+/// Returns the captions of the whole `run`, those that say most about `captioned` first.
 fn list_governing_captions(captioned: &CaptionedBlank, run: &[CaptionedBlank]) -> Vec<Caption> {
     let measure_distance = |caption: &Caption| -> f64 {
         (caption.bounds.center_x() - captioned.blank.bounds.center_x()).abs()
@@ -74,8 +74,9 @@ fn list_governing_captions(captioned: &CaptionedBlank, run: &[CaptionedBlank]) -
         run.iter().flat_map(CaptionedBlank::list_captions).collect();
     run_captions
         .sort_by(|first, second| measure_distance(first).total_cmp(&measure_distance(second)));
-    captioned
-        .list_captions()
+    [captioned.below, run[0].left, captioned.above]
+        .into_iter()
+        .flatten()
         .chain(run_captions)
         .filter(|caption| caption.meaning.kind.is_field())
         .collect()

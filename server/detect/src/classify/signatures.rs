@@ -10,6 +10,7 @@ use crate::page::Page;
 
 const MIN_CAPTIONED_WIDTH: f64 = 45.0;
 pub const MIN_SIGNATURE_WIDTH: f64 = 80.0;
+const MIN_UNEXPLAINED_HEIGHT: f64 = 13.0;
 
 pub fn find_signatures(page: &Page) -> impl Iterator<Item = Field> {
     page.blanks.iter().filter_map(|captioned| {
@@ -120,6 +121,7 @@ fn assess_unexplained_blank(
     surroundings: &Surroundings,
 ) -> Option<Evidence> {
     let is_signature = captioned.blank.style == BlankStyle::Line
+        && captioned.blank.bounds.height() >= MIN_UNEXPLAINED_HEIGHT
         && !captioned.is_in_sentence()
         && !surroundings.is_divider()
         && (surroundings.has_unexplained_date() || surroundings.has_unexplained_role())

@@ -3,14 +3,15 @@
 use curbsign_pdf::content::Bounds;
 
 use crate::blanks::BlankStyle;
-use crate::captions::{CaptionedBlank, get_kind};
+use crate::captions::{Caption, CaptionedBlank, get_kind};
 use crate::language::{CaptionKind, Party, Term};
 use crate::page::Page;
 use crate::spatial::Neighborhood;
 
 /// A rule that spans this fraction of the page is more often a divider than a blank.
 const DIVIDER_WIDTH_RATIO: f64 = 0.7;
-const MAX_HEADING_RULE_GAP: f64 = 18.0;
+const MAX_HEADING_GAP_ABOVE: f64 = 18.0;
+const MIN_HEADING_GAP_BELOW: f64 = 9.0;
 /// A form names its parties in this fraction of its first page.
 const PREAMBLE_END: f64 = 0.3;
 /// Later pages, which can start another form, name the parties in this fraction.
@@ -51,26 +52,37 @@ impl<'a> Surroundings<'a> {
                 .captioned
                 .list_captions()
                 .any(|caption| caption.meaning.is_plural);
-        let is_underlined_heading = self
-            .captioned
-            .above
-            .is_some_and(|caption| !caption.has_colon)
-            && self.bounds.height() < MAX_HEADING_RULE_GAP
-            && self.captioned.blank.style == BlankStyle::Line;
-        let is_narrow = |other: &CaptionedBlank| -> bool {
-            other.get_column().width() < DIVIDER_WIDTH_RATIO * self.page.layout.size.width
+        let is_heading = is_plural && self.captioned.get_signer().is_none()
+            || self.is_divider()
+                && (is_plural
+                    || self.is_spaced_like_divider()
+                    || self.has_narrow_signature_below());
+        is_heading && !self.has_date_in_row()
+    }
+
+    /// A heading is close above its rule or well below it, and a caption is the other way round.
+    fn is_spaced_like_divider(&self) -> bool {
+        let is_close_above = |caption: Caption| -> bool {
+            !caption.has_colon && self.bounds.height() < MAX_HEADING_GAP_ABOVE
         };
+        let is_far_below = |caption: Caption| -> bool {
+            caption.bounds.top - self.bounds.bottom > MIN_HEADING_GAP_BELOW
+        };
+        self.captioned.blank.style == BlankStyle::Line
+            && (self.captioned.above.is_some_and(is_close_above)
+                || self.captioned.below.is_some_and(is_far_below))
+    }
+
+    fn has_narrow_signature_below(&self) -> bool {
         let area = self
             .bounds
             .get_area_below(ATTESTATION_DISTANCE)
             .get_full_row();
-        let mut signatures_below = self.page.blanks.find_items(area).filter(|other| {
-            can_be_signature(other) && !other.blank.is_in_row_with(&self.captioned.blank)
-        });
-        !self.has_date_in_row()
-            && (is_plural && self.captioned.get_signer().is_none()
-                || self.is_divider()
-                    && (is_plural || is_underlined_heading || signatures_below.any(is_narrow)))
+        self.page.blanks.find_items(area).any(|other| {
+            can_be_signature(other)
+                && !other.blank.is_in_row_with(&self.captioned.blank)
+                && other.get_column().width() < DIVIDER_WIDTH_RATIO * self.page.layout.size.width
+        })
     }
 
     /// Returns whether this is the dot leader between a heading and its page number.
@@ -121,7 +133,7 @@ impl<'a> Surroundings<'a> {
         let mut following = next_in_row
             .into_iter()
             .chain(self.find_blanks_below())
-            .filter(|other| asks_for_signature(other));
+            .filter(|other| asks_for_signature(other) && !self.has_separate_date_from(other));
         let area_above = self
             .captioned
             .get_column()
@@ -159,6 +171,12 @@ impl<'a> Surroundings<'a> {
                 (!is_below || self.captioned.below.is_some())
                     && blanks.all(|other| std::ptr::eq(other, self.captioned))
             })
+    }
+
+    fn has_separate_date_from(&self, other: &CaptionedBlank) -> bool {
+        !other.blank.is_in_row_with(&self.captioned.blank)
+            && self.has_date_in_row()
+            && Surroundings::new(other, self.page).has_date_in_row()
     }
 
     pub fn has_date_in_row(&self) -> bool {

@@ -146,16 +146,15 @@ fn classify_tokens(tokens: &[Token]) -> CaptionKind {
     let continues_sentence = tokens
         .last()
         .is_some_and(|token| token.term == Term::Preposition);
+    let asks_for_signature = !has(Term::Verb)
+        && (has(Term::Signature) || [Term::Name, Term::And, Term::Sign].into_iter().all(has));
     if foreign_weight >= MIN_PROSE_WEIGHT {
         CaptionKind::Prose
     } else if asks_for_date(tokens) {
         classify_date(tokens)
     } else if is_caption && mentions_initials(tokens) && !has(Term::Name) && !has(Term::Signature) {
         CaptionKind::Initials
-    } else if has(Term::Signature)
-        && foreign_weight <= MAX_SIGNATURE_FOREIGN_WEIGHT
-        && !has(Term::Verb)
-    {
+    } else if asks_for_signature && foreign_weight <= MAX_SIGNATURE_FOREIGN_WEIGHT {
         CaptionKind::Signature
     } else if has(Term::Name) {
         CaptionKind::Name

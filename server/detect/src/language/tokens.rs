@@ -2,6 +2,7 @@ use super::vocabulary::{Term, find_similar_term, find_term};
 
 /// Shorter unknown words are enumerators, abbreviations or OCR noise.
 const MIN_UNKNOWN_WORD_LENGTH: usize = 3;
+const MAX_SPLIT_PREFIX_LENGTH: usize = 5;
 
 #[derive(Clone, Copy, Debug)]
 pub struct Token {
@@ -35,8 +36,12 @@ impl Tokenizer {
             is_ocr,
             ..Self::default()
         };
-        for word in words {
-            tokenizer.add_word(word);
+        let mut words = words.into_iter().peekable();
+        while let Some(word) = words.next() {
+            match words.next_if(|next| is_split_word(word, next)) {
+                Some(rest) => tokenizer.add_word(&[word, rest].concat()),
+                None => tokenizer.add_word(word),
+            }
         }
         tokenizer.tokens
     }
@@ -116,6 +121,22 @@ impl Tokenizer {
             starts_clause: std::mem::take(&mut self.is_at_clause_start),
         });
     }
+}
+
+/// Returns whether uneven letter spacing has split a known word, as in "S ignature".
+fn is_split_word(start: &str, rest: &str) -> bool {
+    let start = start.trim_start_matches('(');
+    if start.len() > MAX_SPLIT_PREFIX_LENGTH || !start.starts_with(char::is_uppercase) {
+        return false;
+    }
+    let rest = rest
+        .split(|character| !is_letter(character))
+        .next()
+        .unwrap_or_default()
+        .to_lowercase();
+    !rest.is_empty()
+        && find_term(&rest).is_none()
+        && find_term(&(start.to_lowercase() + &rest)).is_some()
 }
 
 fn is_letter(character: char) -> bool {

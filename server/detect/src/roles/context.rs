@@ -112,11 +112,11 @@ fn compute_cost(phrase: &Phrase, field: &Field) -> Option<f64> {
 /// Below a blank, only the second line of its caption or a printed name can name its signer.
 fn compute_cost_below(phrase: &Phrase, field: &Field) -> Option<f64> {
     let distance = phrase.bounds.top - field.blank.bounds.bottom;
-    let has_left_caption = field.column != field.blank.bounds;
     match phrase.meaning.kind {
         CaptionKind::Party
             if distance <= SECOND_LINE_DISTANCE
-                && !has_left_caption
+                && field.has_caption_below
+                && phrase.meaning.is_exact
                 && !phrase.ends_with_colon() =>
         {
             Some(SECOND_LINE_COST + distance)

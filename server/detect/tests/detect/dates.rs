@@ -88,6 +88,31 @@ fn date_divided_into_captioned_boxes() {
 }
 
 #[test]
+fn date_that_is_only_slashes() {
+    assert_fields(
+        "
+        Signature of tenant
+
+        {_______S:b1________________________} Date ^^^^^^D:b1^^^^^^^^
+        BACK
+                                                         /     /
+        ",
+    );
+}
+
+#[test]
+fn dates_of_staggered_columns_stay_in_their_column() {
+    assert_fields(
+        "
+        Seller ________S:s1__________________
+                                                      Buyer ________S:b1__________________
+        Date ____D:s1________________________
+                                                      Date ____D:b1_______________________
+        ",
+    );
+}
+
+#[test]
 fn date_followed_by_a_time() {
     assert_fields(
         "

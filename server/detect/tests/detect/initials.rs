@@ -194,6 +194,16 @@ fn request_below_roles() {
 }
 
 #[test]
+fn caption_with_a_split_word() {
+    assert_fields(
+        "
+        FOOTER
+        B uyer's I nitials __I:b1__  __I:b2__
+        ",
+    );
+}
+
+#[test]
 fn boxes_without_a_role() {
     assert_fields(
         "

@@ -15,7 +15,8 @@ const MIN_BOX_COVERAGE: f64 = 0.88;
 const OVAL_COVERAGE: std::ops::Range<f64> = 0.76..MIN_BOX_COVERAGE;
 /// A frame with rounded corners is at least this straight; handwriting is not.
 const MIN_STRAIGHT_RATIO: f64 = 0.7;
-const MAX_OUTLINE_ELEMENT_COUNT: usize = 20;
+/// Some producers approximate each rounded corner with many short curves.
+const MAX_OUTLINE_ELEMENT_COUNT: usize = 150;
 
 /// Returns the shapes of `path`, which is in page coordinates.
 pub fn classify_path(path: &BezPath, is_filled: bool) -> Vec<Shape> {
@@ -127,7 +128,7 @@ fn classify_outline(subpath: &[PathEl], bounds: Bounds) -> Option<ShapeKind> {
     let coverage = closed_path.area().abs() / bounds.area();
     let has_curves = subpath
         .iter()
-        .any(|element| matches!(element, PathEl::CurveTo(..)));
+        .any(|element| matches!(element, PathEl::CurveTo(..) | PathEl::QuadTo(..)));
     if coverage >= MIN_BOX_COVERAGE {
         Some(ShapeKind::Box)
     } else {
