@@ -166,6 +166,7 @@ impl Stack<'_> {
             || phrase.meaning.kind == CaptionKind::Signature
             || phrase.bounds.width() <= blank.bounds.width() + MAX_CAPTION_OVERHANG;
         phrase.meaning.kind != CaptionKind::Prose
+            && !(phrase.meaning.kind.is_field() && phrase.is_sentence_fragment())
             && fits_blank
             && (gap <= TIGHT_GAP || gap <= max_gap && !self.has_nearer_blank(phrase.bounds, gap))
     }
@@ -188,7 +189,7 @@ impl Stack<'_> {
             || phrase.meaning.kind == CaptionKind::Signature;
         if !phrase.meaning.kind.is_known()
             || !is_caption
-            || phrase.text.ends_with('.') && phrase.meaning.kind.is_field()
+            || phrase.is_sentence_fragment()
             || blank.bounds.height() < MIN_HEIGHT_UNDER_CAPTION
         {
             return false;

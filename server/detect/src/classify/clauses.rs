@@ -1,17 +1,14 @@
-//! Initials before a clause. Only an instruction, possibly on the previous page, tells them from
+//! Initials beside a clause. Only an instruction, possibly on the previous page, tells them from
 //! blanks for a check mark, and tells whether the clauses are alternatives.
 
 use itertools::Itertools;
 
-use super::signatures::MIN_SIGNATURE_WIDTH;
+use super::clause_lines::{Line, list_lines};
 use crate::FieldType;
-use crate::blanks::BlankStyle;
-use crate::captions::{CaptionedBlank, get_kind};
 use crate::field::{Evidence, Field};
 use crate::language::{
-    CaptionKind, Party, Signer, Term, Token, contains_term, find_first_signer, mentions_initials,
+    CaptionKind, Party, Signer, Term, contains_term, find_first_signer, mentions_initials,
 };
-use crate::layout::Phrase;
 use crate::page::Page;
 
 /// An instruction reaches this many lines ahead, and each clause that follows it extends the reach.
@@ -21,16 +18,6 @@ const CLAUSE_LINE_COUNT: usize = 18;
 const HEADING_LINE_COUNT: usize = 4;
 /// Clauses of one list have the same indentation, within this tolerance.
 const INDENT_TOLERANCE: f64 = 9.0;
-
-/// A printed line, with the blanks that it starts with.
-struct Line<'a> {
-    page: &'a Page,
-    tokens: Vec<Token>,
-    blanks: &'a [CaptionedBlank],
-    /// Whether the line captions initials of its own, as a footer does.
-    is_caption: bool,
-    ends_sentence: bool,
-}
 
 struct Instruction {
     signer: Option<Signer>,
@@ -69,71 +56,6 @@ pub fn find_clause_initials(pages: &[&Page]) -> Vec<Field> {
         .into_iter()
         .flat_map(|clause| clause.fields)
         .collect()
-}
-
-fn list_lines(page: &Page) -> impl Iterator<Item = Line<'_>> {
-    let leading_runs = page
-        .list_runs()
-        .filter(|run| is_leading_run(run))
-        .filter_map(|run| {
-            let text = run[run.len() - 1].following?;
-            Some((
-                page.layout
-                    .find_phrases_within(text.bounds)
-                    .next()?
-                    .line_index,
-                run,
-            ))
-        });
-    let runs_by_line = leading_runs.into_group_map();
-    page.layout.list_lines().map(move |phrases| Line {
-        page,
-        tokens: phrases
-            .iter()
-            .flat_map(|phrase| &phrase.tokens)
-            .copied()
-            .collect(),
-        blanks: runs_by_line
-            .get(&phrases[0].line_index)
-            .map(|runs| runs[0])
-            .filter(|run| starts_clause(run, phrases))
-            .unwrap_or_default(),
-        ends_sentence: phrases[phrases.len() - 1].text.ends_with('.'),
-        is_caption: phrases
-            .iter()
-            .any(|phrase| is_initials_caption(phrase, page)),
-    })
-}
-
-fn is_leading_run(run: &[CaptionedBlank]) -> bool {
-    run.iter().all(|captioned| {
-        captioned.blank.bounds.width() < MIN_SIGNATURE_WIDTH
-            && captioned.blank.style != BlankStyle::TopEdge
-    }) && get_kind(run[0].left).is_none_or(|kind| !kind.has_words())
-}
-
-/// Returns whether only an enumerator precedes `run`, and more than a caption follows it.
-fn starts_clause(run: &[CaptionedBlank], phrases: &[Phrase]) -> bool {
-    let mut texts = phrases
-        .iter()
-        .filter(|phrase| phrase.meaning.kind.has_words());
-    texts.next().is_some_and(|first| {
-        first.bounds.left > run[0].blank.bounds.left && !first.meaning.is_exact
-    })
-}
-
-fn is_initials_caption(phrase: &Phrase, page: &Page) -> bool {
-    let area = phrase.bounds.inflate(MIN_SIGNATURE_WIDTH, phrase.font_size);
-    mentions_initials(&phrase.tokens)
-        && page.blanks.find_items(area).any(|captioned| {
-            let mut captions = [captioned.left, captioned.right, captioned.below]
-                .into_iter()
-                .flatten();
-            captioned.blank.bounds.width() < MIN_SIGNATURE_WIDTH
-                && captions.any(|caption| {
-                    caption.bounds == phrase.bounds && caption.meaning.kind == CaptionKind::Initials
-                })
-        })
 }
 
 fn read_instruction(lines: &[Line], index: usize) -> Instruction {

@@ -145,6 +145,7 @@ fn find_row_partner(date: &CaptionedBlank, fields: &[Field], indices: Vec<usize>
             let field = &fields[index];
             (
                 is_on_right(field),
+                field.field_type == FieldType::Initials,
                 field.get_party() == Some(Party::Witness),
                 measure_gap(field) as i64,
             )

@@ -1,11 +1,13 @@
 //! Initials with a caption, as in footers. One caption can govern a whole run of blanks.
 
+use itertools::Itertools;
+
 use super::signatures::MIN_SIGNATURE_WIDTH;
 use crate::FieldType;
 use crate::blanks::BlankStyle;
 use crate::captions::{Caption, CaptionedBlank, get_kind};
 use crate::field::{Evidence, Field};
-use crate::language::{CaptionKind, Party, Side, Term, contains_term, mentions_initials};
+use crate::language::{CaptionKind, Term, contains_term, mentions_initials};
 use crate::layout::Phrase;
 use crate::page::Page;
 
@@ -110,11 +112,11 @@ fn assess_evidence(
             .next()
             .is_some()
     };
-    let is_choice_of_party =
-        run[0].left.is_none_or(|left| !left.meaning.kind.is_field()) && captioned.below.is_none();
+    let is_choice_of_party = run[0].left.is_none_or(|left| !left.meaning.kind.is_field())
+        && run.iter().all(|member| member.below.is_none());
     if has_instruction(CAPTION_DISTANCE) {
         Some(Evidence::Convention)
-    } else if is_choice_of_party || !has_both_sides(captioned, page) {
+    } else if is_choice_of_party || !has_several_parties(captioned, page) {
         page.is_in_footer(bounds).then_some(Evidence::Hint)
     } else if run.len() > 1 || page.is_in_footer(bounds) || has_instruction(INSTRUCTION_DISTANCE) {
         Some(Evidence::Context)
@@ -134,20 +136,19 @@ fn find_instructions<'a>(
     page: &'a Page,
 ) -> impl Iterator<Item = &'a Phrase> {
     let band = captioned.blank.get_text_band();
+    let bottom = captioned
+        .below
+        .map_or(band.bottom, |caption| caption.bounds.bottom);
     page.layout
-        .find_phrases_between(band.top - distance, band.bottom + CAPTION_DISTANCE)
+        .find_phrases_between(band.top - distance, bottom + CAPTION_DISTANCE)
         .filter(|phrase| mentions_initials(&phrase.tokens))
 }
 
-fn has_both_sides(captioned: &CaptionedBlank, page: &Page) -> bool {
-    [Side::Buyer, Side::Seller].into_iter().all(|side| {
-        let mut row = page.find_row_neighbors(captioned).chain([captioned]);
-        row.any(|other| {
-            other
-                .get_signer()
-                .is_some_and(|signer| signer.party == Party::Principal(side))
-        })
-    })
+fn has_several_parties(captioned: &CaptionedBlank, page: &Page) -> bool {
+    let row = page.find_row_neighbors(captioned).chain([captioned]);
+    !row.filter_map(CaptionedBlank::get_signer)
+        .map(|signer| signer.party)
+        .all_equal()
 }
 
 fn is_conditional(captioned: &CaptionedBlank, page: &Page) -> bool {

@@ -1,6 +1,7 @@
 //! Stage 5: which blanks are signatures, initials and signing dates.
 
 mod certificates;
+mod clause_lines;
 mod clauses;
 mod dates;
 mod initials;

@@ -110,7 +110,8 @@ fn assess_undated_party_blank(
     {
         Some(Evidence::Context)
     } else {
-        (has_attestation && is_below && !is_in_contact_row).then_some(Evidence::Position)
+        (is_below && (is_exact && usually_signs || has_attestation && !is_in_contact_row))
+            .then_some(Evidence::Position)
     }
 }
 

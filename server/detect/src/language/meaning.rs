@@ -1,5 +1,6 @@
 //! What a caption asks for.
 
+use super::dates::{asks_for_date, is_signing_date};
 use super::signer::find_signer;
 use super::{Signer, Term, Token, contains_term, find_first_signer};
 
@@ -58,7 +59,7 @@ impl CaptionKind {
 pub struct Meaning {
     pub kind: CaptionKind,
     pub signer: Option<Signer>,
-    /// Whether every word is in the caption vocabulary.
+    /// Whether every word is in the caption vocabulary. "Date of acceptance" is not exact.
     pub is_exact: bool,
     /// Whether it says "signatures", as a heading does.
     pub is_plural: bool,
@@ -75,7 +76,10 @@ pub fn interpret_tokens(tokens: &[Token]) -> Meaning {
     Meaning {
         kind,
         signer,
-        is_exact: compute_foreign_weight(tokens) == 0,
+        is_exact: match kind {
+            CaptionKind::Date => !contains_term(tokens, Term::Acceptance),
+            _ => compute_foreign_weight(tokens) == 0,
+        },
         mentions_date: contains_term(tokens, Term::Date),
         is_plural: tokens
             .iter()
@@ -134,7 +138,7 @@ fn classify_without_remark(tokens: &[Token]) -> Option<CaptionKind> {
     let kind = classify_tokens(&main_tokens);
     matches!(
         kind,
-        CaptionKind::Signature | CaptionKind::Initials | CaptionKind::Date | CaptionKind::Name
+        CaptionKind::Signature | CaptionKind::Initials | CaptionKind::Name
     )
     .then_some(kind)
 }
@@ -143,44 +147,71 @@ fn classify_tokens(tokens: &[Token]) -> CaptionKind {
     let has = |term: Term| -> bool { contains_term(tokens, term) };
     let foreign_weight = compute_foreign_weight(tokens);
     let is_caption = foreign_weight <= MAX_FOREIGN_WEIGHT;
+    let is_date = asks_for_date(tokens);
     let continues_sentence = tokens
         .last()
         .is_some_and(|token| token.term == Term::Preposition);
-    let asks_for_signature = !has(Term::Verb)
-        && (has(Term::Signature) || [Term::Name, Term::And, Term::Sign].into_iter().all(has));
-    if foreign_weight >= MIN_PROSE_WEIGHT {
-        CaptionKind::Prose
-    } else if asks_for_date(tokens) {
-        classify_date(tokens)
-    } else if is_caption && mentions_initials(tokens) && !has(Term::Name) && !has(Term::Signature) {
-        CaptionKind::Initials
-    } else if asks_for_signature && foreign_weight <= MAX_SIGNATURE_FOREIGN_WEIGHT {
+    if is_date && is_signing_date(tokens) {
+        CaptionKind::Date
+    } else if !is_date && asks_for_signature(tokens, foreign_weight) {
         CaptionKind::Signature
+    } else if foreign_weight >= MIN_PROSE_WEIGHT {
+        CaptionKind::Prose
+    } else if is_date {
+        CaptionKind::Label
     } else if has(Term::Name) {
         CaptionKind::Name
+    } else if is_caption && mentions_initials(tokens) {
+        CaptionKind::Initials
     } else if has(Term::Detail) {
         CaptionKind::Detail
     } else if !is_caption || continues_sentence {
         CaptionKind::Label
-    } else if has(Term::Sign) {
-        CaptionKind::Signature
-    } else if has(Term::Time) {
-        CaptionKind::Time
     } else {
         classify_remainder(tokens)
     }
 }
 
+/// "Signature of ..." can be any length, and "Place of signature" asks for something else.
+fn asks_for_signature(tokens: &[Token], foreign_weight: usize) -> bool {
+    let Some(index) = tokens
+        .iter()
+        .position(|token| token.term == Term::Signature)
+    else {
+        return foreign_weight == 0
+            && [Term::Name, Term::And, Term::Sign]
+                .into_iter()
+                .all(|term| contains_term(tokens, term));
+    };
+    let is_preceded_by = |term: Term| -> bool { contains_term(&tokens[..index], term) };
+    let is_object = is_preceded_by(Term::Preposition)
+        && (is_preceded_by(Term::Name) || is_preceded_by(Term::Detail))
+        && !is_preceded_by(Term::And);
+    let is_short = foreign_weight <= MAX_SIGNATURE_FOREIGN_WEIGHT;
+    let is_signature_of = index == 0
+        && !tokens[0].is_plural
+        && tokens
+            .get(1)
+            .is_some_and(|next| next.term == Term::Preposition && !next.starts_clause);
+    (is_short || is_signature_of) && !is_object && !contains_term(tokens, Term::Verb)
+}
+
 /// Classifies a short caption that does not name what its blank is for.
 fn classify_remainder(tokens: &[Token]) -> CaptionKind {
-    let is_connector =
-        |token: &Token| -> bool { matches!(token.term, Term::And | Term::Or | Term::Comma) };
+    let is_connector = |token: &Token| -> bool { token.term.is_connector() };
     let has_mark = contains_term(tokens, Term::SignatureMark)
         || tokens
             .iter()
             .rfind(|token| !token.is_parenthesized && token.term != Term::Comma)
             .is_some_and(|token| token.term == Term::By);
-    if has_mark && !contains_term(tokens, Term::Unknown) {
+    let mut known_words = tokens
+        .iter()
+        .take_while(|token| token.term != Term::Unknown);
+    if known_words.any(|token| token.term == Term::Sign) {
+        CaptionKind::Signature
+    } else if contains_term(tokens, Term::Time) {
+        CaptionKind::Time
+    } else if has_mark && !contains_term(tokens, Term::Unknown) {
         CaptionKind::SignatureMark
     } else if find_signer(tokens).is_some() {
         CaptionKind::Party
@@ -193,57 +224,6 @@ fn classify_remainder(tokens: &[Token]) -> CaptionKind {
         CaptionKind::Number
     } else {
         CaptionKind::Label
-    }
-}
-
-/// "Date of signature" and "Signature date" ask for a date; "Signature and date" does not.
-fn asks_for_date(tokens: &[Token]) -> bool {
-    let date_part_count = tokens
-        .iter()
-        .filter(|token| token.term == Term::DatePart)
-        .count();
-    let date_index = tokens.iter().position(|token| {
-        matches!(token.term, Term::Date | Term::DateFormat)
-            || token.term == Term::DatePart && date_part_count == 3
-    });
-    let signature_index = tokens.iter().position(|token| {
-        matches!(
-            token.term,
-            Term::Signature | Term::Sign | Term::Initials | Term::Initial | Term::Principal(_)
-        )
-    });
-    match (date_index, signature_index) {
-        (Some(date_index), Some(signature_index)) if signature_index < date_index => !matches!(
-            tokens[date_index - 1].term,
-            Term::And | Term::Or | Term::Comma
-        ),
-        _ => date_index.is_some(),
-    }
-}
-
-/// Any word that is not known to be harmless can make a date a term of the contract.
-fn classify_date(tokens: &[Token]) -> CaptionKind {
-    let is_qualified = tokens.iter().any(|token| {
-        matches!(
-            token.term,
-            Term::Unknown
-                | Term::Detail
-                | Term::Name
-                | Term::Verb
-                | Term::AgentSide(_)
-                | Term::AuditSubject
-                | Term::LaterEvent(_)
-                | Term::Ordinal(_)
-                | Term::Initial
-        )
-    });
-    let continues_sentence = tokens
-        .last()
-        .is_some_and(|token| token.term == Term::Preposition);
-    if is_qualified || continues_sentence {
-        CaptionKind::Label
-    } else {
-        CaptionKind::Date
     }
 }
 

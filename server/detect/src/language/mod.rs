@@ -1,5 +1,6 @@
 //! What the words of a form mean, apart from where they are on the page.
 
+mod dates;
 mod meaning;
 mod signer;
 mod tokens;

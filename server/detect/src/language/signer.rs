@@ -65,7 +65,11 @@ pub fn find_first_signer(tokens: &[Token]) -> Option<Signer> {
         .iter()
         .take(MAX_MENTION_LENGTH)
         .take_while(|token| {
-            names_party(token) || matches!(token.term, Term::And | Term::Or | Term::Filler)
+            names_party(token)
+                || matches!(
+                    token.term,
+                    Term::And | Term::Or | Term::Slash | Term::Filler
+                )
         })
         .count();
     find_signer(&tokens[start.saturating_sub(1)..start + length])
@@ -117,13 +121,14 @@ fn identify_party(tokens: &[Token], first_index: usize) -> Party {
         .unwrap_or(principal)
 }
 
-/// Splits `tokens` at each "or", except between two principals: "buyer's/tenant's agent" is one signer.
+/// Splits `tokens` at "or" and "/", except that "buyer's/tenant's agent" is one signer.
 fn split_alternatives(tokens: &[Token]) -> impl Iterator<Item = &[Token]> {
-    let is_principal = |index: usize| -> bool { matches!(tokens[index].term, Term::Principal(_)) };
-    let boundaries = (1..tokens.len().saturating_sub(1)).filter(move |&index| {
-        tokens[index].term == Term::Or && !(is_principal(index - 1) && is_principal(index + 1))
+    let terms = tokens.iter().map(|token| token.term);
+    let boundaries = terms.tuple_windows().positions(|window| match window {
+        (Term::Principal(_), Term::Slash, Term::Principal(_)) => false,
+        (_, separator, _) => matches!(separator, Term::Or | Term::Slash),
     });
-    chain!([0], boundaries, [tokens.len()])
+    chain!([0], boundaries.map(|index| index + 1), [tokens.len()])
         .tuple_windows()
         .map(|(start, end)| &tokens[start..end])
 }

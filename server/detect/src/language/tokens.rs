@@ -50,7 +50,7 @@ impl Tokenizer {
         if word.is_empty() {
             self.add_token(Term::Unknown, false);
         }
-        let lower_case_word = word.to_lowercase();
+        let lower_case_word = join_hyphenated_term(word.to_lowercase());
         let mut remaining = lower_case_word.as_str();
         while let Some(first) = remaining.chars().next() {
             let length = if is_letter(first) {
@@ -105,7 +105,7 @@ impl Tokenizer {
             '(' | '[' | '{' => (self.is_in_parentheses, self.is_at_clause_start) = (true, true),
             ')' | ']' | '}' => self.is_in_parentheses = false,
             '.' | ';' | ':' => self.is_at_clause_start = true,
-            '/' => self.add_token(Term::Or, false),
+            '/' => self.add_token(Term::Slash, false),
             '&' => self.add_token(Term::And, false),
             ',' => self.add_token(Term::Comma, false),
             '$' | '%' => self.add_token(Term::Detail, false),
@@ -137,6 +137,18 @@ fn is_split_word(start: &str, rest: &str) -> bool {
     !rest.is_empty()
         && find_term(&rest).is_none()
         && find_term(&(start.to_lowercase() + &rest)).is_some()
+}
+
+/// Returns "cosigner" for "co-signer", but leaves "co-buyer", whose parts are the known words.
+fn join_hyphenated_term(word: String) -> String {
+    let joined_word = word.contains('-').then(|| word.replace('-', ""));
+    joined_word
+        .filter(|joined| {
+            joined
+                .split(|character| !is_letter(character))
+                .any(|letters| find_term(letters).is_some())
+        })
+        .unwrap_or(word)
 }
 
 fn is_letter(character: char) -> bool {

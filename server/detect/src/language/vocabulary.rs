@@ -65,10 +65,17 @@ pub enum Term {
     Filler,
     And,
     Or,
+    Slash,
     Comma,
     /// A number or an enumerator such as "(a)", whose value is 0.
     Number(u32),
     Unknown,
+}
+
+impl Term {
+    pub fn is_connector(self) -> bool {
+        matches!(self, Self::And | Self::Or | Self::Slash | Self::Comma)
+    }
 }
 
 pub const REJECTION_LABEL: &str = "Rejection";
@@ -87,17 +94,17 @@ const VOCABULARY: &[(Term, &str)] = &[
     (Term::Date, "date dated fecha"),
     (Term::DateFormat, "mm dd yy yyyy mmm mmddyy mmddyyyy ddmmyy ddmmyyyy"),
     (Term::DatePart, "day month year mo da yr"),
-    (Term::Time, "time am pm"),
+    (Term::Time, "time am pm today"),
     (Term::Name, "name print printed type typed surname middle nom nombre"),
     (Term::Detail, "address street city state province zip postal postcode county phone telephone \
         tel cell mobile fax facsimile email mail contact title its capacity position relationship \
-        license licence lic number id code ssn abn acn amount fee"),
+        license licence lic number id code ssn abn acn amount fee place"),
 
     (Term::Principal(Buyer), "buyer purchaser tenant lessee renter resident grantee transferee \
         vendee assignee subtenant sublessee borrower homebuyer occupant offeror optionee \
         acheteur locataire comprador inquilino"),
     (Term::Principal(Seller), "seller vendor owner landlord lessor grantor transferor assignor \
-        sublessor sublandlord homeowner landowner provider builder optionor \
+        sublessor sublandlord homeowner landowner proprietor provider builder optionor \
         vendeur locateur vendedor propietario"),
     (Term::Client, "client consumer customer applicant"),
     (Term::Agent("Agent"), "agent licensee realtor salesperson associate representative rep \
@@ -105,7 +112,7 @@ const VOCABULARY: &[(Term, &str)] = &[
     (Term::Agent("Broker"), "broker brokerage firm courtier"),
     (Term::Agent("Manager"), "manager management"),
     (Term::AgentSide(Seller), "listing"),
-    (Term::AgentSide(Buyer), "selling buying cooperating operating"),
+    (Term::AgentSide(Buyer), "selling buying cooperating"),
     (Term::Witness, "witness witnesses witnessed attest témoin testigo"),
     (Term::Cosigner("Spouse"), "spouse"),
     (Term::Cosigner("Notary"), "notary commissioner"),
@@ -139,7 +146,7 @@ const VOCABULARY: &[(Term, &str)] = &[
         understand that which"),
     (Term::Preposition, "of the to at on in this from with between for as"),
     (Term::Filler, "here below above please any all each other an no his her their my our authorized \
-        authorised duly behalf required identification today property real estate sales public \
+        authorised duly behalf required identification property real estate sales public \
         designated prospective proposed additional rental full legal electronic officer party \
         residential managing supervising licensed affiliate individual"),
     (Term::And, "and"),

@@ -17,6 +17,8 @@ const MAX_CAPTION_WORD_GAP: f64 = 0.7;
 pub const MAX_HEIGHT_ABOVE_RULE: f64 = 6.5;
 const MAX_DEPTH_BELOW_RULE: f64 = 2.0;
 const OVERHEAD_RULE_DISTANCE: f64 = 8.0;
+/// The length of "Init.".
+const MAX_ABBREVIATION_LENGTH: usize = 5;
 /// No caption has more words, so longer text needs no interpretation to be split.
 const MAX_CAPTION_WORD_COUNT: usize = 10;
 
@@ -35,12 +37,22 @@ impl Phrase {
     /// Returns whether a blank that holds only this phrase, such as "/" or "mm/dd/yy", is empty.
     pub fn is_placeholder(&self) -> bool {
         contains_term(&self.tokens, Term::Placeholder)
-            || self.tokens.iter().all(|token| {
-                matches!(
-                    token.term,
-                    Term::DateFormat | Term::And | Term::Or | Term::Comma
-                )
-            })
+            || self
+                .tokens
+                .iter()
+                .all(|token| token.term == Term::DateFormat || token.term.is_connector())
+    }
+
+    /// Returns whether the phrase is the middle or the end of a sentence that began on another line.
+    pub fn is_sentence_fragment(&self) -> bool {
+        let is_abbreviation = |word: &str| -> bool { word.len() <= MAX_ABBREVIATION_LENGTH };
+        self.text.ends_with('.')
+            && !self
+                .text
+                .rsplit([' ', '/'])
+                .next()
+                .is_some_and(is_abbreviation)
+            || self.text.starts_with(char::is_lowercase) && !self.meaning.is_exact
     }
 
     /// Returns whether the phrase announces what follows it.

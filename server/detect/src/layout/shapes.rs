@@ -6,6 +6,8 @@ use crate::spatial::{Neighborhood, SpatialIndex};
 
 const MIN_HORIZONTAL_RULE_LENGTH: f64 = 11.0;
 const MIN_VERTICAL_RULE_LENGTH: f64 = 7.0;
+/// A page with more rules in one direction is a drawing, whose crossings grow quadratically.
+const MAX_RULE_COUNT: usize = 3000;
 const MAX_CHECKBOX_SIDE: f64 = 18.0;
 /// A taller graphic is a watermark or a background, not a signature.
 const MAX_GRAPHIC_HEIGHT: f64 = 110.0;
@@ -53,12 +55,8 @@ impl PageShapes {
                 }
             }
         }
-        let horizontal = merge_rules(horizontal)
-            .into_iter()
-            .filter(|rule| rule.width() >= MIN_HORIZONTAL_RULE_LENGTH);
-        let vertical = merge_rules(vertical)
-            .into_iter()
-            .filter(|rule| rule.width() >= MIN_VERTICAL_RULE_LENGTH);
+        let horizontal = assemble_rules(horizontal, MIN_HORIZONTAL_RULE_LENGTH);
+        let vertical = assemble_rules(vertical, MIN_VERTICAL_RULE_LENGTH).into_iter();
         Self {
             horizontal_rules: SpatialIndex::new(horizontal, content.size),
             vertical_rules: SpatialIndex::new(vertical.map(Bounds::transpose), content.size),
@@ -100,6 +98,15 @@ impl PageShapes {
             && !has_year
             && self.find_joined_rules(rule).next().is_none()
     }
+}
+
+fn assemble_rules(pieces: Vec<Bounds>, min_length: f64) -> Vec<Bounds> {
+    let mut rules = merge_rules(pieces);
+    rules.retain(|rule| rule.width() >= min_length);
+    if rules.len() > MAX_RULE_COUNT {
+        rules.clear();
+    }
+    rules
 }
 
 fn list_horizontal_edges(bounds: Bounds) -> [Bounds; 2] {

@@ -112,3 +112,53 @@ fn initials_that_reject_an_offer_apply_later() {
         ",
     );
 }
+
+#[test]
+fn request_after_a_clause_with_roles_below() {
+    assert_fields(
+        "
+        TEXT
+
+                                      (Buyer's initials required) __I:b1____  __I:b2____
+                                                               Buyer         Buyer
+        ",
+    );
+}
+
+#[test]
+fn initials_in_the_margin_with_caption_below() {
+    assert_fields(
+        "
+        __I:b1*___   Tenant will keep the yard free of rubbish and will water the lawn
+        Tenant       as often as the season requires during the whole of the tenancy.
+        Initials
+        ",
+    );
+}
+
+#[test]
+fn initials_at_the_end_of_each_clause() {
+    assert_fields(
+        "
+        Tenant must initial each of these rules.
+        1. No waterbeds are allowed anywhere in the building. __I:b1*__
+        2. Rubbish is placed in the bins behind the garage. __I:b1*__
+        3. The fee for a lost key is ________ dollars.
+        ",
+    );
+}
+
+#[test]
+fn numbered_clause_initials() {
+    assert_fields(
+        "
+        Please initial each item to show that you, the buyer, have read it.
+
+        1. __I:b1*__ Inspections. You should have the home inspected by a professional.
+        TEXT
+        2. __I:b1*__ Survey
+        TEXT
+        3. __I:b1*__ Title
+        ",
+    );
+}

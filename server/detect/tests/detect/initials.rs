@@ -213,3 +213,69 @@ fn boxes_without_a_role() {
         ",
     );
 }
+
+#[test]
+fn initials_and_date_below_a_shared_footer_line() {
+    assert_fields(
+        "
+        FOOTER
+        ___________________________   ___________________________   ___________________________
+        BACK
+        ^^I:b1^^^^^^^^   ^^^D:b1^^^   ^^I:b2^^^^^^^^   ^^^D:b2^^^   ^^I:s1*^^^^^^^   ^^D:s1*^^^
+        Buyer's Initials      Date    Buyer's Initials      Date    Seller's Initials     Date
+        ",
+    );
+}
+
+#[test]
+fn address_between_initials() {
+    assert_fields(
+        "
+        FOOTER
+        ___I:s1*_______   __D:s1*___   __________________________   ___I:b1*_______   __D:b1*___
+        Seller's Initials   Date       Property Address             Buyer's Initials   Date
+        ",
+    );
+}
+
+#[test]
+fn request_between_two_groups() {
+    assert_fields(
+        "
+        FOOTER
+        {_I:s1__}{_I:s2__} Initials        Residential Contract       Initials {_I:b1__}{_I:b2__}
+         Seller    Seller                                                       Buyer    Buyer
+        ",
+    );
+}
+
+#[test]
+fn roles_inside_a_footer_sentence() {
+    assert_fields(
+        "
+        FOOTER
+        Buyer(s) __I:b1__ __I:b2__ and Seller(s) __I:s1__ __I:s2__ acknowledge they have read this page
+        ",
+    );
+}
+
+#[test]
+fn single_role_footer_sentence() {
+    assert_fields(
+        "
+        FOOTER
+        Seller (__I:s1__) (__I:s2__) and Broker/Sales Associate (__I:o1__) have received this page.
+        ",
+    );
+}
+
+#[test]
+fn blanks_after_the_sentence_in_a_footer() {
+    assert_fields(
+        "
+        FOOTER
+        Buyer and Seller have read this page   __I:b1__ __I:b2__      __I:s1__ __I:s2__
+                                               Buyer                  Seller
+        ",
+    );
+}

@@ -149,6 +149,19 @@ fn lines_for_additional_terms() {
 }
 
 #[test]
+fn paragraph_that_continues_below_a_blank() {
+    assert_fields(
+        "
+        A copy of this notice goes to ______________________________________ once it has the
+        signature of every adult who lives in the home, and ________________________________
+        is then returned to the office that prepared it, where it is kept for the
+        __________________________________________
+        Seller.
+        ",
+    );
+}
+
+#[test]
 fn middle_initial() {
     assert_fields(
         "

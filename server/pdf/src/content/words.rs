@@ -117,22 +117,25 @@ fn is_on_line(word: &Word, line: &[Word]) -> bool {
 }
 
 /// Returns the number of glyphs in the underscore run or dot leader at the start of `glyphs`.
-/// Its glyphs are evenly spaced, so a wider gap than the first one ends it.
 fn measure_leader(glyphs: &[PageGlyph]) -> Option<usize> {
     let mut length = glyphs[0].get_leader_length();
     if length == 0 {
         return None;
     }
     let is_underscore = length == MIN_LEADER_LENGTH;
-    let mut max_gap = MAX_LEADER_GAP;
+    let mut first_gap = None;
     let mut last_index = 0;
     for (index, glyph) in list_visible_glyphs(glyphs).skip(1) {
         let glyph_length = glyph.get_leader_length();
         let is_same_kind = glyph_length > 0 && (glyph_length == MIN_LEADER_LENGTH) == is_underscore;
-        if !is_same_kind || !glyphs[last_index].is_followed_by(glyph, max_gap) {
+        let gap = glyphs[last_index].measure_gap(glyph);
+        let is_evenly_spaced = (gap - *first_gap.get_or_insert(gap)).abs() <= MAX_LETTER_GAP;
+        if !(is_same_kind
+            && is_evenly_spaced
+            && glyphs[last_index].is_followed_by(glyph, MAX_LEADER_GAP))
+        {
             break;
         }
-        max_gap = glyphs[last_index].measure_gap(glyph).max(0.0) + MAX_LETTER_GAP;
         length += glyph_length;
         last_index = index;
     }
