@@ -150,3 +150,28 @@ fn parse_word_row(row: &str) -> Option<RecognizedWord> {
         confidence: confidence.parse().ok()?,
     })
 }
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn missing_program_error_names_the_package() {
+        let error = check_program("curbsign-missing-program").unwrap_err();
+        assert!(
+            error
+                .to_string()
+                .contains("install the package `tesseract-ocr`")
+        );
+    }
+
+    #[test]
+    fn missing_language_error_names_the_package() {
+        let error = check_program("true").unwrap_err();
+        assert!(
+            error
+                .to_string()
+                .contains("install the package `tesseract-ocr-eng`")
+        );
+    }
+}

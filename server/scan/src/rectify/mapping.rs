@@ -47,6 +47,7 @@ impl PageMapping {
         let slopes = directions
             .iter()
             .map(|direction| project_direction(direction, projection.invert(), (width, height)))
+            .filter(|sample| sample.position.0.abs().max(sample.position.1.abs()) <= 1.0)
             .collect_vec();
         Some(Self {
             frame: photo.position,

@@ -17,7 +17,7 @@ const MAX_SLOPE_DEVIATION: f32 = 0.2;
 const MIN_EDGE_CONTRAST: f32 = 0.04;
 /// The fraction of the photo's side along which an edge must be visible.
 const MIN_EDGE_SUPPORT: f32 = 0.45;
-/// A line with more print than this beyond it is a shadow or a shaded band on the page.
+/// A line with more text than this beyond it is a shadow or a shaded band on the page.
 const MAX_OUTSIDE_TILE_COUNT: usize = 3;
 
 #[derive(Clone, Copy)]
@@ -60,12 +60,12 @@ pub fn find_paper_corners(background: &GrayImage, print_map: &PrintMap, skew: f3
             height,
         };
         let tiles = print_map
-            .tile_centers
+            .text_positions
             .iter()
             .map(|&center| view.map_to_view(center))
             .collect_vec();
         let edge = list_visible_edges(&view, &blocks, skew.tan())
-            .find(|&edge| encloses_print(edge, &tiles))
+            .find(|&edge| encloses_text(edge, &tiles))
             .unwrap_or_else(|| create_border_edge(&tiles, skew.tan()));
         [0.0, width].map(|along| view.map_to_photo((along, edge.get_depth(along))))
     });
@@ -164,13 +164,13 @@ fn score_edge(edge: Edge, profiles: &[(f32, Vec<f32>)]) -> Option<f32> {
     (support_count as f32 >= MIN_EDGE_SUPPORT * profiles.len() as f32).then_some(score)
 }
 
-fn encloses_print(edge: Edge, tiles: &[Point]) -> bool {
+fn encloses_text(edge: Edge, tiles: &[Point]) -> bool {
     let is_outside =
         |(along, depth): &&Point| depth + (TILE_SIDE_PX as f32) < edge.get_depth(*along);
     tiles.iter().filter(is_outside).count() <= MAX_OUTSIDE_TILE_COUNT
 }
 
-/// Returns the photo's border, turned like the text and moved outwards to enclose all print.
+/// Returns the photo's border, turned like the text and moved outwards to enclose all text.
 fn create_border_edge(tiles: &[Point], slope: f32) -> Edge {
     let depths = tiles
         .iter()

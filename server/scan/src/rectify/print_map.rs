@@ -1,69 +1,114 @@
-//! Finds print in a photo: dark strokes on a bright, smooth surface, unlike a desk's texture.
+//! Finds print in a photo: dark strokes on a bright, even surface, unlike a desk's texture.
 
 use image::GrayImage;
-use itertools::iproduct;
+use itertools::{Itertools, iproduct};
 
 use super::Point;
-use crate::raster::{PixelBox, find_quantile, get_rows, get_value};
+use crate::raster::{PixelBox, find_median, find_quantile, get_rows, get_value};
 
 pub const TILE_SIDE_PX: i32 = 24;
-const MIN_PRINT_DARKNESS: u8 = 56;
-const MAX_PAPER_DARKNESS: u8 = 20;
-const MIN_PRINT_PIXEL_COUNT: usize = 12;
+const MIN_STROKE_DARKNESS: u8 = 56;
+const MIN_STROKE_PIXEL_COUNT: usize = 12;
+const MAX_PAPER_DARKNESS: u8 = 12;
 const MIN_PAPER_FRACTION: f32 = 0.35;
-/// Paper in a shadow keeps at least this fraction of the brightness of lit paper.
-const MIN_RELATIVE_BRIGHTNESS: f32 = 0.35;
+/// The ratio of a tile's darkest to its brightest background. Wood and stone vary more.
+const MIN_EVENNESS: f32 = 0.94;
+const EVENNESS_SAMPLE_STEP: usize = 7;
+/// Text crosses this many rows and columns of a tile. A rule or wood grain crosses only one kind.
+const MIN_TEXT_CROSSING_COUNT: usize = 14;
 const LIT_PAPER_QUANTILE: f32 = 0.9;
+/// Text in a shadow has at least this fraction of the brightness of lit paper.
+const MIN_TEXT_BRIGHTNESS: f32 = 0.35;
+/// Without text to prove that it is paper, a tile needs this fraction of the text's brightness.
+const MIN_RULE_BRIGHTNESS: f32 = 0.75;
 
-#[derive(Default)]
 pub struct PrintMap {
-    pub tile_centers: Vec<Point>,
+    /// The centres of the tiles that contain text.
+    pub text_positions: Vec<Point>,
+    /// The pixels of text and rules.
     pub ink_points: Vec<Point>,
 }
 
 impl PrintMap {
     pub fn new(darkness: &GrayImage, background: &GrayImage) -> Self {
-        let tiles = list_tiles(PixelBox::from_image(darkness));
         let get_brightness = |tile: &PixelBox| get_value(background, tile.left, tile.top);
+        let mut tiles = list_tiles(PixelBox::from_image(darkness));
         let lit_paper = find_quantile(tiles.iter().map(get_brightness), LIT_PAPER_QUANTILE);
-        let min_brightness = (f32::from(lit_paper) * MIN_RELATIVE_BRIGHTNESS) as u8;
-        let mut map = Self::default();
-        for tile in tiles {
-            if get_brightness(&tile) >= min_brightness && is_print(darkness, tile) {
-                map.add_tile(darkness, tile);
-            }
+        tiles.retain(|tile| {
+            f32::from(get_brightness(tile)) >= MIN_TEXT_BRIGHTNESS * f32::from(lit_paper)
+                && is_even(background, *tile)
+                && has_strokes_on_paper(darkness, *tile)
+        });
+        let (text_tiles, mut rule_tiles): (Vec<PixelBox>, Vec<PixelBox>) =
+            tiles.into_iter().partition(|&tile| is_text(darkness, tile));
+        let text_paper = find_median(text_tiles.iter().map(get_brightness));
+        rule_tiles.retain(|tile| {
+            f32::from(get_brightness(tile)) >= MIN_RULE_BRIGHTNESS * f32::from(text_paper)
+        });
+        let print_tiles = text_tiles.iter().chain(&rule_tiles);
+        Self {
+            text_positions: text_tiles
+                .iter()
+                .map(|tile| {
+                    (
+                        tile.left.midpoint(tile.right) as f32,
+                        tile.center_y() as f32,
+                    )
+                })
+                .collect(),
+            ink_points: print_tiles
+                .flat_map(|&tile| list_stroke_pixels(darkness, tile))
+                .map(|(x, y)| (x as f32, y as f32))
+                .collect(),
         }
-        map
-    }
-
-    fn add_tile(&mut self, darkness: &GrayImage, tile: PixelBox) {
-        let center_x = tile.left.midpoint(tile.right);
-        self.tile_centers
-            .push((center_x as f32, tile.center_y() as f32));
-        let ink_points = iproduct!(tile.rows(), tile.columns())
-            .filter(|&(y, x)| get_value(darkness, x, y) >= MIN_PRINT_DARKNESS)
-            .map(|(y, x)| (x as f32, y as f32));
-        self.ink_points.extend(ink_points);
     }
 }
 
 fn list_tiles(frame: PixelBox) -> Vec<PixelBox> {
-    let list_ranges = |length: i32| {
-        (0..length / TILE_SIDE_PX).map(|index| index * TILE_SIDE_PX..(index + 1) * TILE_SIDE_PX)
-    };
-    iproduct!(list_ranges(frame.height()), list_ranges(frame.width()))
-        .map(|(rows, columns)| PixelBox::new(columns, rows))
-        .collect()
+    iproduct!(
+        0..frame.height() / TILE_SIDE_PX,
+        0..frame.width() / TILE_SIDE_PX
+    )
+    .map(|(row, column)| PixelBox::new(column..column + 1, row..row + 1).scale(TILE_SIDE_PX))
+    .collect()
 }
 
-fn is_print(darkness: &GrayImage, tile: PixelBox) -> bool {
+fn is_even(background: &GrayImage, tile: PixelBox) -> bool {
+    let samples = get_rows(background, tile)
+        .step_by(EVENNESS_SAMPLE_STEP)
+        .flat_map(|row| row.iter().step_by(EVENNESS_SAMPLE_STEP));
+    let extremes = samples.minmax().into_option();
+    extremes.is_some_and(|(&min, &max)| f32::from(min) >= MIN_EVENNESS * f32::from(max))
+}
+
+fn has_strokes_on_paper(darkness: &GrayImage, tile: PixelBox) -> bool {
     let get_values = || get_rows(darkness, tile).flatten();
-    let print_count = get_values()
-        .filter(|&&value| value >= MIN_PRINT_DARKNESS)
+    let stroke_count = get_values()
+        .filter(|&&value| value >= MIN_STROKE_DARKNESS)
         .count();
     let paper_count = get_values()
         .filter(|&&value| value <= MAX_PAPER_DARKNESS)
         .count();
-    print_count >= MIN_PRINT_PIXEL_COUNT
+    stroke_count >= MIN_STROKE_PIXEL_COUNT
         && paper_count as f32 >= MIN_PAPER_FRACTION * tile.area() as f32
+}
+
+fn is_text(darkness: &GrayImage, tile: PixelBox) -> bool {
+    let (mut row_crossing_count, mut column_crossing_count) = (0, 0);
+    for (x, y) in list_stroke_pixels(darkness, tile) {
+        row_crossing_count += usize::from(get_value(darkness, x - 1, y) < MIN_STROKE_DARKNESS);
+        column_crossing_count += usize::from(get_value(darkness, x, y - 1) < MIN_STROKE_DARKNESS);
+    }
+    row_crossing_count.min(column_crossing_count) >= MIN_TEXT_CROSSING_COUNT
+}
+
+fn list_stroke_pixels(darkness: &GrayImage, tile: PixelBox) -> impl Iterator<Item = (i32, i32)> {
+    get_rows(darkness, tile)
+        .zip(tile.rows())
+        .flat_map(move |(row, y)| {
+            let pixels = row.iter().zip(tile.columns());
+            pixels
+                .filter(|&(&value, _)| value >= MIN_STROKE_DARKNESS)
+                .map(move |(_, x)| (x, y))
+        })
 }

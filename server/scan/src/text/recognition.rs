@@ -5,6 +5,7 @@ use image::GrayImage;
 use itertools::Itertools;
 
 use super::Phrase;
+use super::excerpts::is_prose;
 use super::montage::{Strip, draw_montage, lay_out_strips};
 use crate::ScanError;
 use crate::raster::to_pixels;
@@ -14,8 +15,9 @@ use crate::tesseract::{RecognizedWord, Tesseract};
 const RULE_ARTIFACTS: [char; 5] = ['_', '|', '—', '~', '‘'];
 /// Tesseract refuses an image that is more than 32,767 px high.
 const MAX_MONTAGE_LINE_COUNT: usize = 500;
-/// Illegible ink of this width can be handwriting that fills a blank. Narrower ink is dirt.
-const MIN_ILLEGIBLE_WIDTH: i32 = to_pixels(9.0);
+/// A phrase this narrow is dirt, unless it reads as a digit or one of `LONE_CHARACTERS`.
+const MAX_SPECK_WIDTH: i32 = to_pixels(9.0);
+const LONE_CHARACTERS: [char; 9] = ['(', ')', '[', ']', '/', '$', '%', 'x', 'X'];
 
 pub struct Recognition {
     pub words: Vec<Word>,
@@ -46,30 +48,45 @@ pub fn recognize_phrases(
 }
 
 fn map_strip_words(strip: &Strip, results: &[RecognizedWord]) -> Vec<Word> {
-    let words = results
+    let mut words = results
         .iter()
         .filter(|result| strip.target.rows().contains(&result.bounds.center_y()))
         .map(|result| {
             (
-                clean_text(&result.text),
+                normalize_text(&result.text),
                 strip.map_to_page(result.bounds.columns()),
             )
         })
         .filter(|(text, columns)| !text.is_empty() && !columns.is_empty())
-        .map(|(text, columns)| strip.phrase.create_word(text.to_owned(), columns))
+        .map(|(text, columns)| strip.phrase.create_word(text, columns))
         .collect_vec();
-    if words.is_empty() && strip.phrase.get_bounds().width() >= MIN_ILLEGIBLE_WIDTH {
-        return strip.phrase.create_unread_words().collect();
+    if strip.phrase.get_bounds().width() <= MAX_SPECK_WIDTH {
+        words.retain(|word| {
+            word.text.contains(LONE_CHARACTERS) || word.text.contains(char::is_numeric)
+        });
+    } else if words.is_empty() {
+        // Illegible ink can be handwriting that fills a blank.
+        words.extend(strip.phrase.create_unread_words());
+    }
+    // A colon that touches a rule reads as a semicolon, with which no caption ends.
+    if let Some(word) = words
+        .last_mut()
+        .filter(|word| word.text.ends_with(';') && !is_prose(strip.phrase))
+    {
+        word.text = word.text.replace(';', ":");
     }
     words
 }
 
-fn clean_text(text: &str) -> &str {
-    match text {
-        // Vertical rules have been erased, so a lone bar is the pronoun.
-        "|" => "I",
-        _ => text.trim_matches(RULE_ARTIFACTS),
+/// Corrects Tesseract's usual confusions of punctuation in small print.
+fn normalize_text(text: &str) -> String {
+    // Vertical rules have been erased, so a lone bar is the pronoun.
+    if text == "|" {
+        return "I".to_owned();
     }
+    text.trim_matches(RULE_ARTIFACTS)
+        .replace('{', "(")
+        .replace('}', ")")
 }
 
 fn measure_confidence(words: &[RecognizedWord]) -> f32 {

@@ -75,16 +75,22 @@ fn list_excerpts(
         .collect()
 }
 
-/// Returns headings and the openings of paragraphs. Short ones close above a blank come first.
+/// Returns headings and paragraph openings. The likeliest to name a signer come first.
 fn list_headings(phrases: &[Phrase], blanks: &[PixelBox]) -> Vec<Excerpt> {
     phrases
         .iter()
         .enumerate()
         .map(|(index, phrase)| (index, phrase, measure_distance_to_blank(phrase, blanks)))
         .filter(|&(_, phrase, distance)| can_be_heading(phrase, distance, phrases))
-        .sorted_by_key(|&(_, phrase, distance)| distance * phrase.measure_length() as i32)
+        .sorted_by_key(|&(_, phrase, distance)| rank_heading(phrase, distance))
         .map(|(index, phrase, _)| (index, get_opening(phrase)))
         .collect()
+}
+
+/// Short, large text close above a blank has the lowest rank.
+fn rank_heading(phrase: &Phrase, distance_to_blank: i32) -> i32 {
+    let relative_size = phrase.font_size / MIN_HEADING_FONT_SIZE as f32;
+    (distance_to_blank as f32 * phrase.measure_length() / relative_size.powi(4)) as i32
 }
 
 fn can_be_heading(phrase: &Phrase, distance_to_blank: i32, phrases: &[Phrase]) -> bool {

@@ -1,0 +1,5 @@
+mod documents;
+mod rectification;
+mod shapes;
+mod support;
+mod text;
