@@ -3,7 +3,8 @@
 use image::GrayImage;
 
 use crate::raster::{
-    PixelBox, blur, close, combine_images, dilate, find_median, get_rows, map_region, to_pixels,
+    Component, Connectivity, PixelBox, blur, close, combine_images, dilate, find_median, find_runs,
+    get_rows, group_runs, map_region, to_pixels,
 };
 
 /// Dark details up to twice this wide are ink. Wider ones are shading or shadow.
@@ -16,6 +17,10 @@ const MIN_INK_DARKNESS: u8 = 14;
 pub const MIN_PRINT_DARKNESS: u8 = 40;
 /// The distance over which blur spreads a stroke.
 const BLUR_RADIUS: i32 = to_pixels(1.2);
+const MAX_RINGING_LENGTH: i32 = to_pixels(8.0);
+/// Ringing has a stroke within this distance that is `MIN_RINGING_RATIO` times as dark.
+const RINGING_RADIUS: i32 = to_pixels(5.0);
+const MIN_RINGING_RATIO: u8 = 2;
 
 /// The ink of a rectified page. Stages erase what they recognize, so that only text remains.
 pub struct Ink {
@@ -33,7 +38,16 @@ impl Ink {
         let mask = combine_images(&darkness, &peaks, |value, peak| {
             u8::from(value >= MIN_INK_DARKNESS.max(peak / 2 - peak / 16))
         });
-        Self { darkness, mask }
+        let mut ink = Self { darkness, mask };
+        ink.erase_ringing();
+        ink
+    }
+
+    pub fn find_components(&self) -> Vec<Component> {
+        group_runs(
+            &find_runs(&self.mask, |value| value > 0),
+            Connectivity::Eight,
+        )
     }
 
     pub fn find_peak_darkness(&self, region: PixelBox) -> u8 {
@@ -54,6 +68,20 @@ impl Ink {
     pub fn erase_region(&mut self, region: PixelBox) {
         map_region(&mut self.darkness, region, |_| 0);
         map_region(&mut self.mask, region, |_| 0);
+    }
+
+    /// JPEG compression and sharpening leave faint specks around dark strokes.
+    fn erase_ringing(&mut self) {
+        for Component { bounds, runs } in self.find_components() {
+            let peaks = runs.iter().map(|run| self.find_peak_darkness(run.to_box()));
+            let peak = peaks.fold(0, u8::max);
+            if bounds.width().max(bounds.height()) <= MAX_RINGING_LENGTH
+                && peak < MIN_PRINT_DARKNESS
+                && peak < self.find_peak_darkness(bounds.expand(RINGING_RADIUS)) / MIN_RINGING_RATIO
+            {
+                runs.iter().for_each(|run| self.erase_region(run.to_box()));
+            }
+        }
     }
 }
 

@@ -55,10 +55,10 @@ impl TextDirection {
     }
 }
 
-/// Returns `None` if no patch has enough ink.
+/// Returns `None` if there is no text.
 pub fn measure_text_direction(print_map: &PrintMap) -> Option<TextDirection> {
     let patches = split_into_patches(&print_map.ink_points);
-    if patches.is_empty() {
+    if patches.is_empty() || print_map.text_positions.is_empty() {
         return None;
     }
     let coarse_angle = vote_on_angle(&patches);

@@ -14,7 +14,7 @@ const BLOCK_PX: usize = 8;
 const MAX_EDGE_DEPTH: f32 = 0.35;
 /// Perspective turns an edge by at most this slope from the direction of the text.
 const MAX_SLOPE_DEVIATION: f32 = 0.2;
-const MIN_EDGE_CONTRAST: f32 = 0.04;
+const MIN_EDGE_CONTRAST: f32 = 0.025;
 /// The fraction of the photo's side along which an edge must be visible.
 const MIN_EDGE_SUPPORT: f32 = 0.45;
 /// A line with more text than this beyond it is a shadow or a shaded band on the page.
@@ -122,7 +122,7 @@ fn list_visible_edges(
     let max_step = (MAX_SLOPE_DEVIATION / slope_step) as i32;
     iproduct!((0..max_depth).step_by(BLOCK_PX), -max_step..=max_step)
         .map(|(depth, step)| Edge {
-            middle_depth: (depth + BLOCK_PX / 2) as f32,
+            middle_depth: depth as f32,
             slope: text_slope + step as f32 * slope_step,
         })
         .filter_map(|edge| Some((edge, score_edge(edge, &profiles)?)))
@@ -130,7 +130,7 @@ fn list_visible_edges(
         .map(|(edge, _)| edge)
 }
 
-/// Returns the edge strength at each block of depth. The square root lets a long faint edge
+/// Returns the edge strength before each block of depth. The square root lets a long faint edge
 /// outweigh a short strong one.
 fn measure_edge_strengths(view: &SideView, blocks: &GrayImage, along: f32) -> Vec<f32> {
     let block_px = BLOCK_PX as f32;
@@ -142,7 +142,10 @@ fn measure_edge_strengths(view: &SideView, blocks: &GrayImage, along: f32) -> Ve
     };
     let block_count = (view.get_extents().1 / 2.0 / block_px) as i32;
     (0..block_count)
-        .map(|index| 1.0 - get_brightness(index - 1) / get_brightness(index + 1))
+        .map(|index| {
+            let [outer, inner, paper] = [index - 1, index, index + 1].map(get_brightness);
+            (inner - outer) / paper.max(inner)
+        })
         .map(|contrast| {
             if contrast >= MIN_EDGE_CONTRAST {
                 contrast.sqrt()
@@ -156,7 +159,7 @@ fn measure_edge_strengths(view: &SideView, blocks: &GrayImage, along: f32) -> Ve
 fn score_edge(edge: Edge, profiles: &[(f32, Vec<f32>)]) -> Option<f32> {
     let (mut score, mut support_count) = (0.0, 0);
     for (along, strengths) in profiles {
-        let index = (edge.get_depth(*along) / BLOCK_PX as f32) as i32;
+        let index = (edge.get_depth(*along) / BLOCK_PX as f32 + 0.5) as i32;
         let strength = strengths.get(index as usize).copied().unwrap_or(0.0);
         score += strength;
         support_count += usize::from(strength > 0.0);

@@ -1,14 +1,13 @@
 //! Separates handwriting, logos and seals from printed glyphs.
 
-use itertools::Itertools;
-
 use crate::lighting::{Ink, MIN_PRINT_DARKNESS};
-use crate::raster::{Component, PixelBox, to_pixels};
+use crate::raster::{Component, PixelBox, chain_boxes, to_pixels};
 
 const MAX_GLYPH_HEIGHT: i32 = to_pixels(26.0);
 /// A pen stroke is taller than body text and covers less of its bounds than a heading's letter.
 const MIN_HANDWRITING_SIDE: i32 = to_pixels(13.0);
 const MAX_HANDWRITING_FILL: f32 = 0.25;
+const MAX_PIECE_GAP: i32 = to_pixels(6.0);
 /// A seal, a bullet or a thick bar.
 const MIN_SOLID_WIDTH: i32 = to_pixels(8.0);
 const MIN_SOLID_HEIGHT: i32 = to_pixels(3.6);
@@ -26,13 +25,23 @@ pub fn extract_graphics(
     for run in graphics.iter().flat_map(|graphic| &graphic.runs) {
         ink.erase_region(run.to_box().expand(1));
     }
-    let list_bounds = |components: &[Component]| {
-        components
-            .iter()
-            .map(|component| component.bounds)
-            .collect_vec()
-    };
-    (list_bounds(&graphics), list_bounds(&glyphs))
+    (
+        join_pieces(&graphics),
+        glyphs.iter().map(|glyph| glyph.bounds).collect(),
+    )
+}
+
+/// A signature has several strokes, and erasing a rule can cut it further.
+fn join_pieces(pieces: &[Component]) -> Vec<PixelBox> {
+    let chains = chain_boxes(
+        pieces.iter().map(|piece| piece.bounds),
+        MAX_PIECE_GAP,
+        |chain, piece| {
+            let gap = chain.bounds.measure_vertical_gap(piece);
+            (2 * gap < -chain.bounds.height().max(piece.height())).then_some(gap)
+        },
+    );
+    chains.iter().map(|chain| chain.bounds).collect()
 }
 
 fn is_dark(component: &Component, ink: &Ink) -> bool {

@@ -3,7 +3,7 @@
 use itertools::Itertools;
 
 use super::strokes::MIN_RULE_LENGTH;
-use crate::lighting::{Ink, MIN_PRINT_DARKNESS};
+use crate::lighting::Ink;
 use crate::raster::{
     Component, PixelBox, chain_boxes, find_median, get_rows, measure_coverage, to_pixels,
 };
@@ -18,7 +18,6 @@ const MAX_DOT_GAP: i32 = to_pixels(6.5);
 /// A leader ends at a gap that is this much wider than its usual gap.
 const DOT_GAP_TOLERANCE: i32 = to_pixels(1.2);
 const MIN_DOT_COUNT: usize = 5;
-const MAX_RINGING_LENGTH: i32 = to_pixels(50.0);
 /// The space above a leader is empty, unlike that above a row of letter fragments or halftone dots.
 const CLEARANCE: i32 = to_pixels(3.0);
 const MAX_CLEARANCE_COVERAGE: f32 = 0.1;
@@ -106,12 +105,6 @@ fn measure_blank_width(ink: &Ink, gap: PixelBox) -> i32 {
     max_width
 }
 
-/// JPEG compression leaves short rows of faint specks beside text.
-fn is_ringing(ink: &Ink, rule: PixelBox, dots: &[PixelBox]) -> bool {
-    let peaks = dots.iter().map(|&dot| ink.find_peak_darkness(dot));
-    rule.width() <= MAX_RINGING_LENGTH && find_median(peaks) < MIN_PRINT_DARKNESS
-}
-
 fn is_clear_above(ink: &Ink, bounds: PixelBox) -> bool {
     let clearance = PixelBox::new(bounds.columns(), bounds.top - CLEARANCE..bounds.top - 1);
     measure_coverage(&ink.mask, clearance) <= MAX_CLEARANCE_COVERAGE
@@ -126,9 +119,6 @@ fn join_pieces(ink: &Ink, pieces: &[PixelBox]) -> Option<PixelBox> {
     let rule = PixelBox::new(extent.columns(), pieces[pieces.len() / 2].rows());
     let ink_length: i32 = pieces.iter().map(|piece| piece.width()).sum();
     let has_enough_ink = pieces.len() >= MIN_DOT_COUNT || ink_length >= MIN_RULE_LENGTH;
-    let is_leader = has_enough_ink
-        && rule.width() >= MIN_RULE_LENGTH
-        && is_clear_above(ink, rule)
-        && !is_ringing(ink, rule, pieces);
+    let is_leader = has_enough_ink && rule.width() >= MIN_RULE_LENGTH && is_clear_above(ink, rule);
     is_leader.then_some(rule)
 }

@@ -11,7 +11,7 @@ use curbsign_pdf::content::{Shape, ShapeKind};
 use image::GrayImage;
 
 use crate::lighting::Ink;
-use crate::raster::{Connectivity, PixelBox, find_runs, group_runs};
+use crate::raster::PixelBox;
 pub use banners::invert_banners;
 
 #[derive(Clone, Copy)]
@@ -47,10 +47,7 @@ pub fn extract_shapes(ink: &mut Ink, background: &GrayImage) -> (Vec<PixelShape>
     let (mut shapes, rectangles) = outlines::extract_outlines(ink);
     let strokes = strokes::extract_strokes(ink);
     let (boxes, strokes) = outlines::extract_boxes(ink, &rectangles, strokes);
-    let components = group_runs(
-        &find_runs(&ink.mask, |value| value > 0),
-        Connectivity::Eight,
-    );
+    let components = ink.find_components();
     let (rules, components) = leaders::extract_rules(ink, strokes.horizontal, components);
     let (graphics, glyphs) = graphics::extract_graphics(ink, components);
     for (kind, boxes) in [

@@ -6,15 +6,20 @@ use image::{GrayImage, Luma};
 use itertools::iproduct;
 
 use super::Phrase;
-use crate::raster::{PixelBox, WHITE, find_quantile, get_rows, sample_bicubic};
+use crate::raster::{PixelBox, WHITE, find_quantile, get_rows, sample_bicubic, to_pixels};
 
 const FONT_SIZE_PX: f32 = 28.0;
 /// Recognition takes time in proportion to a line's width, and condensed text reads as well.
-const WIDTH_FACTOR: f32 = 0.78;
+const CONDENSED_WIDTH_FACTOR: f32 = 0.75;
+/// The exception is small print, so a small caption of up to this many ems keeps its width.
+const MAX_SMALL_CAPTION_LENGTH: f32 = 12.0;
+const MAX_SMALL_FONT_SIZE: i32 = to_pixels(8.0);
 const LINE_HEIGHT_PX: i32 = 42;
 const MARGIN_PX: i32 = 12;
 /// The darkness at this quantile of a strip becomes black.
 const BLACK_QUANTILE: f32 = 0.98;
+/// Subtracted from the darkness, which clears the blur between letters.
+const WHITE_CUTOFF: f32 = 36.0;
 
 // The extent of a strip around its phrase, in ems.
 const ASCENT: f32 = 0.88;
@@ -99,12 +104,19 @@ fn draw_strip(montage: &mut GrayImage, strip: &Strip, darkness: &GrayImage) {
         montage.put_pixel(
             x as u32,
             y as u32,
-            Luma([WHITE - (f32::from(value) * gain) as u8]),
+            Luma([WHITE - (f32::from(value) * gain - WHITE_CUTOFF) as u8]),
         );
     }
 }
 
 fn get_scales(phrase: &Phrase) -> (f32, f32) {
     let scale = FONT_SIZE_PX / phrase.font_size;
-    (WIDTH_FACTOR * scale, scale)
+    let is_small_caption = phrase.convert_ems(1.0) <= MAX_SMALL_FONT_SIZE
+        && phrase.measure_length() <= MAX_SMALL_CAPTION_LENGTH;
+    let width_factor = if is_small_caption {
+        1.0
+    } else {
+        CONDENSED_WIDTH_FACTOR
+    };
+    (width_factor * scale, scale)
 }

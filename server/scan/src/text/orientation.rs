@@ -12,6 +12,8 @@ const MARGIN: f32 = 0.25;
 const MIN_CORE_DENSITY: f32 = 0.5;
 /// Skips the blurred edge of the x-height.
 const EDGE_ROW_COUNT: usize = 1;
+/// About 50 ascenders. It draws the result towards 0 on a page with only a few words.
+const NEUTRAL_INK: f32 = 60_000.0;
 
 /// Returns a value from -1 (upside down) to 1 (upright): Latin text has more ink in capitals and
 /// ascenders than in descenders. Text in capitals only gives about 0.
@@ -30,7 +32,7 @@ pub fn measure_uprightness(phrases: &[Phrase], darkness: &GrayImage) -> f32 {
         ink_above += sum_ink_before_core(densities.iter().copied(), threshold);
         ink_below += sum_ink_before_core(densities.iter().copied().rev(), threshold);
     }
-    (ink_above - ink_below) / (ink_above + ink_below).max(1.0)
+    (ink_above - ink_below) / (ink_above + ink_below + NEUTRAL_INK)
 }
 
 /// Sums outwards from the x-height. The running minimum keeps the adjacent line's ink out.
