@@ -3,8 +3,8 @@
 use image::GrayImage;
 
 use crate::raster::{
-    Component, Connectivity, PixelBox, blur, close, combine_images, dilate, find_median, find_runs,
-    get_rows, group_runs, map_region, to_pixels,
+    Component, Connectivity, PixelBox, blur, close, combine_images, dilate, find_maximum,
+    find_median, find_runs, group_runs, map_region, to_pixels,
 };
 
 /// Dark details up to twice this wide are ink. Wider ones are shading or shadow.
@@ -50,13 +50,6 @@ impl Ink {
         )
     }
 
-    pub fn find_peak_darkness(&self, region: PixelBox) -> u8 {
-        get_rows(&self.darkness, region)
-            .flatten()
-            .copied()
-            .fold(0, u8::max)
-    }
-
     /// Erases the part of `outer` that is outside `inner`.
     pub fn erase_frame(&mut self, outer: PixelBox, inner: PixelBox) {
         self.erase_region(PixelBox::new(outer.columns(), outer.top..inner.top));
@@ -73,11 +66,15 @@ impl Ink {
     /// JPEG compression and sharpening leave faint specks around dark strokes.
     fn erase_ringing(&mut self) {
         for Component { bounds, runs } in self.find_components() {
-            let peaks = runs.iter().map(|run| self.find_peak_darkness(run.to_box()));
+            let peaks = runs
+                .iter()
+                .map(|run| find_maximum(&self.darkness, run.to_box()));
             let peak = peaks.fold(0, u8::max);
             if bounds.width().max(bounds.height()) <= MAX_RINGING_LENGTH
                 && peak < MIN_PRINT_DARKNESS
-                && peak < self.find_peak_darkness(bounds.expand(RINGING_RADIUS)) / MIN_RINGING_RATIO
+                && peak
+                    < find_maximum(&self.darkness, bounds.expand(RINGING_RADIUS))
+                        / MIN_RINGING_RATIO
             {
                 runs.iter().for_each(|run| self.erase_region(run.to_box()));
             }
@@ -95,7 +92,7 @@ pub fn measure_darkness(image: &GrayImage, background: &GrayImage) -> GrayImage 
     let differences = combine_images(background, image, u8::saturating_sub);
     // Most pixels are bare paper, where the difference is noise.
     let noise = find_median(differences.iter().copied().step_by(NOISE_SAMPLE_STEP));
-    let noise_margin = noise.saturating_add(noise / 2);
+    let noise_margin = noise.saturating_mul(2).saturating_sub(1);
     combine_images(&differences, background, |difference, paper| {
         let signal = f32::from(difference.saturating_sub(noise_margin));
         (255.0 * signal / f32::from(paper.max(1))) as u8

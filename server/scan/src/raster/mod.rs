@@ -12,7 +12,7 @@ pub use chains::{Chain, chain_boxes};
 pub use components::{Component, Connectivity, find_runs, group_runs};
 pub use filters::{blur, close, dilate, downsample, erode, transpose};
 pub use pixel_box::PixelBox;
-pub use resample::sample_bicubic;
+pub use resample::{sample_bicubic, sample_clamped};
 
 /// The resolution of a rectified page: 180 dpi.
 pub const PIXELS_PER_POINT: f32 = 2.5;
@@ -51,6 +51,10 @@ pub fn map_region(image: &mut GrayImage, region: PixelBox, map_value: impl Fn(u8
             *value = map_value(*value);
         }
     }
+}
+
+pub fn find_maximum(image: &GrayImage, region: PixelBox) -> u8 {
+    get_rows(image, region).flatten().copied().fold(0, u8::max)
 }
 
 /// Returns the fraction of the pixels of `region` that are set in `mask`.

@@ -1,39 +1,58 @@
+//! Pixel values at fractional positions. Pixel centres are at half-integers.
+
 use image::GrayImage;
 
-/// Samples `image` with Catmull-Rom interpolation, which keeps 6 pt captions legible where
-/// bilinear interpolation does not. Pixel centres are at half-integers. Returns `None` outside.
+/// Positions are rounded to this fraction of a pixel.
+const PHASE_COUNT: usize = 32;
+/// The weights of one phase sum to this value.
+const WEIGHT_SCALE: i32 = 1024;
+/// The Catmull-Rom weights of four consecutive pixels, for each phase between the middle two.
+const WEIGHTS: [[i32; 4]; PHASE_COUNT] = compute_weights();
+
+/// Interpolates bicubically, which blurs small print less than bilinear interpolation. Returns
+/// `None` if the 4 by 4 neighbourhood is not inside `image`.
 #[inline]
 pub fn sample_bicubic(image: &GrayImage, x: f32, y: f32) -> Option<u8> {
-    let (width, height) = (image.width() as usize, image.height() as usize);
-    // The 4 by 4 neighbourhood starts one pixel before the nearest preceding pixel centre.
-    let (x, y) = (x - 1.5, y - 1.5);
-    if !(0.0..width as f32 - 3.0).contains(&x) || !(0.0..height as f32 - 3.0).contains(&y) {
-        return None;
+    let width = image.width() as usize;
+    let (left, [x0, x1, x2, x3]) = locate_taps(x, width)?;
+    let (top, row_weights) = locate_taps(y, image.height() as usize)?;
+    let mut sum = WEIGHT_SCALE * WEIGHT_SCALE / 2;
+    let mut index = top * width + left;
+    for row_weight in row_weights {
+        let [a, b, c, d] = *image.as_raw()[index..].first_chunk()?;
+        sum += row_weight
+            * (x0 * i32::from(a) + x1 * i32::from(b) + x2 * i32::from(c) + x3 * i32::from(d));
+        index += width;
     }
-    let (left, top) = (x as i32, y as i32);
-    let mut columns = [0.0_f32; 4];
-    let mut row_start = top as usize * width + left as usize;
-    for weight in compute_weights(y - top as f32) {
-        let row = &image.as_raw()[row_start..row_start + 4];
-        for (column, &value) in columns.iter_mut().zip(row) {
-            *column += weight * f32::from(value);
-        }
-        row_start += width;
-    }
-    let weights = compute_weights(x - left as f32);
-    let products = columns
-        .iter()
-        .zip(weights)
-        .map(|(column, weight)| column * weight);
-    Some((products.sum::<f32>() + 0.5) as u8)
+    Some((sum.max(0) / (WEIGHT_SCALE * WEIGHT_SCALE)).min(u8::MAX.into()) as u8)
 }
 
-fn compute_weights(t: f32) -> [f32; 4] {
-    const CUBIC: [f32; 4] = [-0.5, 1.5, -1.5, 0.5];
-    const QUADRATIC: [f32; 4] = [1.0, -2.5, 2.0, -0.5];
-    const LINEAR: [f32; 4] = [-0.5, 0.0, 0.5, 0.0];
-    const CONSTANT: [f32; 4] = [0.0, 1.0, 0.0, 0.0];
-    std::array::from_fn(|tap| {
-        ((CUBIC[tap] * t + QUADRATIC[tap]) * t + LINEAR[tap]) * t + CONSTANT[tap]
-    })
+/// Returns the pixel of `image` that is nearest to `x`, `y`.
+pub fn sample_clamped(image: &GrayImage, x: f32, y: f32) -> u8 {
+    image.get_pixel(
+        (x as u32).min(image.width() - 1),
+        (y as u32).min(image.height() - 1),
+    )[0]
+}
+
+/// Returns the index of the first of the four pixels around `position`, and their weights.
+#[inline]
+fn locate_taps(position: f32, length: usize) -> Option<(usize, [i32; 4])> {
+    let phases = usize::try_from(((position - 1.5) * PHASE_COUNT as f32 + 0.5) as i32).ok()?;
+    let first = phases / PHASE_COUNT;
+    (first + 4 <= length).then(|| (first, WEIGHTS[phases % PHASE_COUNT]))
+}
+
+const fn compute_weights() -> [[i32; 4]; PHASE_COUNT] {
+    let mut weights = [[0; 4]; PHASE_COUNT];
+    let mut phase = 0;
+    while phase < PHASE_COUNT {
+        let (t, scale) = (phase as f32 / PHASE_COUNT as f32, WEIGHT_SCALE as f32);
+        let first = (scale * ((-0.5 * t + 1.0) * t - 0.5) * t) as i32;
+        let third = (scale * ((-1.5 * t + 2.0) * t + 0.5) * t) as i32;
+        let fourth = (scale * (0.5 * t - 0.5) * t * t) as i32;
+        weights[phase] = [first, WEIGHT_SCALE - first - third - fourth, third, fourth];
+        phase += 1;
+    }
+    weights
 }

@@ -41,6 +41,6 @@ pub fn rectify_page(photo: &Photo) -> Option<RectifiedPage> {
         corners.rotate_left(1);
     }
     let mapping = PageMapping::new(photo, corners, &direction.samples)?;
-    let image = mapping.warp_photo(&photo.image);
+    let image = mapping.warp_photo(&photo.image, &background);
     Some(RectifiedPage { image, mapping })
 }

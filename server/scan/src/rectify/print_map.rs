@@ -4,7 +4,7 @@ use image::GrayImage;
 use itertools::{Itertools, iproduct};
 
 use super::Point;
-use crate::raster::{PixelBox, find_median, find_quantile, get_rows, get_value};
+use crate::raster::{PixelBox, find_maximum, find_median, find_quantile, get_rows, get_value};
 
 pub const TILE_SIDE_PX: i32 = 24;
 const MIN_STROKE_DARKNESS: u8 = 56;
@@ -17,8 +17,8 @@ const EVENNESS_SAMPLE_STEP: usize = 7;
 /// Text crosses this many rows and columns of a tile. A rule or wood grain crosses only one kind.
 const MIN_TEXT_CROSSING_COUNT: usize = 14;
 const LIT_PAPER_QUANTILE: f32 = 0.9;
-/// Text in a shadow has at least this fraction of the brightness of lit paper.
-const MIN_TEXT_BRIGHTNESS: f32 = 0.35;
+/// Print is darker than its paper by this fraction of the brightness of lit paper, even in a shadow.
+const MIN_PRINT_CONTRAST: f32 = 0.17;
 /// Without text to prove that it is paper, a tile needs this fraction of the text's brightness.
 const MIN_RULE_BRIGHTNESS: f32 = 0.75;
 
@@ -35,7 +35,9 @@ impl PrintMap {
         let mut tiles = list_tiles(PixelBox::from_image(darkness));
         let lit_paper = find_quantile(tiles.iter().map(get_brightness), LIT_PAPER_QUANTILE);
         tiles.retain(|tile| {
-            f32::from(get_brightness(tile)) >= MIN_TEXT_BRIGHTNESS * f32::from(lit_paper)
+            let contrast =
+                f32::from(find_maximum(darkness, *tile)) / 255.0 * f32::from(get_brightness(tile));
+            contrast >= MIN_PRINT_CONTRAST * f32::from(lit_paper)
                 && is_even(background, *tile)
                 && has_strokes_on_paper(darkness, *tile)
         });

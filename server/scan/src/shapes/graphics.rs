@@ -1,7 +1,7 @@
 //! Separates handwriting, logos and seals from printed glyphs.
 
 use crate::lighting::{Ink, MIN_PRINT_DARKNESS};
-use crate::raster::{Component, PixelBox, chain_boxes, to_pixels};
+use crate::raster::{Component, PixelBox, chain_boxes, find_maximum, to_pixels};
 
 const MAX_GLYPH_HEIGHT: i32 = to_pixels(26.0);
 /// A pen stroke is taller than body text and covers less of its bounds than a heading's letter.
@@ -48,7 +48,7 @@ fn is_dark(component: &Component, ink: &Ink) -> bool {
     component
         .runs
         .iter()
-        .any(|run| ink.find_peak_darkness(run.to_box()) >= MIN_PRINT_DARKNESS)
+        .any(|run| find_maximum(&ink.darkness, run.to_box()) >= MIN_PRINT_DARKNESS)
 }
 
 fn is_graphic(component: &Component) -> bool {

@@ -3,9 +3,10 @@
 use itertools::Itertools;
 
 use super::strokes::MIN_RULE_LENGTH;
-use crate::lighting::Ink;
+use crate::lighting::{Ink, MIN_PRINT_DARKNESS};
 use crate::raster::{
-    Component, PixelBox, chain_boxes, find_median, get_rows, measure_coverage, to_pixels,
+    Component, PixelBox, chain_boxes, find_maximum, find_median, get_rows, measure_coverage,
+    to_pixels,
 };
 
 const MAX_DOT_HEIGHT: i32 = to_pixels(2.4);
@@ -18,6 +19,7 @@ const MAX_DOT_GAP: i32 = to_pixels(6.5);
 /// A leader ends at a gap that is this much wider than its usual gap.
 const DOT_GAP_TOLERANCE: i32 = to_pixels(1.2);
 const MIN_DOT_COUNT: usize = 5;
+const MIN_FAINT_DOT_COUNT: usize = 16;
 /// The space above a leader is empty, unlike that above a row of letter fragments or halftone dots.
 const CLEARANCE: i32 = to_pixels(3.0);
 const MAX_CLEARANCE_COVERAGE: f32 = 0.1;
@@ -91,7 +93,7 @@ fn list_gaps(pieces: &[PixelBox]) -> Vec<PixelBox> {
 
 /// Returns the widest stretch of `gap` that has no ink at all, not even ink too faint for the mask.
 fn measure_blank_width(ink: &Ink, gap: PixelBox) -> i32 {
-    let threshold = ink.find_peak_darkness(gap.expand(1)) / 3;
+    let threshold = find_maximum(&ink.darkness, gap.expand(1)) / 3;
     let (mut width, mut max_width) = (0, 0);
     for x in gap.columns() {
         let mut column = get_rows(&ink.darkness, PixelBox::new(x..x + 1, gap.rows())).flatten();
@@ -103,6 +105,12 @@ fn measure_blank_width(ink: &Ink, gap: PixelBox) -> i32 {
         max_width = max_width.max(width);
     }
     max_width
+}
+
+/// In a dim photo, a few faint specks line up by chance.
+fn is_noise(ink: &Ink, dots: &[PixelBox]) -> bool {
+    let peaks = dots.iter().map(|&dot| find_maximum(&ink.darkness, dot));
+    dots.len() < MIN_FAINT_DOT_COUNT && find_median(peaks) < MIN_PRINT_DARKNESS
 }
 
 fn is_clear_above(ink: &Ink, bounds: PixelBox) -> bool {
@@ -119,6 +127,9 @@ fn join_pieces(ink: &Ink, pieces: &[PixelBox]) -> Option<PixelBox> {
     let rule = PixelBox::new(extent.columns(), pieces[pieces.len() / 2].rows());
     let ink_length: i32 = pieces.iter().map(|piece| piece.width()).sum();
     let has_enough_ink = pieces.len() >= MIN_DOT_COUNT || ink_length >= MIN_RULE_LENGTH;
-    let is_leader = has_enough_ink && rule.width() >= MIN_RULE_LENGTH && is_clear_above(ink, rule);
+    let is_leader = has_enough_ink
+        && rule.width() >= MIN_RULE_LENGTH
+        && is_clear_above(ink, rule)
+        && !is_noise(ink, pieces);
     is_leader.then_some(rule)
 }

@@ -65,7 +65,8 @@ pub fn starts_clause(blank: PixelBox, phrases: &[Phrase]) -> bool {
         .min_by_key(|phrase| phrase.get_bounds().left);
     blank.width() <= MAX_CLAUSE_BLANK_WIDTH
         && first_text.is_some_and(|text| {
-            text.get_bounds().left > blank.left && text.measure_length() > OPENING_LENGTH
+            (blank.left..blank.right + MAX_CAPTION_DISTANCE_RIGHT).contains(&text.get_bounds().left)
+                && text.measure_length() > OPENING_LENGTH
         })
 }
 
