@@ -7,6 +7,7 @@ import {
   signInWithCode,
 } from "./support/signInScreen";
 import { signByApi } from "./support/signing";
+import { dragFinger, getStableBox } from "./support/touch";
 
 const NEW_EMAIL = "lee@summit.example";
 
@@ -78,6 +79,32 @@ test("a password saved after the first code works at the next sign-in", async ({
   await page.getByRole("button", { name: "Sign in" }).tap();
 
   await expect(page.getByText("No documents yet")).toBeVisible();
+});
+
+test("a sheet closes by its backdrop or a drag, and keeps the typed details", async ({
+  page,
+  openApp,
+}) => {
+  const editButton = page.getByRole("button", { name: "Edit your details" });
+  const sheet = page.getByRole("dialog");
+  await openApp();
+  await page.getByRole("tab", { name: "Account" }).tap();
+  await editButton.tap();
+  await sheet.getByLabel("Full name").fill("Dana Reyes-Tran");
+
+  await page.touchscreen.tap(200, 60);
+  await expect(sheet).toBeHidden();
+
+  await editButton.tap();
+  await expect(sheet.getByLabel("Full name")).toHaveValue("Dana Reyes-Tran");
+  await expect(sheet.getByRole("button", { name: "Save" })).toBeInViewport();
+  const { x, y } = await getStableBox(sheet.getByRole("heading"));
+  await dragFinger(page, [
+    { x, y },
+    { x, y: y + 60 },
+    { x, y: y + 240 },
+  ]);
+  await expect(sheet).toBeHidden();
 });
 
 test("with notifications on, a signature sends a push that opens the document", async ({

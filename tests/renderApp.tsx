@@ -1,3 +1,4 @@
+import { CommonActions } from "@react-navigation/native";
 import {
   act,
   fireEvent,
@@ -37,7 +38,10 @@ export async function renderApp({
     await device.secureStore.setItem(SESSION_TOKEN_KEY, "session-token");
   render(<App device={device} />);
   await waitFor(() => expect(navigationRef.isReady()).toBe(true));
-  if (route) await act(async () => navigationRef.navigate(route as never));
+  if (route) {
+    const action = CommonActions.navigate(route.name, route.params);
+    await act(async () => navigationRef.dispatch(action));
+  }
   return { device };
 }
 

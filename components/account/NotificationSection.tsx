@@ -27,7 +27,7 @@ export default function NotificationSection({
       ) : (
         <Banner
           icon={BellOff}
-          message="Notifications aren’t set up on this Curbsign server. You still get every sealed PDF by email."
+          message="Notifications aren’t set up on this server. You still get every sealed PDF by email."
         />
       )}
     </>

@@ -7,7 +7,7 @@ import { MIN_PASSWORD_LENGTH } from "@/services/account/forms";
 const TEXT_BY_PURPOSE = {
   offer: {
     title: "Save a password?",
-    message: "Next time you can sign in without waiting for a code.",
+    message: "Next time, you won’t need to wait for a code.",
     cancelLabel: "Not now",
   },
   set: {

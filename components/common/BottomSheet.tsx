@@ -58,21 +58,21 @@ export default function BottomSheet({
     >
       {/* On Android a modal is a separate window, outside the app's gesture root. */}
       <GestureHandlerRootView style={styles.root}>
-        <Animated.View
-          style={[StyleSheet.absoluteFill, transition.backdropStyle]}
-        >
-          <Pressable
-            aria-hidden
-            tabIndex={-1}
-            onPress={() => onClose()}
-            className={`flex-1 ${isDimmed ? "bg-text/40" : ""}`}
-          />
-        </Animated.View>
         <KeyboardAvoidingView
           behavior="padding"
           keyboardVerticalOffset={-insets.bottom}
           style={[styles.container, { paddingTop: insets.top + TOP_MARGIN }]}
         >
+          <Animated.View
+            style={[StyleSheet.absoluteFill, transition.backdropStyle]}
+          >
+            <Pressable
+              aria-hidden
+              tabIndex={-1}
+              onPress={() => onClose()}
+              className={`flex-1 ${isDimmed ? "bg-text/40" : ""}`}
+            />
+          </Animated.View>
           <Animated.View
             onAccessibilityEscape={onClose}
             onLayout={({ nativeEvent: { layout } }) => {
@@ -102,6 +102,6 @@ export default function BottomSheet({
 
 const styles = StyleSheet.create({
   root: { flex: 1, overflow: "hidden" },
-  container: { flex: 1, justifyContent: "flex-end", pointerEvents: "box-none" },
+  container: { flex: 1, justifyContent: "flex-end" },
   sheet: { flexShrink: 1 },
 });

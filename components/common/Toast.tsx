@@ -26,6 +26,8 @@ export default function Toast({
 
   return (
     <KeyboardStickyView
+      // Only the action takes touches, so a toast never blocks the control under it.
+      pointerEvents="box-none"
       offset={{ opened: insets.bottom }}
       style={[styles.container, { bottom: insets.bottom + BOTTOM_OFFSET }]}
     >
@@ -64,7 +66,6 @@ export default function Toast({
   );
 }
 
-// Only the action takes touches, so a toast never blocks the control under it.
 const styles = StyleSheet.create({
   container: {
     ...shadows.overlay,
@@ -75,7 +76,6 @@ const styles = StyleSheet.create({
     alignItems: "center",
     borderRadius: 16,
     backgroundColor: colors.text,
-    pointerEvents: "box-none",
   },
   message: {
     flex: 1,

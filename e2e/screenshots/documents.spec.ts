@@ -68,7 +68,7 @@ test("documents in progress, search and offline", async ({
   await app.saveScreenshot("documents-offline", "showing saved data");
 });
 
-test("documents that need the agent, and the other tabs", async ({
+test("documents that need the agent, and Completed", async ({
   page,
   server,
   agent,
@@ -98,14 +98,26 @@ test("documents that need the agent, and the other tabs", async ({
     await server.waitForSigningLink(PRIYA.email),
     "The closing date is wrong.",
   );
-  await agent.createDraft({ title: "Offer, 91 Juniper Way" });
 
   await openApp();
   await app.saveScreenshot("documents-attention", "Link expired");
   await page.getByRole("tab", { name: "Completed" }).tap();
   await app.saveScreenshot("documents-completed", "Signed and sealed");
+});
+
+test("Drafts with an unfinished capture", async ({ page, agent, openApp }) => {
+  const app = new AppPage(page);
+  await agent.createDraft({ title: "Offer, 91 Juniper Way" });
+  await openApp();
+  await app.takePhotos(2);
+  await app.tapButton(/^Close/);
+  await app.tapButton(/^Keep in Drafts/);
   await page.getByRole("tab", { name: "Drafts" }).tap();
-  await app.saveScreenshot("documents-drafts", "Not sent yet");
+  await app.saveScreenshot("documents-drafts", "Not finished");
+
+  await page.getByRole("tab", { name: "Account" }).tap();
+  await app.tapButton("Sign out");
+  await app.saveScreenshot("account-sign-out-capture", "will be deleted");
 });
 
 test("the empty, loading and error states", async ({ page, openApp }) => {

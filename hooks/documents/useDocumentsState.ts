@@ -31,6 +31,7 @@ export function useDocumentsState(
   search: string,
 ): DocumentsState {
   const isOnline = useIsOnline();
+  const listRefresh = useListRefresh();
   // Every tab loads at once, so that switching is instant and all three are saved for offline use.
   const tabQueries = {
     inProgress: useDocumentList({ tab: "inProgress" }),
@@ -56,8 +57,15 @@ export function useDocumentsState(
     ? [query, ...Object.values(tabQueries)]
     : [query];
 
+  async function loadMore(): Promise<void> {
+    if (!query.hasNextPage || query.isFetchingNextPage) return;
+    // `fetchNextPage` would cancel a running refetch and leave the loaded rows stale.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
+  }
+
   return {
-    ...useListRefresh(),
+    ...listRefresh,
     documents,
     inProgressCount: tabQueries.inProgress.data?.pages[0]?.inProgressCount ?? 0,
     isAccountEmpty,
@@ -68,10 +76,7 @@ export function useDocumentsState(
       ),
     isLoadingMore: query.isFetchingNextPage,
     error: query.error,
-    loadMore: () => {
-      if (query.hasNextPage && !query.isFetchingNextPage)
-        void query.fetchNextPage();
-    },
+    loadMore,
     retry: () =>
       void (query.isFetchNextPageError
         ? query.fetchNextPage()
