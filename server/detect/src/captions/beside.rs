@@ -87,10 +87,15 @@ fn is_level_with(phrase: &Phrase, band: Bounds) -> bool {
 }
 
 fn create_left_caption(phrase: &Phrase) -> Caption {
-    let ending = (!phrase.meaning.is_exact && !phrase.meaning.kind.is_field())
-        .then(|| interpret_ending(&phrase.tokens));
+    let mut meaning = phrase.meaning;
+    if !meaning.is_exact && phrase.is_sentence_fragment() {
+        meaning.kind = CaptionKind::Prose;
+    }
+    if !meaning.is_exact && !meaning.kind.is_field() {
+        meaning = interpret_ending(&phrase.tokens).unwrap_or(meaning);
+    }
     Caption {
-        meaning: ending.flatten().unwrap_or(phrase.meaning),
+        meaning,
         ..phrase.into()
     }
 }

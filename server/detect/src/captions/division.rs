@@ -19,7 +19,10 @@ pub fn divide_blank(
     captions: &[Caption],
     get_slot: fn(&mut CaptionedBlank) -> &mut Option<Caption>,
 ) -> Vec<CaptionedBlank> {
-    let captions = join_pieces(captions);
+    let mut captions = join_pieces(captions);
+    if whole.blank.bounds.width() < MIN_DATE_WIDTH {
+        captions.truncate(1);
+    }
     let mut parts = vec![whole.clone()];
     for (index, &caption) in captions.iter().enumerate() {
         if index > 0 {

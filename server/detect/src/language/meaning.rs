@@ -193,7 +193,10 @@ fn asks_for_signature(tokens: &[Token], foreign_weight: usize) -> bool {
         && tokens
             .get(1)
             .is_some_and(|next| next.term == Term::Preposition && !next.starts_clause);
-    (is_short || is_signature_of) && !is_object && !contains_term(tokens, Term::Verb)
+    let is_complete = tokens
+        .last()
+        .is_some_and(|last| !last.term.is_connector() && last.term != Term::Preposition);
+    (is_short || is_signature_of && is_complete) && !is_object && !contains_term(tokens, Term::Verb)
 }
 
 /// Classifies a short caption that does not name what its blank is for.
