@@ -8,6 +8,7 @@ import {
   getScreenPoint,
   renderViewerScreen,
   startDraftApi,
+  touchAt,
   waitForZoom,
 } from "@/tests/fieldReview";
 import { pressButton } from "@/tests/renderApp";
@@ -87,8 +88,8 @@ test("a pinch zooms about its focal point", async () => {
 
 test("a double tap zooms in, and another zooms back out", async () => {
   await openPages(3);
-  await fireGesture("page-double-tap", [{ x: 200, y: 200 }]);
+  await touchAt("page-double-tap", { x: 200, y: 200 });
   await waitForZoom(READING_ZOOM);
-  await fireGesture("page-double-tap", [{ x: 200, y: 200 }]);
+  await touchAt("page-double-tap", { x: 200, y: 200 });
   await waitForZoom(1);
 });

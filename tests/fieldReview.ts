@@ -135,6 +135,15 @@ export function fireGesture(testId: string, events: object[]) {
   );
 }
 
+/** Fires a tap or a long press. */
+export function touchAt(testId: string, point: Point) {
+  const states = [State.BEGAN, State.ACTIVE, State.END];
+  return fireGesture(
+    testId,
+    states.map((state) => ({ state, ...point })),
+  );
+}
+
 export function dragBetween(
   from: Point,
   to: Point,

@@ -1,14 +1,11 @@
 import { requestJson } from "@/api/client";
 import type {
-  FieldInput,
   FieldList,
   FreeSpaceRequest,
   FreeSpaceResponse,
-  MarkupInput,
+  SaveFieldsRequest,
 } from "@/api/generated/types.gen";
 import { zFieldList, zFreeSpaceResponse } from "@/api/generated/zod.gen";
-
-export type FieldChanges = { fields: FieldInput[]; markups?: MarkupInput[] };
 
 export function getFields(
   documentId: string,
@@ -19,7 +16,7 @@ export function getFields(
 
 export function replaceFields(
   documentId: string,
-  json: FieldChanges,
+  json: SaveFieldsRequest,
 ): Promise<FieldList> {
   return requestJson(zFieldList, `/documents/${documentId}/fields`, {
     method: "put",

@@ -22,6 +22,7 @@ export default function WhoSigns({
       {signers.map((signer) => (
         <Chip
           key={signer.key}
+          isCompact
           role="checkbox"
           label={signer.label}
           icon={Plus}
@@ -37,6 +38,7 @@ export default function WhoSigns({
       {listSections(draft.fields).map(({ name, isEnabled }) => (
         <Chip
           key={name}
+          isCompact
           role="checkbox"
           label={`${name} section`}
           icon={Plus}
@@ -48,6 +50,7 @@ export default function WhoSigns({
         />
       ))}
       <Chip
+        isCompact
         label="Add signer"
         icon={UserPlus}
         onPress={() => setOpenSheet("signer")}

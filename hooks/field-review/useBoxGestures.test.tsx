@@ -4,11 +4,11 @@ import { READING_ZOOM } from "@/services/page-viewer/camera";
 import {
   DOCUMENT_PATH,
   dragBetween,
-  fireGesture,
   getPageRect,
   getScreenPoint,
   openFieldReview,
   runBoxAction,
+  touchAt,
   waitForZoom,
 } from "@/tests/fieldReview";
 import { pressButton } from "@/tests/renderApp";
@@ -31,7 +31,7 @@ function dragOnPage(from, to, endState?: State) {
 
 async function openWithSelectedBox() {
   const app = await openFieldReview({ fields: [rect] });
-  await fireGesture("page-tap", [getScreenPoint(1, center)]);
+  await touchAt("page-tap", getScreenPoint(1, center));
   await waitForZoom(READING_ZOOM);
   return app;
 }
@@ -59,7 +59,7 @@ test("a cancelled drag changes nothing", async () => {
 
 test("a tap beside the selected box closes its panel and zooms back out", async () => {
   await openWithSelectedBox();
-  await fireGesture("page-tap", [getScreenPoint(1, { x: 0.5, y: 0.3 })]);
+  await touchAt("page-tap", getScreenPoint(1, { x: 0.5, y: 0.3 }));
   await waitForZoom(1);
   expect(screen.getByRole("button", { name: "Add parties" })).toBeOnTheScreen();
 });
@@ -73,7 +73,7 @@ test("a drag that starts on an unselected box scrolls the pages", async () => {
 
 test("a long press picks up an unselected box", async () => {
   const { api } = await openFieldReview({ fields: [rect] });
-  await fireGesture("page-long-press", [getScreenPoint(1, center)]);
+  await touchAt("page-long-press", getScreenPoint(1, center));
   await screen.findByTestId("selection-outline");
   await dragOnPage(center, { x: 0.5, y: 0.12 });
   await api.expectSaved({ fields: [matchRect({ y: 0.1 })] });
@@ -83,7 +83,7 @@ test("a new box moves to the next tap, even on another page", async () => {
   const { api } = await openFieldReview();
   await pressButton("Add field");
   await screen.findByText("Tap where it goes, or drag it");
-  await fireGesture("page-tap", [getScreenPoint(2, { x: 0, y: 0.5 })]);
+  await touchAt("page-tap", getScreenPoint(2, { x: 0, y: 0.5 }));
   await api.expectSaved({ fields: [{ page: 2, x: 0 }] });
 });
 

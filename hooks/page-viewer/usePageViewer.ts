@@ -106,9 +106,16 @@ export function usePageViewer(pages: PageImage[]): PageViewerState {
     }
   }
 
+  const previousViewportTop = useRef(viewport.y);
   const keepPagesInView = useEffectEvent((changedScene: Scene) => {
     const current = getSettledCamera();
-    const constrained = constrainCamera(current, changedScene);
+    // The top of the document stays visible when a bar appears above it.
+    const isAtTop = current.y === previousViewportTop.current;
+    previousViewportTop.current = changedScene.viewport.y;
+    const constrained = constrainCamera(
+      isAtTop ? { ...current, y: changedScene.viewport.y } : current,
+      changedScene,
+    );
     if (constrained.x !== current.x || constrained.y !== current.y)
       moveCamera(constrained);
   });

@@ -8,7 +8,6 @@ import {
   useQueryClient,
 } from "@tanstack/react-query";
 import {
-  type FieldChanges,
   findFreeSpace,
   getFields,
   replaceFields,
@@ -17,6 +16,7 @@ import type {
   FieldList,
   FreeSpaceRequest,
   FreeSpaceResponse,
+  SaveFieldsRequest,
 } from "@/api/generated/types.gen";
 import { queryKeys } from "@/constants/queryKeys";
 
@@ -39,7 +39,7 @@ export function useFields(
 /** Replaces all of the fields, and the markups if given. */
 export function useSaveFields(
   documentId: string,
-): UseMutationResult<FieldList, Error, FieldChanges> {
+): UseMutationResult<FieldList, Error, SaveFieldsRequest> {
   const queryClient = useQueryClient();
   const queryKey = queryKeys.fields(documentId);
   return useMutation({

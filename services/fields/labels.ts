@@ -23,10 +23,11 @@ export const MARKUP_TYPE_LABELS: Record<MarkupType, string> = {
 export type Caption = { text: string; fontSize: number; hasIcon: boolean };
 
 const MAX_CAPTION_FONT_SIZE = 13;
-const CAPTION_HEIGHT_RATIO = 0.62;
+const CAPTION_HEIGHT_RATIO = 0.7;
 const SEMIBOLD_WIDTH_RATIO = 1.08;
-const PADDING_EM = 0.3;
+const PADDING_EM = 0.8;
 const ICON_WIDTH_EM = 2;
+const MIN_FONT_SIZE_WITH_ICON = 9;
 
 export function getBoxColor(box: Box): string {
   if (!isField(box)) return colors.ink;
@@ -41,8 +42,14 @@ export function describeBox(box: Box, signerLabel: string | undefined): string {
     return `${MARKUP_TYPE_LABELS[box.type]}${text}, page ${box.page}`;
   }
   const signer = signerLabel ? `for ${signerLabel}` : "with no signer";
-  const doubt = isUncertain(box) ? ", needs checking" : "";
-  return `${FIELD_TYPE_LABELS[box.type]} ${signer}, page ${box.page}${doubt}`;
+  return [
+    `${FIELD_TYPE_LABELS[box.type]} ${signer}`,
+    `page ${box.page}`,
+    box.choiceGroup ? "one of a choice" : !box.required && "optional",
+    isUncertain(box) && "needs checking",
+  ]
+    .filter(Boolean)
+    .join(", ");
 }
 
 /** Longest first: "Buyer 1 signs", "Buyer 1", "B1". */
@@ -80,5 +87,7 @@ export function fitCaption(
     listCaptions(type, signerLabel).find(
       (caption) => getSpareEm(caption) >= 0,
     ) ?? "";
-  return { text, fontSize, hasIcon: getSpareEm(text) >= ICON_WIDTH_EM };
+  const hasIcon =
+    fontSize >= MIN_FONT_SIZE_WITH_ICON && getSpareEm(text) >= ICON_WIDTH_EM;
+  return { text, fontSize, hasIcon };
 }
