@@ -80,7 +80,7 @@ async function prepareAcceptance(app: FieldReviewPage) {
     await app.tapOption("radio", "Initials");
     await app.tapOption("radio", buyer);
     await app.positionNewBox(1, {
-      x: 0.8 + index * 0.07,
+      x: 0.39 + index * 0.07,
       y: OFFER_PRICE_POSITION.y,
     });
     await app.tapButton("Close");

@@ -117,6 +117,6 @@ test("added pages get their fields, and earlier edits are kept", async ({
     /page [5-9], \d+ fields/,
   );
   await expect(
-    page.getByRole("checkbox", { name: "Buyer 2" }),
+    page.getByRole("checkbox", { name: "Buyer 2", exact: true }),
   ).not.toBeChecked();
 });

@@ -14,6 +14,8 @@ export type ChipProps = {
   isSelected?: boolean;
   color?: string;
   icon?: LucideIcon;
+  /** Narrower, for a row in which as many chips as possible should show. */
+  isCompact?: boolean;
   isDisabled?: boolean;
   accessibilityLabel?: string;
 };
@@ -26,6 +28,7 @@ export default function Chip({
   isSelected = false,
   color = colors.accent,
   icon,
+  isCompact = false,
   isDisabled = false,
   accessibilityLabel = label,
 }: ChipProps): ReactElement {
@@ -40,7 +43,7 @@ export default function Chip({
       className="max-w-full py-1 active:opacity-60"
     >
       <View
-        className={`min-h-10 flex-row items-center gap-1.5 rounded-full border px-4 py-1 ${isDisabled ? "opacity-50" : ""}`}
+        className={`min-h-10 flex-row items-center rounded-full border py-1 ${isCompact ? "gap-1 pl-2 pr-2.5" : "gap-1.5 px-4"} ${isDisabled ? "opacity-50" : ""}`}
         style={{
           borderColor: isSelected ? color : colors.border,
           backgroundColor: isSelected ? getTintColor(color) : colors.card,

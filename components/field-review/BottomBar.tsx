@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from "react";
 import { View } from "react-native";
-import type { AddFieldsNearby } from "@/hooks/field-review/useAddFieldsNearby";
+import type { AddNearby } from "@/hooks/field-review/useAddNearby";
 import type { Editor } from "@/hooks/field-review/useEditor";
 import { isField } from "@/services/fields/draft";
 import PageStatus from "./PageStatus";
@@ -13,14 +13,14 @@ const BAR_CLASS = "gap-2 border-t border-border bg-screen px-4 pb-3 pt-2";
 
 export type BottomBarProps = {
   editor: Editor;
-  nearbyFields: AddFieldsNearby;
+  nearby: AddNearby;
   /** Shown until the fields have loaded. */
   placeholder: ReactNode;
 };
 
 export default function BottomBar({
   editor,
-  nearbyFields,
+  nearby,
   placeholder,
 }: BottomBarProps): ReactElement {
   const { box, multipleBoxes } = editor.selection;
@@ -28,14 +28,11 @@ export default function BottomBar({
   if (multipleBoxes)
     return <MultiSelectPanel editor={editor} boxes={multipleBoxes} />;
   if (box && isField(box)) return <FieldPanel editor={editor} field={box} />;
-  if (box)
-    return (
-      <MarkupPanel editor={editor} markup={box} nearbyFields={nearbyFields} />
-    );
+  if (box) return <MarkupPanel editor={editor} markup={box} nearby={nearby} />;
   return (
     <View className={BAR_CLASS}>
       <PageStatus editor={editor} />
-      <Toolbar editor={editor} isBusy={nearbyFields.isPending} />
+      <Toolbar editor={editor} isBusy={nearby.isPending} />
     </View>
   );
 }

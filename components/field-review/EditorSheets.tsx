@@ -60,10 +60,8 @@ export default function EditorSheets({
     },
   ];
   const signerItems = listAddableSigners(editor.signers).map((signer) => ({
-    label:
-      signer.role === "other"
-        ? (signer.roleLabel ?? "Someone else")
-        : formatRole(signer),
+    icon: UserPlus,
+    label: formatRole(signer),
     onSelect: () => addSigner(signer),
   }));
   const markupItems = MARKUP_TOOLS.map(({ type, ...tool }) => ({

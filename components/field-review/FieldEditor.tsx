@@ -5,7 +5,7 @@ import IconButton from "@/components/common/IconButton";
 import Screen from "@/components/common/Screen";
 import ScreenHeader from "@/components/common/ScreenHeader";
 import UnsavedChangesGuard from "@/components/common/UnsavedChangesGuard";
-import { useAddFieldsNearby } from "@/hooks/field-review/useAddFieldsNearby";
+import { useAddNearby } from "@/hooks/field-review/useAddNearby";
 import { useEditor } from "@/hooks/field-review/useEditor";
 import { useRouteActions } from "@/hooks/field-review/useRouteActions";
 import { useDetection, useSkipDetection } from "@/hooks/queries/useDetection";
@@ -31,8 +31,8 @@ export default function FieldEditor({
   const detection = useDetection(document.id, document.pageCount);
   const skip = useSkipDetection(document.id);
   const editor = useEditor(document.id, pages, detection.data !== undefined);
-  const nearbyFields = useAddFieldsNearby(editor);
-  useRouteActions(editor, nearbyFields);
+  const nearby = useAddNearby(editor);
+  useRouteActions(editor, nearby);
 
   const undoButton = (
     <IconButton
@@ -69,7 +69,7 @@ export default function FieldEditor({
         bottomBar={
           <BottomBar
             editor={editor}
-            nearbyFields={nearbyFields}
+            nearby={nearby}
             placeholder={
               <DetectionStatus
                 detection={detection}

@@ -36,20 +36,24 @@ export default function PageStatus({ editor }: PageStatusProps): ReactElement {
     };
   }
 
+  const hasStrip = viewer.pages.length > 1;
+  const caption = (
+    <AppText variant="secondary" numberOfLines={1} className="pl-1">
+      Page {page} of {viewer.pages.length} · {getPageSummary(page).description}
+      {editor.canUndo && ` · ${SAVE_LABELS[saveState.status]}`}
+    </AppText>
+  );
+
   return (
-    <View className="gap-0.5">
-      <View className="flex-row justify-between gap-2">
-        <AppText variant="secondary" numberOfLines={1} className="shrink">
-          Page {page} of {viewer.pages.length} ·{" "}
-          {getPageSummary(page).description}
-        </AppText>
-        {editor.canUndo && (
-          <AppText variant="secondary">{SAVE_LABELS[saveState.status]}</AppText>
-        )}
-      </View>
-      <View className="-ml-1 -mr-2 flex-row items-center">
+    <View className="-ml-1 -mr-2 gap-0.5">
+      {hasStrip && caption}
+      <View className="flex-row items-center">
         <View className="flex-1">
-          <PageStrip viewer={viewer} getPageSummary={getPageSummary} />
+          {hasStrip ? (
+            <PageStrip viewer={viewer} getPageSummary={getPageSummary} />
+          ) : (
+            caption
+          )}
         </View>
         {firstFieldToReview && (
           <Pressable

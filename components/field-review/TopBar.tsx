@@ -69,7 +69,7 @@ export default function TopBar({
       {hasDigitalSignature && !isNoticeDismissed && (
         <Banner
           icon={ShieldCheck}
-          message="Already digitally signed. The signatures stay visible, and the original goes inside the sealed PDF so they can still be verified."
+          message="Already digitally signed. The signatures stay, and the original is kept in the sealed PDF."
           action={{ label: "OK", onPress: () => setIsNoticeDismissed(true) }}
         />
       )}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from "react";
-import { StyleSheet, View } from "react-native";
+import { ScrollView, StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 import type { PageImage, Rect } from "@/api/generated/types.gen";
 import {
@@ -13,6 +13,8 @@ import PageImageView from "./PageImageView";
 
 /** How many pages are mounted on each side of the visible ones. */
 const OVERSCAN_PAGE_COUNT = 1;
+/** With large text the top bar scrolls instead of covering this much. */
+const MIN_VIEWPORT_HEIGHT = 56;
 
 export type PageViewerProps = {
   viewer: PageViewerState;
@@ -69,7 +71,9 @@ export default function PageViewer({
           {screenOverlay}
         </View>
       </GestureDetector>
-      <View className="bg-screen">{topBar}</View>
+      <ScrollView alwaysBounceVertical={false} className="grow-0 bg-screen">
+        {topBar}
+      </ScrollView>
       <View
         testID="page-viewport"
         style={styles.viewport}
@@ -91,5 +95,5 @@ export default function PageViewer({
 
 const styles = StyleSheet.create({
   canvas: { position: "absolute", inset: 0, overflow: "hidden" },
-  viewport: { flex: 1, pointerEvents: "none" },
+  viewport: { flex: 1, minHeight: MIN_VIEWPORT_HEIGHT, pointerEvents: "none" },
 });

@@ -66,7 +66,6 @@ test("Field review with doubtful fields and a long title", async ({
 
 test("Field review with a choice", async ({ app, agent, openApp }) => {
   await agent.createDraft({
-    title: "Disclosure, 48 Alder Lane",
     files: [getSamplePath("disclosure.pdf")],
   });
   await openApp();

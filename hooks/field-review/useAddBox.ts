@@ -4,7 +4,6 @@ import { addBoxes } from "@/services/fields/edits";
 import {
   centerRect,
   findVacantRect,
-  getCenter,
   type PageRect,
   type Size,
 } from "@/services/fields/geometry";
@@ -25,13 +24,16 @@ import {
 import { getPagePoint } from "@/services/page-viewer/layout";
 import type { Editor } from "./useEditor";
 
+/** How far down the visible page a new box appears: above the panel that opens. */
+const NEW_BOX_TOP_RATIO = 0.35;
+
 type AddBox = {
   addField: () => void;
   addSigner: (signer: Assignment) => void;
   addMarkup: (type: MarkupType) => void;
 };
 
-/** Adds a box in the middle of what is visible, ready to be positioned with a tap. */
+/** Adds a box to the visible page, ready to be positioned with a tap. */
 export function useAddBox({
   draft,
   boxes,
@@ -44,12 +46,11 @@ export function useAddBox({
 
   function findRect(size: Size): PageRect {
     const camera = viewer.getSettledCamera();
-    const screenCenter = getCenter(
-      getVisiblePageRect(page, camera, viewer.scene),
-    );
+    const { x, y, w, h } = getVisiblePageRect(page, camera, viewer.scene);
+    const screenPoint = { x: x + w / 2, y: y + h * NEW_BOX_TOP_RATIO };
     const center = getPagePoint(
       viewer.scene.layout,
-      convertToContent(screenCenter, camera),
+      convertToContent(screenPoint, camera),
     );
     const occupied = boxes.filter((box) => box.page === center.page);
     return {
@@ -78,7 +79,10 @@ export function useAddBox({
       const previous = draft.fields
         .filter((field) => field.source === "manual")
         .at(-1);
-      addFieldOfType("signature", chooseDefaultSigner(draft.fields, previous));
+      addFieldOfType(
+        previous?.type ?? "signature",
+        chooseDefaultSigner(draft.fields, previous),
+      );
     },
     addSigner: (signer) => addFieldOfType("signature", signer),
     addMarkup: (type) =>

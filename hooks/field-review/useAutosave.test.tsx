@@ -44,7 +44,7 @@ test("a failed save is shown and retried without a tap", async () => {
   const { api } = await editWithSaveResponse(NETWORK_FAILURE);
   await screen.findByText(/^Changes not saved/);
   api.on(SAVE_ROUTE, api.saveFields);
-  await screen.findByText("Saved");
+  await screen.findByText(/· Saved$/);
   await api.expectSaved(EDITED);
 });
 
@@ -79,7 +79,7 @@ test("leaving with an edit that cannot be saved asks first", async () => {
 test("undo is saved like any other edit", async () => {
   const { api } = await openFieldReview({ fields: [BUYER_1, SELLER_1] });
   await pressOption("checkbox", "Seller 1");
-  await screen.findByText("Saved");
+  await screen.findByText(/· Saved$/);
   await pressButton("Undo");
   await api.expectSaved({ fields: [{ enabled: true }, { enabled: true }] });
 });

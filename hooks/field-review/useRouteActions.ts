@@ -4,7 +4,7 @@ import type { RootScreenProps } from "@/navigation/routes";
 import { isField } from "@/services/fields/draft";
 import { isSameSigner } from "@/services/fields/signers";
 import type { SignerRole } from "@/services/roles";
-import type { AddFieldsNearby } from "./useAddFieldsNearby";
+import type { AddNearby } from "./useAddNearby";
 import type { Editor } from "./useEditor";
 
 type ScreenProps = RootScreenProps<"FieldReview">;
@@ -15,7 +15,7 @@ const DEFAULT_ANCHOR = { x: 0.1, y: 0.85, w: 0.01, h: 0.01 };
 /** Carries out, once, the fix that the Parties screen passed in the route. */
 export function useRouteActions(
   { boxes, selection, viewer, isLoaded }: Editor,
-  nearbyFields: AddFieldsNearby,
+  nearby: AddNearby,
 ): void {
   const navigation = useNavigation<ScreenProps["navigation"]>();
   const { focusFieldId, addSignatureFor } =
@@ -30,7 +30,7 @@ export function useRouteActions(
     const lastField = boxes
       .filter((box) => isField(box) && isSameSigner(box, signer))
       .at(-1);
-    nearbyFields.addFields({
+    nearby.addFields({
       type: "signature",
       signers: [signer],
       anchor: lastField ?? { ...DEFAULT_ANCHOR, page: viewer.pages.length },

@@ -3,6 +3,7 @@ import type { PageViewerState } from "@/hooks/page-viewer/usePageViewer";
 import { getCenter } from "@/services/fields/geometry";
 import {
   focusOnRect,
+  isRectInView,
   READING_ZOOM,
   zoomCamera,
 } from "@/services/page-viewer/camera";
@@ -22,13 +23,13 @@ export function useSelectionCamera(
     const camera = viewer.getSettledCamera();
     if (box) {
       zoomBeforeSelection.current ??= camera.zoom;
-      // The agent needs to see the rest of the page to say where a new box goes.
+      const rect = getContentRect(scene.layout, box);
+      // The agent is looking at where the new box goes, so the page stays still.
+      if (isPositioning && isRectInView(rect, camera, scene)) return;
       const zoom = isPositioning
         ? camera.zoom
         : Math.max(camera.zoom, READING_ZOOM);
-      viewer.moveCamera(
-        focusOnRect(getContentRect(scene.layout, box), zoom, scene),
-      );
+      viewer.moveCamera(focusOnRect(rect, zoom, scene));
     } else if (zoomBeforeSelection.current !== null) {
       const zoom = Math.min(camera.zoom, zoomBeforeSelection.current);
       viewer.moveCamera(

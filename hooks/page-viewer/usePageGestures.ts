@@ -155,12 +155,15 @@ export function usePageGestures(
   overlay?: OverlayGestures,
 ): ComposedGesture {
   const pan = usePanGesture(viewer, overlay);
+  const onLongPress = overlay?.onLongPress;
   const longPress = Gesture.LongPress()
     .withTestId("page-long-press")
-    .runOnJS(true)
     .minDuration(LONG_PRESS_MS)
     .maxDistance(PAN_MIN_DISTANCE)
-    .onStart(({ x, y }) => overlay?.onLongPress({ x, y }));
+    .onStart(({ x, y }) => {
+      // Scheduled like `onTouchEnd`, so that the two arrive in order.
+      if (onLongPress) scheduleOnRN(onLongPress, { x, y });
+    });
 
   return Gesture.Simultaneous(
     longPress,

@@ -87,7 +87,10 @@ export function fitCaption(
     listCaptions(type, signerLabel).find(
       (caption) => getSpareEm(caption) >= 0,
     ) ?? "";
+  // The icon for initials is letters, which would read as part of the caption.
   const hasIcon =
-    fontSize >= MIN_FONT_SIZE_WITH_ICON && getSpareEm(text) >= ICON_WIDTH_EM;
+    type !== "initials" &&
+    fontSize >= MIN_FONT_SIZE_WITH_ICON &&
+    getSpareEm(text) >= ICON_WIDTH_EM;
   return { text, fontSize, hasIcon };
 }

@@ -1,15 +1,11 @@
 import type { FieldType, Markup, MarkupType } from "@/api/generated/types.gen";
 import { type DraftField, generateId } from "./draft";
-import {
-  constrainToPage,
-  type PageRect,
-  pickRect,
-  type Size,
-} from "./geometry";
+import { type PageRect, pickRect, type Size } from "./geometry";
 import { measureText, type PageSize } from "./markupText";
 import { type Assignment, pickAssignment } from "./signers";
 
 const MARKUP_FONT_SIZE = 11;
+const TYPICAL_MARKUP_TEXT = "$1,000,000";
 
 /** In PDF points. */
 const FIELD_SIZES: Record<FieldType, Size> = {
@@ -23,7 +19,7 @@ const FIELD_SIZES: Record<FieldType, Size> = {
 /** In PDF points. */
 const MARKUP_SIZES: Record<MarkupType, Size> = {
   strike: { w: 64, h: 12 },
-  text: measureText(null, MARKUP_FONT_SIZE),
+  text: measureText(TYPICAL_MARKUP_TEXT, MARKUP_FONT_SIZE),
   check: { w: 14, h: 14 },
 };
 
@@ -72,11 +68,4 @@ export function createMarkup(type: MarkupType, rect: PageRect): Markup {
     ...pickRect(rect),
     text: null,
   };
-}
-
-/** Creates an empty text markup just above `strike`, as one would write on paper. */
-export function createReplacementText(strike: Markup, page: PageSize): Markup {
-  const size = getDefaultMarkupSize("text", page);
-  const rect = constrainToPage({ ...size, x: strike.x, y: strike.y - size.h });
-  return createMarkup("text", { ...rect, page: strike.page });
 }

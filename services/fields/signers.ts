@@ -21,7 +21,7 @@ const FIRST_BUYER: SignerRole = {
   roleLabel: null,
 };
 const ROLE_ORDER = { buyer: 0, seller: 1, other: 2 };
-const OTHER_ROLE_LABELS = ["Agent", "Witness", "Spouse", null];
+const OTHER_ROLE_LABELS = ["Agent", "Witness", "Spouse", "Other signer"];
 
 export function pickAssignment({
   role,

@@ -1,5 +1,12 @@
 import type { Rect } from "@/api/generated/types.gen";
-import { clamp, getCenter, type Point } from "@/services/fields/geometry";
+import {
+  CORNERS,
+  clamp,
+  getCenter,
+  getCornerPoint,
+  getDistanceToRect,
+  type Point,
+} from "@/services/fields/geometry";
 import { findPageAt, getPageFrame, type PageLayout } from "./layout";
 
 /** Maps content to the screen: screen = content * zoom + (x, y). */
@@ -58,6 +65,18 @@ export function convertToScreen(rect: Rect, camera: Camera): Rect {
     w: rect.w * camera.zoom,
     h: rect.h * camera.zoom,
   };
+}
+
+export function isRectInView(
+  rect: Rect,
+  camera: Camera,
+  { viewport }: Scene,
+): boolean {
+  const screenRect = convertToScreen(rect, camera);
+  return CORNERS.every(
+    (corner) =>
+      getDistanceToRect(getCornerPoint(screenRect, corner), viewport) === 0,
+  );
 }
 
 function alignPoints(

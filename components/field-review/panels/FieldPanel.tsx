@@ -62,6 +62,9 @@ export default function FieldPanel({
     }
   }
 
+  const signerPicker = (
+    <SignerPicker key={field.id} editor={editor} fields={[field]} />
+  );
   const actions = (
     <>
       {viewer.pages.length > 1 && (
@@ -105,6 +108,8 @@ export default function FieldPanel({
           onNext={reviewNextField}
         />
       )}
+      {/* On a small phone only the first row shows without scrolling. */}
+      {isReviewing && signerPicker}
       <FieldTypePicker
         value={field.type}
         onChange={(type) =>
@@ -113,7 +118,7 @@ export default function FieldPanel({
           )
         }
       />
-      <SignerPicker editor={editor} fields={[field]} />
+      {!isReviewing && signerPicker}
       <RequirementRow editor={editor} field={field} />
     </Panel>
   );

@@ -8,10 +8,12 @@ import {
 import { pressButton, typeText } from "@/tests/renderApp";
 
 const strike = buildMarkup();
+const boxes = [0.6, 0.7].map((x) => ({ x, y: 0.2, w: 0.06, h: 0.025 }));
 const fields = [BUYER_1, BUYER_2, { ...SELLER_1, enabled: false }];
 
 async function openStrikePanel() {
   const { api } = await openFieldReview({ fields, markups: [strike] });
+  api.on(`POST ${DOCUMENT_PATH}/free-space`, { boxes });
   await runBoxAction("Strike-through, page 1");
   return api;
 }
@@ -23,12 +25,12 @@ test("a markup is added from the toolbar", async () => {
   await api.expectSaved({ fields: [], markups: [{ type: "check", page: 1 }] });
 });
 
-test("new text is saved above the strike as it is typed", async () => {
+test("new text is saved in free space as it is typed", async () => {
   const api = await openStrikePanel();
   await pressButton("Write the new text");
   await typeText("Text on the page", "$525,000 ");
   await api.expectSaved({
-    markups: [strike, { text: "$525,000", x: strike.x }],
+    markups: [strike, { text: "$525,000", x: boxes[0].x }],
   });
   expect(screen.getByLabelText("Text on the page").props.value).toBe(
     "$525,000 ",
@@ -48,8 +50,7 @@ test("one undo removes a run of typing, and an empty text is not saved", async (
 
 test("one tap adds initials in free space for each enabled signer", async () => {
   const api = await openStrikePanel();
-  const boxes = [0.6, 0.7].map((x) => ({ x, y: 0.2, w: 0.06, h: 0.025 }));
-  api.on(`POST ${DOCUMENT_PATH}/free-space`, { boxes });
+
   await pressButton("Add initials for everyone");
   await api.expectSaved({
     fields: [

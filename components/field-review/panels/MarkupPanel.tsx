@@ -7,13 +7,13 @@ import { View } from "react-native";
 import type { Markup } from "@/api/generated/types.gen";
 import Button from "@/components/common/Button";
 import ToolButton from "@/components/field-review/ToolButton";
-import type { AddFieldsNearby } from "@/hooks/field-review/useAddFieldsNearby";
+import type { AddNearby } from "@/hooks/field-review/useAddNearby";
 import type { Editor } from "@/hooks/field-review/useEditor";
 import { useToast } from "@/hooks/useToast";
 import { isBlankMarkup } from "@/services/fields/draft";
-import { addBoxes, deleteBoxes } from "@/services/fields/edits";
+import { deleteBoxes } from "@/services/fields/edits";
 import { MARKUP_TYPE_LABELS } from "@/services/fields/labels";
-import { createReplacementText } from "@/services/fields/newBoxes";
+
 import { UNASSIGNED } from "@/services/fields/signers";
 import MarkupTextInput from "./MarkupTextInput";
 import Panel from "./Panel";
@@ -21,26 +21,20 @@ import Panel from "./Panel";
 export type MarkupPanelProps = {
   editor: Editor;
   markup: Markup;
-  nearbyFields: AddFieldsNearby;
+  nearby: AddNearby;
 };
 
 export default function MarkupPanel({
   editor,
   markup,
-  nearbyFields,
+  nearby,
 }: MarkupPanelProps): ReactElement {
   const { selection, applyEdit } = editor;
   const showToast = useToast();
   const signers = editor.signers.filter((signer) => signer.isEnabled);
 
-  function handleAddText(): void {
-    const text = createReplacementText(markup, editor.getPage(markup.page));
-    if (applyEdit((draft) => addBoxes(draft, [text])))
-      selection.selectBox(text);
-  }
-
   function handleAddInitials(): void {
-    nearbyFields.addFields({
+    nearby.addFields({
       type: "initials",
       anchor: markup,
       // With no signer yet, the agent chooses one in the new field's panel.
@@ -87,7 +81,8 @@ export default function MarkupPanel({
             icon={Type}
             variant="secondary"
             isCompact
-            onPress={handleAddText}
+            isLoading={nearby.isPending}
+            onPress={() => nearby.addText(markup)}
           />
         )}
         <Button
@@ -96,7 +91,7 @@ export default function MarkupPanel({
           variant="secondary"
           isCompact
           isDisabled={isBlankMarkup(markup)}
-          isLoading={nearbyFields.isPending}
+          isLoading={nearby.isPending}
           onPress={handleAddInitials}
         />
       </View>
