@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { MAX_BOX_COUNT } from "@/services/fields/draft";
 import { UNASSIGNED } from "@/services/fields/signers";
 import { BUYER_1, SELLER_1 } from "@/tests/draftBuilders";
 import {
@@ -37,6 +38,18 @@ test("a field can be repeated on every page", async () => {
   const api = await openPanel();
   await pressButton("Repeat on every page");
   await api.expectSaved({ fields: [{ page: 1 }, { page: 2 }, { page: 3 }] });
+});
+
+test("an edit that would pass the field limit is refused whole", async () => {
+  const disabledFields = Array(MAX_BOX_COUNT - 2).fill({
+    ...SELLER_1,
+    enabled: false,
+  });
+  await openFieldReview({ fields: [BUYER_1, ...disabledFields] });
+  await runBoxAction("Signature for Buyer 1, page 1");
+  await pressButton("Repeat on every page");
+  expect(screen.getByText(/up to 2000 fields/)).toBeOnTheScreen();
+  expect(screen.getByRole("button", { name: "Undo" })).toBeDisabled();
 });
 
 test("the counter steps through the uncertain and the unassigned fields", async () => {
