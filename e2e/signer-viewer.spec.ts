@@ -1,3 +1,4 @@
+import type { Request } from "@playwright/test";
 import {
   createField,
   createSoloDocument,
@@ -123,4 +124,39 @@ test("a page that failed to load can be retried", async ({
   await signer.getButton("Try again").tap();
 
   await expect(signer.getPageImage(1)).toBeVisible();
+});
+
+test("a double tap zooms in", async ({ openInvitation, signer, page }) => {
+  await openInvitation(createSoloDocument());
+
+  await page.mouse.dblclick(195, 250);
+
+  await expect(signer.getButton("Zoom out")).toBeVisible();
+});
+
+test("only a script under 40 KB and the view report load beside page 1", async ({
+  invite,
+  page,
+}) => {
+  const { link } = await invite(createSoloDocument());
+  const requests: Request[] = [];
+  page.on("request", (request) => requests.push(request));
+  // The handler never answers, so page 1 stays in flight.
+  await page.route(/\/pages\/1\b/, () => {});
+
+  await Promise.all([
+    page.waitForResponse("**/view"),
+    page.goto(link, { waitUntil: "commit" }),
+  ]);
+
+  expect(requests.map((request) => request.resourceType()).sort()).toEqual([
+    "document",
+    "fetch",
+    "image",
+    "script",
+  ]);
+  const sizes = await requests
+    .find((request) => request.resourceType() === "script")
+    ?.sizes();
+  expect(sizes?.responseBodySize).toBeLessThan(40_000);
 });

@@ -1,7 +1,7 @@
 import type { Page } from "@playwright/test";
 import type { SigningSession } from "@/api/generated/types.gen";
 import { createScribble } from "../support/inkImage";
-import { SAM } from "../support/people";
+import { MARIA, SAM } from "../support/people";
 import { getSamplePath } from "../support/samples";
 import { saveScreenshot } from "../support/screenshots";
 import {
@@ -141,13 +141,15 @@ test("other fields, and offline", async ({
   context,
   page,
 }) => {
-  await openInvitation(
-    createSoloDocument(
-      createField("text", 0.76),
-      createField("checkbox", 0.8),
-      createField("initials", 0.8, { x: 0.3, required: false }),
-    ),
-  );
+  await openInvitation({
+    parties: [MARIA],
+    fields: [
+      createField("text", 0.578, { page: 3, x: 0.09 }),
+      createField("checkbox", 0.722, { page: 3, x: 0.06 }),
+      createField("initials", 0.767, { page: 3, x: 0.09, required: false }),
+      createField("signature", 0.824, { page: 3, x: 0.09 }),
+    ],
+  });
   await signer.giveConsent();
   await signer.guide.getByRole("textbox").fill("12 Birch Road, Fairhaven");
   await saveDocumentScreenshot(page, "signer-text");

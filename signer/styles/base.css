@@ -33,7 +33,8 @@ body {
   font: 1rem / 1.4 var(--system-font);
   overflow-wrap: break-word;
   touch-action: manipulation;
-  -webkit-tap-highlight-color: transparent;
+  /* iOS Safari applies :active only below a touch listener. */
+  -webkit-tap-highlight-color: rgb(0 0 0 / 8%);
 }
 
 .has-web-font {

@@ -62,6 +62,7 @@
 }
 
 .hero .muted {
+  margin-bottom: 12px;
   text-wrap: balance;
 }
 
@@ -85,28 +86,29 @@
   }
 }
 
-.document-tile,
+.document-name,
 .contact-link {
   display: flex;
   align-items: center;
-  gap: 12px;
-  min-height: var(--target);
-  padding: 12px 14px;
-  border-radius: 12px;
-  background: var(--screen);
   font-size: 0.9375rem;
   font-weight: 600;
   text-align: start;
   overflow-wrap: anywhere;
 }
 
-.document-tile {
+.document-name {
   justify-content: center;
   gap: 8px;
-  margin-top: 12px;
+  padding: 16px 0 4px;
+  border-top: 1px solid var(--border);
 }
 
 .contact-link {
+  gap: 12px;
+  min-height: var(--target);
+  padding: 12px 14px;
+  border-radius: 12px;
+  background: var(--screen);
   color: var(--accent);
 }
 

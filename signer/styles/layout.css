@@ -101,6 +101,7 @@
   z-index: 1;
   display: grid;
   flex: none;
+  grid-auto-rows: max-content;
   gap: var(--gap);
   order: 1;
   max-height: 78%;

@@ -1,8 +1,22 @@
 .panel-skeleton span {
-  height: 70px;
+  height: var(--button-height);
   border-radius: 16px;
   background: var(--screen);
   animation: pulse calc(1s * var(--motion, 1)) infinite alternate;
+}
+
+.panel-skeleton > :nth-child(1) {
+  width: 70%;
+  height: 44px;
+}
+
+.panel-skeleton > :nth-child(2) {
+  width: 85%;
+}
+
+.panel-skeleton > :last-child {
+  margin-bottom: var(--target);
+  background: var(--accent-tint);
 }
 
 .welcome-title {
@@ -163,9 +177,5 @@
   .welcome-summary,
   .consent .option {
     font-size: 0.8125rem;
-  }
-
-  .panel-skeleton span {
-    height: 56px;
   }
 }

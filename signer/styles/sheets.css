@@ -24,6 +24,7 @@
 
 .sheet-body {
   display: grid;
+  grid-auto-rows: max-content;
   gap: var(--gap);
   width: min(100%, 32rem);
   max-height: 100%;

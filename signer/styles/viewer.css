@@ -6,6 +6,7 @@
   overscroll-behavior: contain;
   touch-action: pan-x pan-y;
   user-select: none;
+  -webkit-tap-highlight-color: transparent;
 }
 
 /* viewer/camera.ts sets --page-width, and relies on every length inside scaling with it. */

@@ -4,14 +4,9 @@
 
 {%- when Block::Facts(facts) %}
 <table role="presentation" width="100%" cellpadding="0" cellspacing="0"><tr><td bgcolor="{{ theme::SCREEN }}" style="padding:10px 16px;border-radius:12px">
-  <table role="presentation" width="100%" cellpadding="0" cellspacing="0" style="font-size:14px;line-height:20px">
-    {%- for (label, value) in facts %}
-    <tr>
-      <td valign="top" style="padding:5px 16px 5px 0;color:{{ theme::MUTED }};white-space:nowrap">{{ label }}</td>
-      <td align="right" style="padding:5px 0;font-weight:600">{{ value }}</td>
-    </tr>
-    {%- endfor %}
-  </table>
+  {%- for (label, value) in facts %}
+  <p style="margin:0;padding:4px 0;font-size:15px;line-height:20px;font-weight:600"><span style="font-size:13px;font-weight:400;color:{{ theme::MUTED }}">{{ label }}</span><br>{{ value }}</p>
+  {%- endfor %}
 </td></tr></table>
 
 {%- when Block::Button { label, url } %}

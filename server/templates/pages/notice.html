@@ -8,7 +8,7 @@
   <h1>{{ content.heading }}</h1>
   <p class="muted">{{ content.explanation }}</p>
   {%- if let Some(details) = details %}
-  <p class="document-tile"><span class="icon icon-file-text"></span><bdi>{{ details.title }}</bdi></p>
+  <p class="document-name"><span class="icon icon-file-text"></span><bdi>{{ details.title }}</bdi></p>
   {%- endif %}
 </div>
 {%- if let Some(NoticeDetails { sender, .. }) = details %}

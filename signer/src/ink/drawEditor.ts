@@ -6,7 +6,7 @@ import { getCanvasContext, type InkEditor, type InkKind } from "./ink";
 import { getStrokeBounds, hasVisibleLine, scaleStrokes } from "./strokes";
 
 /** Pen radii as fractions of the pad's width. */
-const MIN_PEN_RADIUS = 0.003;
+const MIN_PEN_RADIUS = 0.004;
 const MAX_PEN_RADIUS = 0.008;
 /** The pixels that the pad's full width takes in the exported image. */
 const EXPORT_WIDTH = 1000;

@@ -139,7 +139,7 @@ export function createHero(
     createElement("p", { class: "muted" }, explanation),
     createElement(
       "p",
-      { class: "document-tile" },
+      { class: "document-name" },
       createIcon("file-text"),
       createElement("bdi", {}, documentName),
     ),

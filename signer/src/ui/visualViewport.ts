@@ -10,7 +10,7 @@ export function trackVisualViewport(): void {
     const isMagnified = viewport.scale > 1.01;
     style.setProperty(
       "--viewport-top",
-      isMagnified ? null : `${viewport.offsetTop}px`,
+      isMagnified ? null : `${Math.max(0, viewport.offsetTop)}px`,
     );
     style.setProperty(
       "--viewport-height",

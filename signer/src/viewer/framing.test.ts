@@ -39,3 +39,16 @@ test("options far apart on a page fit the view together", () => {
     VIEWPORT.height,
   );
 });
+
+test("an option starts the view, so that its statement shows", () => {
+  const { center, pageWidth } = frameFields(
+    [{ x: 0.25, y: 0.5, w: 0.02, h: 0.02 }],
+    LETTER,
+    VIEWPORT,
+    true,
+  );
+
+  const halfView = VIEWPORT.width / pageWidth / 2;
+  expect(center.x - halfView).toBeCloseTo(0.23);
+  expect(center.x + halfView).toBeGreaterThan(0.85);
+});

@@ -10,6 +10,8 @@ const MAX_FIELD_SHARE = { width: 0.9, height: 0.7 };
 /** As fractions of the page width. */
 const BLANK_PAGE_MARGIN = 0.045;
 const FIELD_CLEARANCE = 0.02;
+/** Smaller text shows more of the line that an option stands for. */
+const OPTION_SCALE = 0.78;
 
 type Size = { width: number; height: number };
 
@@ -24,8 +26,16 @@ export function getReadableWidth(page: Size): number {
   );
 }
 
-/** Returns the view that shows all of `fields`, with as much readable text around them as fits. */
-export function frameFields(fields: Rect[], page: Size, viewport: Size): Frame {
+/**
+ * Returns the view that shows all of `fields`, with as much readable text as fits:
+ * around them, or to their right if they `areOptions` that the text follows.
+ */
+export function frameFields(
+  fields: Rect[],
+  page: Size,
+  viewport: Size,
+  areOptions = false,
+): Frame {
   const bounds = getEnclosingBounds(
     fields.flatMap(({ x, y, w, h }) => [
       { x, y },
@@ -35,7 +45,7 @@ export function frameFields(fields: Rect[], page: Size, viewport: Size): Frame {
   const heightInPageWidths =
     ((bounds.bottom - bounds.top) * page.height) / page.width;
   const pageWidth = Math.min(
-    getReadableWidth(page),
+    getReadableWidth(page) * (areOptions ? OPTION_SCALE : 1),
     (viewport.width * MAX_FIELD_SHARE.width) / (bounds.right - bounds.left),
     (viewport.height * MAX_FIELD_SHARE.height) / heightInPageWidths,
   );
@@ -44,7 +54,10 @@ export function frameFields(fields: Rect[], page: Size, viewport: Size): Frame {
     Math.min(BLANK_PAGE_MARGIN, bounds.left - FIELD_CLEARANCE) + halfView;
   const maxX =
     Math.max(1 - BLANK_PAGE_MARGIN, bounds.right + FIELD_CLEARANCE) - halfView;
-  const { x, y } = getCenter(bounds);
+  const { x: centerX, y } = getCenter(bounds);
+  const x = areOptions
+    ? Math.max(centerX, bounds.left - FIELD_CLEARANCE + halfView)
+    : centerX;
   return {
     center: { x: minX < maxX ? clamp(x, minX, maxX) : (minX + maxX) / 2, y },
     pageWidth,

@@ -76,6 +76,10 @@ export class Viewer {
         passive: true,
       });
     }
+    this.viewport.addEventListener("dblclick", ({ target, x, y }) => {
+      const isOnButton = target instanceof Element && target.closest("button");
+      if (!isOnButton) this.toggleZoom({ x, y });
+    });
     await this.getPage(1).loadImage();
     this.isFirstPageLoaded = true;
     this.handleViewChange();
@@ -127,6 +131,9 @@ export class Viewer {
       fields.filter((field) => field.page === page.page),
       page,
       { width: this.viewport.clientWidth, height: this.viewport.clientHeight },
+      fields.some(
+        ({ type, choiceGroup }) => type === "checkbox" || choiceGroup !== null,
+      ),
     );
     const { left, top, width, height } = element.getBoundingClientRect();
     this.camera.moveTo(
@@ -148,11 +155,10 @@ export class Viewer {
     );
   }
 
-  /** Switches between the whole page width and a readable size, at the start of the lines. */
-  toggleZoom(): void {
+  /** Switches between the whole page width and a readable size, by default at the start of the lines. */
+  toggleZoom(anchor = this.camera.getClientPoint(0.1, 0.5)): void {
     const { camera } = this;
     this.releaseCamera();
-    const anchor = camera.getClientPoint(0.1, 0.5);
     const zoomedWidth = Math.max(
       getReadableWidth(this.getPage(this.getCurrentPageNumber()).page),
       camera.pageWidth * MIN_ZOOM_STEP,
