@@ -41,7 +41,7 @@ async function openParties({
   }));
   api.on(SAVE_PARTIES, ({ body }) =>
     Object.assign(document, {
-      parties: body.parties.map(buildParty),
+      parties: body.parties.map((party: Party) => buildParty({ ...party, id: party.role + party.roleIndex })),
       copyRecipients: body.copyRecipients.map((email: string) => ({
         email,
         mailState: null,
