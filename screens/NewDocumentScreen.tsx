@@ -5,7 +5,6 @@ import ConfirmSheet from "@/components/common/ConfirmSheet";
 import OfflineBanner from "@/components/common/OfflineBanner";
 import Screen from "@/components/common/Screen";
 import ScreenHeader from "@/components/common/ScreenHeader";
-import SectionLabel from "@/components/common/SectionLabel";
 import PacketActions from "@/components/new-document/PacketActions";
 import PacketList from "@/components/new-document/PacketList";
 import ShareTip from "@/components/new-document/ShareTip";
@@ -44,6 +43,12 @@ export default function NewDocumentScreen({
     >
       <OfflineBanner message="You’re offline. Uploading a PDF needs a connection." />
       {packet.problem && <Banner tone="error" message={packet.problem} />}
+      {!hasFiles && (
+        <SourceOptions
+          onChoosePdf={packet.pickFiles}
+          onTakePhotos={handleTakePhotos}
+        />
+      )}
       <Card>
         <TitleField control={control} readOnly={isUploading} />
       </Card>
@@ -54,14 +59,7 @@ export default function NewDocumentScreen({
           isUploading={isUploading}
         />
       ) : (
-        <>
-          <SectionLabel>What needs signing?</SectionLabel>
-          <SourceOptions
-            onChoosePdf={packet.pickFiles}
-            onTakePhotos={handleTakePhotos}
-          />
-          <ShareTip />
-        </>
+        <ShareTip />
       )}
       <ConfirmSheet
         {...leaveConfirmation}

@@ -41,7 +41,9 @@ async function openParties({
   }));
   api.on(SAVE_PARTIES, ({ body }) =>
     Object.assign(document, {
-      parties: body.parties.map((party: Party) => buildParty({ ...party, id: party.role + party.roleIndex })),
+      parties: body.parties.map((party: Party) =>
+        buildParty({ ...party, id: party.role + party.roleIndex }),
+      ),
       copyRecipients: body.copyRecipients.map((email: string) => ({
         email,
         mailState: null,
@@ -158,6 +160,17 @@ test("a Send whose response is lost still opens Document detail", async () => {
     "Tabs",
     "DocumentDetail",
   ]);
+});
+
+test("a draft that turns out to be sent already opens Document detail", async () => {
+  const { api, document } = await openParties();
+  document.status = "sent";
+  api.on(
+    SAVE_PARTIES,
+    buildErrorResponse(409, { code: "not_a_draft", message: "Already sent." }),
+  );
+  await sendDocument();
+  expect(api.getRequests(SEND)).toEqual([]);
 });
 
 test("the first Send asks for the agent's name, then sends", async () => {

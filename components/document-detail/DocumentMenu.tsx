@@ -16,7 +16,6 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 import { useSheet } from "@/hooks/useSheet";
 import { isDraft } from "@/services/documents/status";
 import DeleteDraftSheet from "./DeleteDraftSheet";
-import VoidSheet from "./VoidSheet";
 
 const OFFLINE_ITEM_PROPS = {
   isDisabled: true,
@@ -26,17 +25,18 @@ const OFFLINE_ITEM_PROPS = {
 export type DocumentMenuProps = {
   document: Document;
   newDraft: NewDraftActions;
+  onVoid: () => void;
 };
 
 export default function DocumentMenu({
   document,
   newDraft,
+  onVoid,
 }: DocumentMenuProps): ReactElement {
   const isOnline = useIsOnline();
   const menu = useSheet();
   const renameSheet = useSheet();
   const deleteSheet = useSheet();
-  const voidSheet = useSheet();
 
   function listItems(): MenuItem[] {
     if (isDraft(document.status)) {
@@ -72,7 +72,7 @@ export default function DocumentMenu({
         description: "Cancel it for everyone",
         icon: Ban,
         isDestructive: true,
-        onSelect: voidSheet.open,
+        onSelect: onVoid,
       });
     }
     return items;
@@ -97,7 +97,6 @@ export default function DocumentMenu({
       />
       <RenameSheet {...renameSheet.props} document={document} />
       <DeleteDraftSheet {...deleteSheet.props} documentId={document.id} />
-      <VoidSheet {...voidSheet.props} documentId={document.id} />
     </View>
   );
 }

@@ -22,7 +22,7 @@ export type SealCardProps = { document: Document; sealHash: string; now: Date };
 
 function describeLastCheck(verifiedAt: string | null, now: Date): string {
   if (!verifiedAt) return "Not checked yet";
-  return `Checked ${differenceInMinutes(now, verifiedAt) < 1 ? "just now" : formatDateTime(verifiedAt, now)}`;
+  return `Stored PDF checked ${differenceInMinutes(now, verifiedAt) < 1 ? "just now" : formatDateTime(verifiedAt, now)}`;
 }
 
 export default function SealCard({

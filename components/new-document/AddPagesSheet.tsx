@@ -17,15 +17,12 @@ export type AddPagesSheetProps = {
   documentId: string;
   isVisible: boolean;
   onClose: () => void;
-  /** Called after the sheet has closed, if every chosen PDF was added. */
-  onAdded?: () => void;
 };
 
 export default function AddPagesSheet({
   documentId,
   isVisible,
   onClose,
-  onAdded,
 }: AddPagesSheetProps): ReactElement {
   const navigation = useNavigation<RootNavigation>();
   const packet = usePacket();
@@ -46,7 +43,7 @@ export default function AddPagesSheet({
 
   async function handleSubmit(): Promise<void> {
     if (await upload.uploadFiles(packet.files, { documentId })) {
-      closeSheet(onAdded);
+      closeSheet();
       return;
     }
     // Files before the failure are now part of the draft and cannot be reordered or removed.

@@ -1,4 +1,5 @@
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import Button from "@/components/common/Button";
 import Card from "@/components/common/Card";
 import ErrorBanner from "@/components/common/ErrorBanner";
@@ -26,18 +27,19 @@ export default function PacketActions({
     const { fileNumber, fileCount, fraction } = progress;
     const label =
       fileCount > 1 ? `Uploading ${fileNumber} of ${fileCount}…` : "Uploading…";
-    // The card takes the submit button's position, so a double tap cannot cancel.
     return (
-      <>
+      <Card className="flex-row items-center gap-4">
+        <View className="flex-1">
+          <UploadProgress label={label} fraction={fraction} />
+        </View>
         <Button
-          label="Cancel upload"
-          variant="neutralText"
+          label="Cancel"
+          accessibilityLabel="Cancel upload"
+          variant="secondary"
+          isCompact
           onPress={cancelUpload}
         />
-        <Card>
-          <UploadProgress label={label} fraction={fraction} />
-        </Card>
-      </>
+      </Card>
     );
   }
 

@@ -6,7 +6,7 @@ import { colors } from "@/constants/theme";
 
 export default function ShareTip(): ReactElement {
   return (
-    <View className="mt-auto flex-row items-center gap-3 rounded-2xl border border-border p-4">
+    <View className="flex-row items-center gap-3 rounded-2xl border border-border p-4">
       <Share size={20} color={colors.muted} />
       <View className="flex-1">
         <AppText variant="label">Is the PDF in your email?</AppText>

@@ -1,13 +1,12 @@
-import type { LucideIcon } from "lucide-react-native";
-import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactElement } from "react";
 import { Pressable, View } from "react-native";
 import AppText from "@/components/common/AppText";
-import Card from "@/components/common/Card";
-import { colors } from "@/constants/theme";
+import { colors, shadows } from "@/constants/theme";
+import SourceIllustration, {
+  type SourceIllustrationProps,
+} from "./SourceIllustration";
 
-export type SourceCardProps = {
-  icon: LucideIcon;
+export type SourceCardProps = Pick<SourceIllustrationProps, "source"> & {
   label: string;
   description: string;
   isDisabled?: boolean;
@@ -15,7 +14,7 @@ export type SourceCardProps = {
 };
 
 export default function SourceCard({
-  icon: Icon,
+  source,
   label,
   description,
   isDisabled = false,
@@ -28,25 +27,28 @@ export default function SourceCard({
       accessibilityHint={description}
       disabled={isDisabled}
       onPress={() => onPress()}
-      className="active:opacity-70"
+      className="flex-1 rounded-2xl bg-card p-1.5 active:opacity-70"
+      style={shadows.card}
     >
-      <Card className="flex-row items-center gap-4">
-        <View
-          className={`h-16 w-16 items-center justify-center rounded-2xl ${isDisabled ? "bg-mutedTint" : "bg-accentTint"}`}
+      <View
+        aria-hidden
+        className={`rounded-xl py-3 ${isDisabled ? "bg-mutedTint" : "bg-accentTint"}`}
+      >
+        <SourceIllustration
+          source={source}
+          color={isDisabled ? colors.inactive : colors.accent}
+        />
+      </View>
+      <View className="gap-0.5 p-2.5">
+        <AppText
+          variant="header"
+          color={isDisabled ? "muted" : "text"}
+          maxFontSizeMultiplier={1.5}
         >
-          <Icon
-            size={28}
-            color={isDisabled ? colors.inactive : colors.accent}
-          />
-        </View>
-        <View className="flex-1 gap-0.5">
-          <AppText variant="header" color={isDisabled ? "muted" : "text"}>
-            {label}
-          </AppText>
-          <AppText variant="secondary">{description}</AppText>
-        </View>
-        {!isDisabled && <ChevronRight size={20} color={colors.muted} />}
-      </Card>
+          {label}
+        </AppText>
+        <AppText variant="secondary">{description}</AppText>
+      </View>
     </Pressable>
   );
 }

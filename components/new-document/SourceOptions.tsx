@@ -1,6 +1,5 @@
-import Camera from "lucide-react-native/icons/camera";
-import FileUp from "lucide-react-native/icons/file-up";
 import type { ReactElement } from "react";
+import { View } from "react-native";
 import { MAX_CAPTURE_PAGE_COUNT } from "@/constants/limits";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import SourceCard from "./SourceCard";
@@ -16,20 +15,18 @@ export default function SourceOptions({
 }: SourceOptionsProps): ReactElement {
   const isOnline = useIsOnline();
   return (
-    <>
+    <View className="flex-row gap-3">
       <SourceCard
-        icon={FileUp}
+        source="pdf"
         label="Choose PDF"
         description={
-          isOnline
-            ? "One form, or several to send as a packet"
-            : "Needs a connection"
+          isOnline ? "One form, or several as a packet" : "Needs a connection"
         }
         isDisabled={!isOnline}
         onPress={onChoosePdf}
       />
       <SourceCard
-        icon={Camera}
+        source="camera"
         label="Take photos"
         description={
           isOnline
@@ -38,6 +35,6 @@ export default function SourceOptions({
         }
         onPress={onTakePhotos}
       />
-    </>
+    </View>
   );
 }

@@ -11,7 +11,7 @@ export default function TitleField(props: TitleFieldProps): ReactElement {
     <FormTextField
       name="title"
       label="Title"
-      placeholder="For example: Offer, 48 Alder Street"
+      placeholder="Such as Offer, 48 Alder Lane"
       hint="Signers see this in their email."
       autoCapitalize="words"
       autoComplete="off"

@@ -12,6 +12,7 @@ import {
   usePartiesScreen,
 } from "@/hooks/parties/usePartiesScreen";
 import { useSheet } from "@/hooks/useSheet";
+import { isDraft } from "@/services/documents/status";
 import PartyList from "./PartyList";
 import PendingPagesBanner from "./PendingPagesBanner";
 import RoleSheet from "./RoleSheet";
@@ -56,7 +57,9 @@ export default function PartiesForm(data: PartiesData): ReactElement {
         onSaved={state.sending.sendDocument}
       />
       <UnsavedChangesGuard
-        hasUnsavedChanges={editor.saveState.status !== "saved"}
+        hasUnsavedChanges={
+          isDraft(document.status) && editor.saveState.status !== "saved"
+        }
         saveChanges={editor.saveForm}
       />
     </Screen>

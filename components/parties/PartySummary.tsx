@@ -20,7 +20,7 @@ export default function PartySummary({
       <Avatar name={party.name} color={getRoleColor(party)} />
       <View className="flex-1 justify-center">
         <View className="flex-row flex-wrap items-center justify-between gap-x-2">
-          <AppText variant="strong" numberOfLines={2} className="shrink">
+          <AppText variant="strong" className="shrink">
             {party.name}
           </AppText>
           {chip}

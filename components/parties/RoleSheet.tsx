@@ -88,7 +88,11 @@ export default function RoleSheet({
           <Chip
             key={role.label}
             icon={Plus}
-            label={role.label}
+            label={
+              role.role === "other"
+                ? (role.roleLabel ?? "Someone else")
+                : role.label
+            }
             onPress={() => handleSelect(role)}
           />
         ))}

@@ -35,7 +35,7 @@ function getErrorBanner({
   if (problem) {
     const remainder =
       otherProblems.length > 0
-        ? ` ${otherProblems.length} more to fix after this.`
+        ? `\n${otherProblems.length} more to fix after this.`
         : "";
     return {
       message: problem.message + remainder,

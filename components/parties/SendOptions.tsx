@@ -31,7 +31,7 @@ export default function SendOptions({
               label="Sign in order"
               description={
                 isOrdered
-                  ? "1 signs first. The same number signs together."
+                  ? "1 signs first. Ties sign together."
                   : "Off: everyone signs at once"
               }
               isOn={isOrdered}

@@ -8,7 +8,7 @@ export const PAPER_FORM_PAGES: Clause[][] = [
     {
       heading: "1. Property",
       lines: [
-        "This agreement is part of the contract for the home at 48 Alder Street.",
+        "This agreement is part of the contract for the home at 48 Alder Lane.",
         "It records the work that follows from the inspection of that home.",
       ],
     },

@@ -153,6 +153,7 @@ test("Document detail with long text, at the agent's turn", async ({
 test("Document detail of a draft", async ({ page, agent, openApp }) => {
   const app = new AppPage(page);
   const { id } = await agent.createDraft({
+    parties: [MARIA, SAM],
     files: ["purchase-offer.pdf", "disclosure.pdf"].map(getSamplePath),
   });
   await openApp();
@@ -166,6 +167,7 @@ test("Document detail of a draft", async ({ page, agent, openApp }) => {
   await app.saveScreenshot("detail-error", "Couldn’t load this document");
 
   await page.unrouteAll();
+  await app.tapButton("Try again");
   await app.saveScreenshot("detail-draft", "Continue draft");
   await app.tapButton("More actions");
   await app.tapButton("Delete draft");

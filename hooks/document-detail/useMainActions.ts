@@ -8,27 +8,46 @@ import { useIsOnline } from "@/hooks/useIsOnline";
 import type { RootNavigation } from "@/navigation/routes";
 import type { NewDraftActions } from "./useNewDraftActions";
 
+type ActionHandlers = {
+  newDraft: NewDraftActions;
+  onDownload: () => void;
+  onVoid: () => void;
+};
+
 /** The buttons at the bottom of Document detail, which depend on the status. */
 export function useMainActions(
-  document: Document,
-  newDraft: NewDraftActions,
-  onDownload: () => void,
+  { id: documentId, status, parties }: Document,
+  { newDraft, onDownload, onVoid }: ActionHandlers,
 ): ButtonProps[] {
   const navigation = useNavigation<RootNavigation>();
   const isDisabled = !useIsOnline();
-  const documentId = document.id;
 
-  switch (document.status) {
-    case "sent":
-      return document.parties
-        .filter((party) => party.isAgent && party.canSign)
-        .map(({ id: partyId }) => ({
-          label: "Sign now",
-          icon: Signature,
-          isDisabled,
-          onPress: () =>
-            navigation.navigate("SignOnPhone", { documentId, partyId }),
-        }));
+  switch (status) {
+    case "sent": {
+      const ownParty = parties.find((party) => party.isAgent && party.canSign);
+      if (ownParty) {
+        const params = { documentId, partyId: ownParty.id };
+        return [
+          {
+            label: "Sign now",
+            icon: Signature,
+            isDisabled,
+            onPress: () => navigation.navigate("SignOnPhone", params),
+          },
+        ];
+      }
+      // After a decline the agent chooses between resending, on the party, and voiding.
+      return parties.some((party) => party.status === "declined")
+        ? [
+            {
+              label: "Void document",
+              variant: "destructiveText",
+              isDisabled,
+              onPress: onVoid,
+            },
+          ]
+        : [];
+    }
     case "completed":
       return [
         {

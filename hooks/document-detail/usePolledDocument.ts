@@ -11,6 +11,7 @@ export function usePolledDocument(
 ): UseQueryResult<Document> {
   return useDocument(documentId, {
     enabled: useIsFocused(),
-    refetchInterval: POLL_INTERVAL_MS,
+    // Without data, each poll would replace the error message with the skeleton.
+    refetchInterval: ({ state }) => (state.data ? POLL_INTERVAL_MS : false),
   });
 }

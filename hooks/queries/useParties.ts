@@ -1,5 +1,6 @@
 import { useQueryClient } from "@tanstack/react-query";
 import { type PartiesUpdate, saveParties } from "@/api/endpoints/parties";
+import { isTransientError } from "@/api/errors";
 import type { Document } from "@/api/generated/types.gen";
 import { queryKeys } from "@/constants/queryKeys";
 
@@ -11,7 +12,14 @@ export function useSaveParties(
   const queryKey = queryKeys.document(documentId);
 
   return async (update) => {
-    const partyList = await saveParties(documentId, update);
+    const partyList = await saveParties(documentId, update).catch(
+      (error: unknown) => {
+        // A refusal can mean that the document has been sent since it was cached.
+        if (!isTransientError(error))
+          void queryClient.invalidateQueries({ queryKey });
+        throw error;
+      },
+    );
     // A fetch that began before the save would restore the old parties.
     await queryClient.cancelQueries({ queryKey });
     queryClient.setQueryData<Document>(

@@ -7,7 +7,7 @@ const STYLES = `
 html, body { margin: 0 }
 section { position: relative; padding-top: 129%; overflow: hidden; break-inside: avoid }
 section + section { break-before: page }
-img { position: absolute; inset: 0; width: 100%; height: 100%; object-fit: contain }
+img { position: absolute; top: 0; left: 0; width: 100%; height: 100%; object-fit: contain }
 `;
 
 /** Lays out one JPEG per page. Images are inlined because the print view cannot read files. */

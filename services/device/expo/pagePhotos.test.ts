@@ -17,11 +17,19 @@ jest.mock("expo-image-manipulator", () => ({
   SaveFormat: { JPEG: "jpeg" },
 }));
 jest.mock("expo-file-system", () => ({
-  File: jest.fn((uri) => ({ size: mockSizesByUri[uri] ?? 1, delete: () => mockDeleteFile(uri) })),
+  File: jest.fn((uri) => ({
+    size: mockSizesByUri[uri] ?? 1,
+    delete: () => mockDeleteFile(uri),
+  })),
 }));
 
 function resizePhoto(width: number, height: number) {
-  return resizePhotoToPage({ uri: "original.jpg", width, height, format: "jpg" });
+  return resizePhotoToPage({
+    uri: "original.jpg",
+    width,
+    height,
+    format: "jpg",
+  });
 }
 
 beforeEach(() => {
