@@ -16,7 +16,7 @@ type ActionHandlers = {
 
 /** The buttons at the bottom of Document detail, which depend on the status. */
 export function useMainActions(
-  { id: documentId, status, parties }: Document,
+  { id: documentId, status, parties, sealHash }: Document,
   { newDraft, onDownload, onVoid }: ActionHandlers,
 ): ButtonProps[] {
   const navigation = useNavigation<RootNavigation>();
@@ -53,7 +53,7 @@ export function useMainActions(
         {
           label: "Download sealed PDF",
           icon: Download,
-          isDisabled: isDisabled || !document.sealHash,
+          isDisabled: isDisabled || !sealHash,
           onPress: onDownload,
         },
       ];
