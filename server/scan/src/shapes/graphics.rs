@@ -5,7 +5,8 @@ use crate::raster::{Component, PixelBox, chain_boxes, find_maximum, to_pixels};
 
 const MAX_GLYPH_HEIGHT: i32 = to_pixels(26.0);
 /// A pen stroke is taller than body text and covers less of its bounds than a heading's letter.
-const MIN_HANDWRITING_SIDE: i32 = to_pixels(13.0);
+const MIN_HANDWRITING_SHORT_SIDE: i32 = to_pixels(13.0);
+const MIN_HANDWRITING_LONG_SIDE: i32 = to_pixels(19.0);
 const MAX_HANDWRITING_FILL: f32 = 0.25;
 const MAX_PIECE_GAP: i32 = to_pixels(6.0);
 /// A seal, a bullet or a thick bar.
@@ -54,7 +55,9 @@ fn is_dark(component: &Component, ink: &Ink) -> bool {
 fn is_graphic(component: &Component) -> bool {
     let (width, height) = (component.bounds.width(), component.bounds.height());
     let fill = component.measure_fill();
-    let is_handwriting = width.min(height) >= MIN_HANDWRITING_SIDE && fill <= MAX_HANDWRITING_FILL;
+    let is_handwriting = width.min(height) >= MIN_HANDWRITING_SHORT_SIDE
+        && width.max(height) >= MIN_HANDWRITING_LONG_SIDE
+        && fill <= MAX_HANDWRITING_FILL;
     let has_counters = component.runs.len() as i32 > height + height / 4;
     let is_solid = width >= MIN_SOLID_WIDTH
         && height >= MIN_SOLID_HEIGHT

@@ -18,6 +18,7 @@ const MAX_INSTRUCTION_DISTANCE_BELOW: i32 = to_pixels(10.0);
 // Lengths in ems.
 /// A longer phrase is prose.
 const MAX_CAPTION_LENGTH: f32 = 28.0;
+const MAX_LABEL_LENGTH: f32 = 14.0;
 /// A shorter phrase is an enumerator, a line number or a bullet.
 pub const MIN_TEXT_LENGTH: f32 = 2.2;
 /// How much prose is read before and after a blank in the middle of a sentence.
@@ -28,6 +29,11 @@ const OPENING_LENGTH: f32 = 13.0;
 
 pub fn is_prose(phrase: &Phrase) -> bool {
     phrase.measure_length() > MAX_CAPTION_LENGTH
+}
+
+/// A label, such as "Signature:", can have only white space as its blank.
+pub fn is_label(phrase: &Phrase) -> bool {
+    phrase.ends_with_colon && phrase.measure_length() <= MAX_LABEL_LENGTH
 }
 
 /// Returns the columns of `phrase` that can be the caption or the value of `blank`.

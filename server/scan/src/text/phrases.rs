@@ -20,8 +20,8 @@ const BAND_GLYPH_COUNT: usize = 4;
 const MIN_JOINED_LINES_WIDTH: i32 = to_pixels(50.0);
 const MIN_PEAK_TO_VALLEY_RATIO: i32 = 3;
 const MIN_FONT_SIZE: i32 = to_pixels(4.4);
-/// The share of a phrase's letters that can rise above its capitals, such as brackets.
-const CAP_LINE_QUANTILE: f32 = 0.1;
+/// The share of a phrase's letters that can rise above its capitals, such as joined ones.
+const CAP_LINE_QUANTILE: f32 = 0.04;
 
 // In ems.
 const CAP_HEIGHT: f32 = 0.75;
@@ -36,6 +36,7 @@ pub struct Phrase {
     pub baseline: i32,
     /// In pixels.
     pub font_size: f32,
+    pub ends_with_colon: bool,
 }
 
 impl Phrase {
@@ -199,7 +200,18 @@ fn create_phrase(chain: &Chain, darkness: &GrayImage) -> Option<Phrase> {
         words: words.collect(),
         baseline,
         font_size,
+        ends_with_colon: ends_with_colon(chain, baseline),
     })
+}
+
+/// Looks for the colon's upper dot, since its lower dot can be a part of the rule that follows.
+fn ends_with_colon(chain: &Chain, baseline: i32) -> bool {
+    let mut marks = chain
+        .boxes
+        .iter()
+        .rev()
+        .take_while(|glyph| !is_letter(glyph));
+    marks.any(|mark| baseline - mark.top >= MIN_LETTER_HEIGHT)
 }
 
 /// Returns the row in the lower half of `letters` at which the ink drops most. The bottoms of the

@@ -8,7 +8,7 @@ use itertools::Itertools;
 use super::Phrase;
 use super::blanks::find_blanks;
 use super::excerpts::{
-    MIN_TEXT_LENGTH, find_caption, find_instruction, get_opening, is_prose, starts_clause,
+    MIN_TEXT_LENGTH, find_caption, find_instruction, get_opening, is_label, is_prose, starts_clause,
 };
 use crate::raster::{PixelBox, to_pixels};
 use crate::shapes::PixelShape;
@@ -22,7 +22,7 @@ const MIN_HEADING_FONT_SIZE: i32 = to_pixels(6.4);
 /// In ems.
 const LINE_SPACINGS: Range<f32> = 0.5..1.6;
 
-// Total lengths in ems, which bound the time for a page. Tesseract reads an em in about 1.5 ms.
+// Total lengths in ems, which bound the time for a page.
 const CAPTION_BUDGET: f32 = 900.0;
 const INSTRUCTION_BUDGET: f32 = 600.0;
 const HEADING_BUDGET: f32 = 80.0;
@@ -50,8 +50,12 @@ pub fn select_text_near_blanks(phrases: &[Phrase], shapes: &[PixelShape]) -> Sel
     let captions = list_excerpts(phrases, &blanks, find_caption)
         .into_iter()
         .rev();
+    let labels = phrases
+        .iter()
+        .positions(is_label)
+        .map(|index| (index, get_opening(&phrases[index])));
     let instructions = list_excerpts(phrases, &clause_blanks, find_instruction);
-    let mut excerpts = take_within_budget(captions, phrases, CAPTION_BUDGET);
+    let mut excerpts = take_within_budget(captions.chain(labels).unique(), phrases, CAPTION_BUDGET);
     excerpts.extend(take_within_budget(
         instructions,
         phrases,
