@@ -11,13 +11,11 @@ export function useDiscardCapture(
 
   return () => {
     abortUpload(capture);
-    store
-      ?.deleteCapture(capture)
-      .then(onDiscarded, () =>
-        showToast({
-          tone: "error",
-          message: "Couldn’t discard the pages. Try again.",
-        }),
-      );
+    store?.deleteCapture(capture).then(onDiscarded, () =>
+      showToast({
+        tone: "error",
+        message: "Couldn’t discard the pages. Try again.",
+      }),
+    );
   };
 }
