@@ -30,7 +30,9 @@ pub use free_space::FreeSpaceQuery;
 pub use geometry::{PageSize, Rect};
 pub use ink::{InkError, InkImage};
 pub use marks::{Mark, MarkContent};
-pub use normalize::{NormalizeError, NormalizedFile, NormalizedPdf, Refusal, normalize_pdfs};
+pub use normalize::{
+    NormalizeError, NormalizedFile, NormalizedPdf, Refusal, flatten_pdfs, normalize_pdfs,
+};
 pub use parsed::ParsedPdf;
 pub use seal::{
     Attachment, SealInput, SealKey, SealKeyError, SealKeyPem, export_record,

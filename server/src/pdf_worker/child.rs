@@ -5,7 +5,10 @@ use std::io::{self, ErrorKind, Write};
 use std::path::Path;
 use std::process::ExitCode;
 
-use curbsign_pdf::{NormalizeError, NormalizedFile, ParsedPdf, normalize_pdfs};
+use curbsign_detect::{Detection, detect_fields, extract_page_text};
+use curbsign_pdf::{
+    NormalizeError, NormalizedFile, ParsedPdf, Widget, flatten_pdfs, normalize_pdfs,
+};
 use rustix::process::{Resource, Rlimit, Signal, getpid, kill_process_group, setrlimit};
 
 use super::count_cores;
@@ -82,8 +85,12 @@ fn run_operation(operation: Operation) -> anyhow::Result<Vec<u8>> {
             first_page,
         } => {
             let pdf = open_pdf(&path)?;
-            serde_json::to_vec(&curbsign_detect::detect_fields(&pdf, &widgets, first_page)?)?
+            serde_json::to_vec(&detect_fields(&pdf, &widgets, first_page)?)?
         }
+        Operation::DetectUpload {
+            path,
+            max_page_count,
+        } => serde_json::to_vec(&detect_upload(&path, max_page_count)?)?,
         Operation::RenderPage {
             path,
             page,
@@ -92,7 +99,7 @@ fn run_operation(operation: Operation) -> anyhow::Result<Vec<u8>> {
         } => open_pdf(&path)?.render_webp(page, width_px, &marks.into_marks())?,
         Operation::ExtractText { path, page } => {
             let pdf = open_pdf(&path)?;
-            serde_json::to_vec(&curbsign_detect::extract_page_text(&pdf, page)?)?
+            serde_json::to_vec(&extract_page_text(&pdf, page)?)?
         }
         Operation::FindFreeSpace { path, query } => {
             serde_json::to_vec(&open_pdf(&path)?.find_free_space(&query)?)?
@@ -110,6 +117,20 @@ fn normalize_files(request: NormalizeRequest) -> anyhow::Result<Vec<NormalizedFi
     let normalized = normalize_pdfs(base, sources, request.max_page_count)?;
     fs::write(request.output, normalized.bytes)?;
     Ok(normalized.files)
+}
+
+fn detect_upload(path: &Path, max_page_count: u32) -> anyhow::Result<Vec<Detection>> {
+    let flattened = flatten_pdfs(None, vec![fs::read(path)?], max_page_count)?;
+    let widgets: Vec<Widget> = flattened
+        .files
+        .into_iter()
+        .flat_map(|file| file.widgets)
+        .collect();
+    Ok(detect_fields(
+        &ParsedPdf::open(flattened.bytes)?,
+        &widgets,
+        1,
+    )?)
 }
 
 fn open_pdf(path: &Path) -> anyhow::Result<ParsedPdf> {

@@ -71,6 +71,19 @@ impl PdfWorker {
         self.request_json(&self.detection_permits, operation).await
     }
 
+    /// Normalizes the upload at `path` and detects its fields in one child, storing nothing.
+    pub async fn detect_upload(
+        &self,
+        path: PathBuf,
+        max_page_count: u32,
+    ) -> Result<Vec<Detection>, PdfWorkerError> {
+        let operation = Operation::DetectUpload {
+            path,
+            max_page_count,
+        };
+        self.request_json(&self.detection_permits, operation).await
+    }
+
     /// Returns a WebP image of `page`, with those of `marks` that are on it.
     pub async fn render_page(
         &self,

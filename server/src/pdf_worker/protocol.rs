@@ -82,6 +82,10 @@ pub(super) enum Operation {
         widgets: Vec<Widget>,
         first_page: u32,
     },
+    DetectUpload {
+        path: PathBuf,
+        max_page_count: u32,
+    },
     RenderPage {
         path: PathBuf,
         page: u32,

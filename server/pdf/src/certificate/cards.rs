@@ -78,7 +78,7 @@ pub(super) fn create_fact_row(facts: &[(impl AsRef<str>, impl AsRef<str>)]) -> D
 }
 
 /// Returns the body of each page.
-pub(super) fn paginate_cards(cards: Vec<Card>) -> Vec<Drawing> {
+pub(super) fn paginate_cards(cards: impl Iterator<Item = Card>) -> Vec<Drawing> {
     let mut flow = Flow {
         full_pages: Vec::new(),
         page: Drawing::new(PAGE_SIZE),

@@ -10,10 +10,12 @@ mod trail;
 
 use chrono::{DateTime, Utc};
 use hayro::kurbo::{Affine, Size};
+use rayon::prelude::*;
 
 use crate::drawing::Drawing;
 use crate::text::{TextStyle, shrink_text};
 use crate::{InkImage, PdfError};
+use cards::{Card, paginate_cards};
 
 /// The share of the page's diagonal and of its shorter side that a watermark may fill.
 const WATERMARK_LENGTH_RATIO: f64 = 0.62;
@@ -98,20 +100,28 @@ pub struct CertificateEvent {
     pub ip: String,
 }
 
+type CreateCards = fn(&Certificate) -> Result<Vec<Card>, PdfError>;
+
 /// Returns the certificate's pages: always at least one.
 pub(crate) fn draw_certificate(certificate: &Certificate) -> Result<Vec<Drawing>, PdfError> {
-    let mut cards = vec![summary::create_summary_card(certificate)];
-    cards.extend(parties::create_party_cards(&certificate.parties)?);
-    cards.push(documents::create_documents_card(certificate));
-    cards.push(trail::create_trail_card(certificate));
-    cards.push(summary::create_verification_card(certificate));
-    let mut pages = Vec::new();
-    let bodies = cards::paginate_cards(cards);
+    // Shaping this text is the largest part of sealing, so the sections are laid out in parallel.
+    let sections: [CreateCards; 5] = [
+        |certificate| Ok(vec![summary::create_summary_card(certificate)]),
+        |certificate| parties::create_party_cards(&certificate.parties),
+        |certificate| Ok(vec![documents::create_documents_card(certificate)]),
+        |certificate| Ok(vec![trail::create_trail_card(certificate)]),
+        |certificate| Ok(vec![summary::create_verification_card(certificate)]),
+    ];
+    let cards_by_section: Vec<Vec<Card>> = sections
+        .par_iter()
+        .map(|create_cards| create_cards(certificate))
+        .collect::<Result<_, _>>()?;
+    let bodies = paginate_cards(cards_by_section.into_iter().flatten());
     let page_count = bodies.len();
-    for (index, body) in bodies.into_iter().enumerate() {
-        pages.push(frame::frame_page(body, certificate, index + 1, page_count));
-    }
-    Ok(pages)
+    Ok((1..)
+        .zip(bodies)
+        .map(|(page_number, body)| frame::frame_page(body, certificate, page_number, page_count))
+        .collect())
 }
 
 /// Writes the outcome across a page of a document that was not completed.

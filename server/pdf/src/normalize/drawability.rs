@@ -1,7 +1,6 @@
 //! Interprets every new page once, so that nobody signs a page image that omits sealed content.
 
 use std::collections::HashSet;
-use std::ops::Range;
 use std::panic::{self, AssertUnwindSafe};
 use std::sync::{Arc, Mutex};
 
@@ -18,7 +17,7 @@ use hayro::hayro_syntax::page::Page;
 use hayro::kurbo::{Affine, BezPath};
 use rayon::prelude::*;
 
-use super::{NormalizeError, Refusal};
+use super::{NormalizeError, NormalizedFile, Refusal};
 use crate::PdfError;
 
 /// Each Form XObject call clips, so this stops forms that nest into billions of calls.
@@ -32,14 +31,18 @@ const IMAGE_SIZE_HINT_PX: (u32, u32) = (64, 64);
 
 static LARGE_IMAGE_LOCK: Mutex<()> = Mutex::new(());
 
-/// Returns `normalized_pdf` if every page in the index range of each source can be drawn.
+/// Returns `normalized_pdf` if the pages of `files`, which are its last, can all be drawn.
 pub(super) fn check_sources(
     normalized_pdf: Vec<u8>,
-    page_ranges: Vec<Range<usize>>,
+    files: &[NormalizedFile],
 ) -> Result<Vec<u8>, NormalizeError> {
     let bytes = Arc::new(normalized_pdf);
     let pdf = Pdf::new(bytes.clone()).map_err(PdfError::from)?;
-    for (source_index, range) in page_ranges.into_iter().enumerate() {
+    let new_page_count: usize = files.iter().map(|file| file.pages.len()).sum();
+    let mut start_index = pdf.pages().len().saturating_sub(new_page_count);
+    for (source_index, file) in files.iter().enumerate() {
+        let range = start_index..start_index + file.pages.len();
+        start_index = range.end;
         if !pdf.pages().get(range).is_some_and(can_draw_pages) {
             return Err(NormalizeError::Refused {
                 source_index,

@@ -69,8 +69,20 @@ pub struct NormalizedPdf {
     pub files: Vec<NormalizedFile>,
 }
 
-/// Appends the pages of `sources` to the normalized PDF `base`, or to an empty one.
+/// Appends the pages of `sources` to the normalized PDF `base`, or to an empty one, and checks that
+/// every new page can be drawn.
 pub fn normalize_pdfs(
+    base: Option<Vec<u8>>,
+    sources: Vec<Vec<u8>>,
+    max_page_count: u32,
+) -> Result<NormalizedPdf, NormalizeError> {
+    let NormalizedPdf { bytes, files } = flatten_pdfs(base, sources, max_page_count)?;
+    let bytes = drawability::check_sources(bytes, &files)?;
+    Ok(NormalizedPdf { bytes, files })
+}
+
+/// Normalizes without the drawability check, for a PDF that nobody will be asked to sign.
+pub fn flatten_pdfs(
     base: Option<Vec<u8>>,
     sources: Vec<Vec<u8>>,
     max_page_count: u32,
@@ -80,20 +92,16 @@ pub fn normalize_pdfs(
         None => Packet::new(),
     };
     let mut files = Vec::new();
-    let mut page_ranges = Vec::new();
     for (source_index, bytes) in sources.into_iter().enumerate() {
-        let start_index = packet.get_page_count();
-        let source =
-            read_source(bytes, start_index, max_page_count as usize).map_err(|reason| {
-                NormalizeError::Refused {
-                    source_index,
-                    reason,
-                }
-            })?;
+        let source = read_source(bytes, packet.get_page_count(), max_page_count as usize).map_err(
+            |reason| NormalizeError::Refused {
+                source_index,
+                reason,
+            },
+        )?;
         files.push(source.describe_file());
         packet.append_source(source)?;
-        page_ranges.push(start_index..packet.get_page_count());
     }
-    let bytes = drawability::check_sources(packet.save()?, page_ranges)?;
+    let bytes = packet.save()?;
     Ok(NormalizedPdf { bytes, files })
 }

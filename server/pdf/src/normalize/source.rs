@@ -1,8 +1,10 @@
 //! One upload, read and ready to be appended.
 
 use std::collections::HashMap;
+use std::sync::atomic::{AtomicUsize, Ordering};
 
 use lopdf::{Document, ObjectId};
+use rayon::prelude::*;
 
 use super::layers::Layers;
 use super::load::load_document;
@@ -47,17 +49,25 @@ pub(super) fn read_source(
 ) -> Result<Source, Refusal> {
     let (document, page_ids) =
         load_document(&bytes, max_page_count.saturating_sub(preceding_page_count))?;
-    let mut available_bytes = bytes.len() + MAX_GROWTH_BYTES;
+    let max_stream_bytes = bytes.len() + MAX_GROWTH_BYTES;
     drop(bytes);
     let layers = Layers::read(&document);
-    let mut pages = Vec::new();
-    for (page_number, page_id) in (preceding_page_count as u32 + 1..).zip(page_ids) {
-        let page = read_page(&document, page_id, page_number, &layers)?;
-        available_bytes = available_bytes
-            .checked_sub(page.count_stream_bytes())
-            .ok_or(Refusal::Undrawable)?;
-        pages.push(page);
-    }
+    let total_stream_bytes = AtomicUsize::new(0);
+    let read_page_within_limit =
+        |(index, page_id): (usize, ObjectId)| -> Result<SourcePage, Refusal> {
+            let page_number = (preceding_page_count + index + 1) as u32;
+            let page = read_page(&document, page_id, page_number, &layers)?;
+            let length = page.count_stream_bytes();
+            if total_stream_bytes.fetch_add(length, Ordering::Relaxed) + length > max_stream_bytes {
+                return Err(Refusal::Undrawable);
+            }
+            Ok(page)
+        };
+    let pages = page_ids
+        .into_par_iter()
+        .enumerate()
+        .map(read_page_within_limit)
+        .collect::<Result<_, _>>()?;
     Ok(Source {
         layer_ids: layers.map_to_fixed_layers(&document),
         document,

@@ -1,5 +1,6 @@
-//! Font selection and shaping. One engine serves the process, so that its caches stay warm.
+//! Font selection and shaping. Fonts are chosen once for the process, and threads shape in parallel.
 
+use std::cell::RefCell;
 use std::collections::HashMap;
 use std::sync::{Arc, LazyLock, Mutex, MutexGuard, PoisonError};
 
@@ -41,15 +42,39 @@ const SYSTEM_FAMILY_PREFIXES: [&str; 4] =
 /// Inter's contextual alternates would draw "3x4" with a multiplication sign and "->" as an arrow.
 const FONT_FEATURES: &str = "'calt' 0";
 
-static ENGINE: LazyLock<Mutex<Engine>> = LazyLock::new(|| Mutex::new(Engine::new()));
+static REGISTRY: LazyLock<Mutex<Registry>> = LazyLock::new(|| Mutex::new(Registry::new()));
+
+thread_local! {
+    static SHAPER: RefCell<Shaper> = RefCell::default();
+}
+
+/// One thread's copy of the registry's fonts, with its shaping caches.
+#[derive(Default)]
+struct Shaper {
+    fonts: FontContext,
+    layouts: LayoutContext<()>,
+    active_family_count: usize,
+}
 
 /// Returns the text as it will be drawn, and its layout at `SHAPING_FONT_SIZE`.
 pub(super) fn shape_text(text: &str, weight: FontWeight) -> (String, Layout<()>) {
-    let engine = &mut *lock_engine();
-    let text = engine.prepare_text(text);
-    let mut builder = engine
+    SHAPER.with_borrow_mut(|shaper| {
+        let mut registry = lock_registry();
+        let text = registry.prepare_text(text);
+        if shaper.active_family_count != registry.active_families.len() {
+            shaper.active_family_count = registry.active_families.len();
+            shaper.fonts = registry.fonts.clone();
+        }
+        drop(registry);
+        let layout = build_layout(shaper, &text, weight);
+        (text, layout)
+    })
+}
+
+fn build_layout(shaper: &mut Shaper, text: &str, weight: FontWeight) -> Layout<()> {
+    let mut builder = shaper
         .layouts
-        .ranged_builder(&mut engine.fonts, &text, 1.0, false);
+        .ranged_builder(&mut shaper.fonts, text, 1.0, false);
     builder.push_default(GenericFamily::SansSerif);
     builder.push_default(StyleProperty::FontSize(SHAPING_FONT_SIZE));
     builder.push_default(StyleProperty::FontWeight(weight));
@@ -57,13 +82,14 @@ pub(super) fn shape_text(text: &str, weight: FontWeight) -> (String, Layout<()>)
     builder.push_default(StyleProperty::FontFeatures(FontFeatures::from(
         FONT_FEATURES,
     )));
-    let layout = builder.build(&text);
-    (text, layout)
+    builder.build(text)
 }
 
 pub(crate) fn get_embeddable_font(font: &FontData) -> Option<krilla::text::Font> {
-    let mut engine = lock_engine();
-    let entry = engine.embeddable_fonts.entry((font.data.id(), font.index));
+    let mut registry = lock_registry();
+    let entry = registry
+        .embeddable_fonts
+        .entry((font.data.id(), font.index));
     let embeddable = entry.or_insert_with(|| {
         let (data, _) = font.data.clone().into_raw_parts();
         krilla::text::Font::new(data.into(), font.index)
@@ -73,23 +99,22 @@ pub(crate) fn get_embeddable_font(font: &FontData) -> Option<krilla::text::Font>
 
 /// Returns a bundled or installed font that has `character`.
 pub(crate) fn find_font(character: char) -> Option<FontData> {
-    let mut engine = lock_engine();
-    let family_id = engine.select_family(character)?;
-    let family = engine.fonts.collection.family(family_id)?;
+    let mut registry = lock_registry();
+    let family_id = registry.select_family(character)?;
+    let family = registry.fonts.collection.family(family_id)?;
     let font = family.default_font()?;
     Some(FontData::new(
-        font.load(Some(&mut engine.fonts.source_cache))?,
+        font.load(Some(&mut registry.fonts.source_cache))?,
         font.index(),
     ))
 }
 
-fn lock_engine() -> MutexGuard<'static, Engine> {
-    ENGINE.lock().unwrap_or_else(PoisonError::into_inner)
+fn lock_registry() -> MutexGuard<'static, Registry> {
+    REGISTRY.lock().unwrap_or_else(PoisonError::into_inner)
 }
 
-struct Engine {
+struct Registry {
     fonts: FontContext,
-    layouts: LayoutContext<()>,
     /// The bundled families, then each system family that some text has needed.
     active_families: Vec<FamilyId>,
     /// `None` until a character is missing, because scanning the directories is slow.
@@ -99,11 +124,10 @@ struct Engine {
     embeddable_fonts: HashMap<(u64, u32), Option<krilla::text::Font>>,
 }
 
-impl Engine {
+impl Registry {
     fn new() -> Self {
-        let mut engine = Self {
+        let mut registry = Self {
             fonts: FontContext::new(),
-            layouts: LayoutContext::new(),
             active_families: Vec::new(),
             system_families: None,
             families_by_character: HashMap::new(),
@@ -111,11 +135,11 @@ impl Engine {
         };
         for data in BUNDLED_FONTS {
             let blob = Blob::new(Arc::new(data));
-            for (family, _) in engine.fonts.collection.register_fonts(blob, None) {
-                engine.activate_family(family);
+            for (family, _) in registry.fonts.collection.register_fonts(blob, None) {
+                registry.activate_family(family);
             }
         }
-        engine
+        registry
     }
 
     /// Normalizes `text`, and writes a character that no font has as its code point.

@@ -1,8 +1,8 @@
 use curbsign_pdf::{MarkContent, NormalizeError, Refusal, normalize_pdfs};
 use curbsign_samples::fixtures::{
-    Cipher, PRICE, PdfBuilder, create_dynamic_xfa_form, create_encrypted_pdf,
-    create_exponential_forms_pdf, create_filled_form, create_shifted_xref_pdf,
-    create_signature_png, create_text_pages, create_truncated_pdf,
+    Cipher, PRICE, PdfBuilder, create_decompression_bomb, create_dynamic_xfa_form,
+    create_encrypted_pdf, create_exponential_forms_pdf, create_filled_form,
+    create_shifted_xref_pdf, create_signature_png, create_text_pages, create_truncated_pdf,
 };
 use proptest::prelude::*;
 
@@ -220,6 +220,26 @@ fn endlessly_nested_forms_are_refused() {
         find_refusal(create_exponential_forms_pdf()),
         Some(Refusal::Undrawable)
     );
+}
+
+#[test]
+fn content_that_expands_without_bound_is_refused() {
+    assert_eq!(
+        find_refusal(create_decompression_bomb(65)),
+        Some(Refusal::Undrawable)
+    );
+}
+
+#[test]
+fn large_stream_shared_by_many_pages_is_refused() {
+    let mut builder = PdfBuilder::default();
+    let appearance = builder.add_appearance(&" ".repeat(1024 * 1024));
+    let stamp = format!("<< /Subtype /Stamp /Rect [9 9 90 90] /AP << /N {appearance} >> >>");
+    for _ in 0..70 {
+        builder.add_page(&format!("/Annots [{stamp}]"), "");
+    }
+
+    assert_eq!(find_refusal(builder.build()), Some(Refusal::Undrawable));
 }
 
 #[test]
