@@ -14,11 +14,10 @@ use curbsign::context::{AppContext, Services};
 use curbsign::database::Database;
 use curbsign::documents::limits::MAX_PAGE_COUNT;
 use curbsign::mail::SmtpMailer;
-use curbsign::pdf_worker::{self, NormalizeRequest, PdfWorker};
+use curbsign::pdf_worker::{self, PdfWorker};
 use curbsign::push::{PushGateway, PushRelay};
 use curbsign::{backup, logging, router, server, storage, web};
 use serde::Serialize;
-use tempfile::TempDir;
 use tokio::net::TcpListener;
 use tracing::level_filters::LevelFilter;
 use tracing_subscriber::util::SubscriberInitExt;
@@ -127,23 +126,11 @@ fn report_missing_capabilities(context: &AppContext) {
 #[tokio::main(flavor = "current_thread")]
 async fn print_detections(file: PathBuf) -> anyhow::Result<()> {
     let worker = PdfWorker::new(env::current_exe()?);
-    let directory = TempDir::new()?;
-    let normalized_path = directory.path().join("normalized.pdf");
-    let request = NormalizeRequest {
-        base: None,
-        sources: vec![file.clone()],
-        output: normalized_path.clone(),
-        max_page_count: MAX_PAGE_COUNT,
-    };
-    let sources = worker
-        .normalize(request)
+    let detections = worker
+        .detect_upload(file.clone(), MAX_PAGE_COUNT)
         .await
         .with_context(|| format!("cannot read {}", file.display()))?;
-    let widgets = sources
-        .into_iter()
-        .flat_map(|source| source.widgets)
-        .collect();
-    print_json(&worker.detect(normalized_path, widgets, 1).await?)
+    print_json(&detections)
 }
 
 #[tokio::main(flavor = "current_thread")]

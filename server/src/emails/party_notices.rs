@@ -3,8 +3,7 @@
 use super::DocumentEmail;
 use super::layout::{Block, Chip, Message, Tone, join_names};
 
-const FOOTER: &str =
-    "Sent with Curbsign, which never asks for money or sends wiring instructions.";
+const FOOTER: &str = "Sent with Curbsign, which never asks for money or sends wiring instructions.";
 
 pub fn compose_invitation<'a>(
     email: &DocumentEmail<'a>,
