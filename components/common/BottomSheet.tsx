@@ -1,4 +1,10 @@
-import type { ReactElement, ReactNode } from "react";
+import { NavigationContext } from "@react-navigation/native";
+import {
+  type ReactElement,
+  type ReactNode,
+  useContext,
+  useEffect,
+} from "react";
 import { Modal, Pressable, StyleSheet, View } from "react-native";
 import {
   GestureDetector,
@@ -28,9 +34,6 @@ export type BottomSheetProps = {
   children: ReactNode;
   /** Fixed under the content. */
   footer?: ReactNode;
-  /** When false the backdrop is transparent, so the screen behind stays readable. */
-  isDimmed?: boolean;
-  onHeightChange?: (height: number) => void;
 };
 
 export default function BottomSheet({
@@ -40,11 +43,10 @@ export default function BottomSheet({
   onClosed,
   children,
   footer,
-  isDimmed = true,
-  onHeightChange,
 }: BottomSheetProps): ReactElement {
   const insets = useSafeAreaInsets();
   const transition = useSheetTransition({ isVisible, onClose, onClosed });
+  useCloseOnBlur(isVisible, onClose);
 
   return (
     <Modal
@@ -70,15 +72,14 @@ export default function BottomSheet({
               aria-hidden
               tabIndex={-1}
               onPress={() => onClose()}
-              className={`flex-1 ${isDimmed ? "bg-text/40" : ""}`}
+              className="flex-1 bg-text/40"
             />
           </Animated.View>
           <Animated.View
             onAccessibilityEscape={onClose}
-            onLayout={({ nativeEvent: { layout } }) => {
-              transition.setSheetHeight(layout.height);
-              onHeightChange?.(layout.height);
-            }}
+            onLayout={({ nativeEvent: { layout } }) =>
+              transition.setSheetHeight(layout.height)
+            }
             style={[styles.sheet, transition.sheetStyle]}
           >
             <View
@@ -98,6 +99,14 @@ export default function BottomSheet({
       </GestureHandlerRootView>
     </Modal>
   );
+}
+
+/** A notification tap or a share can push another screen, which would open under the modal. */
+function useCloseOnBlur(isVisible: boolean, onClose: () => void): void {
+  const navigation = useContext(NavigationContext);
+  useEffect(() => {
+    if (isVisible) return navigation?.addListener("blur", () => onClose());
+  }, [navigation, isVisible, onClose]);
 }
 
 const styles = StyleSheet.create({

@@ -21,6 +21,8 @@ export default function TabScreenHeader({
         variant={isNarrow ? "heading" : "title"}
         numberOfLines={1}
         adjustsFontSizeToFit
+        // iOS does not scale a fixed line height, so the text might never fit.
+        style={{ lineHeight: undefined }}
         className="flex-1"
       >
         {title}

@@ -55,7 +55,6 @@ export default function CodeInput({
         readOnly={isDisabled}
         inputMode="numeric"
         autoComplete="one-time-code"
-        caretHidden
         style={[StyleSheet.absoluteFill, styles.input]}
       />
     </View>
@@ -63,7 +62,8 @@ export default function CodeInput({
 }
 
 const styles = StyleSheet.create({
-  // iOS delivers no touches to a view whose opacity is 0.01 or less.
+  // iOS delivers no touches to a view whose opacity is 0.01 or less. The opacity
+  // also hides the caret: `caretHidden` would disable the Paste menu on Android.
   input: {
     opacity: 0.02,
     color: "transparent",

@@ -1,8 +1,8 @@
-import { waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 import { navigationRef } from "@/navigation/navigationRef";
 import { createDeviceDouble, type DeviceDouble } from "@/tests/doubles/device";
 import { type FakeApi, startFakeApi } from "@/tests/fakeApi";
-import { renderApp } from "@/tests/renderApp";
+import { openTab, pressButton, renderApp } from "@/tests/renderApp";
 
 const DETAIL_ROUTE = {
   name: "DocumentDetail",
@@ -28,6 +28,19 @@ test("a tap opens the document once", async () => {
   device.push.emitTap("document-1");
 
   expect(getRoutes()).toMatchObject([{ name: "Tabs" }, DETAIL_ROUTE]);
+});
+
+test("a tap closes a sheet that would cover the document", async () => {
+  await renderApp({ api, device });
+  await openTab("Account");
+  await pressButton("Sign out");
+  await screen.findByText("Sign out?");
+
+  device.push.emitTap("document-1");
+
+  await waitFor(() =>
+    expect(screen.queryAllByText("Sign out?").length).toBe(0),
+  );
 });
 
 test("a tap that launches the app opens the document above the list", async () => {

@@ -10,7 +10,7 @@ const RECENT_HOUR_COUNT = 6;
 type Timestamp = string | Date;
 
 /** "9:14 PM" */
-export function formatTime(timestamp: Timestamp): string {
+function formatTime(timestamp: Timestamp): string {
   return format(timestamp, "h:mm a");
 }
 
