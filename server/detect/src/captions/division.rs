@@ -54,20 +54,23 @@ pub fn divide_blank(
 }
 
 /// Joins "Signature of ☐ Buyer" and "Signature ► Print name", which leave no room for two blanks.
-fn join_pieces(captions: &[Caption]) -> Vec<Caption> {
-    let pieces = captions.iter().copied();
-    pieces
-        .coalesce(|mut caption, piece| {
-            let is_piece = caption.meaning.kind == CaptionKind::Signature
-                && matches!(piece.meaning.kind, CaptionKind::Party | CaptionKind::Name)
-                && piece.bounds.left - caption.bounds.right <= MAX_CAPTION_GAP;
-            if !is_piece {
-                return Err((caption, piece));
+fn join_pieces(pieces: &[Caption]) -> Vec<Caption> {
+    let mut captions: Vec<Caption> = Vec::new();
+    for &piece in pieces {
+        match captions.last_mut() {
+            Some(caption) if is_piece_of(piece, *caption) => {
+                caption.bounds.right = piece.bounds.right
             }
-            caption.bounds.right = piece.bounds.right;
-            Ok(caption)
-        })
-        .collect()
+            _ => captions.push(piece),
+        }
+    }
+    captions
+}
+
+fn is_piece_of(piece: Caption, caption: Caption) -> bool {
+    caption.meaning.kind == CaptionKind::Signature
+        && matches!(piece.meaning.kind, CaptionKind::Party | CaptionKind::Name)
+        && piece.bounds.left - caption.bounds.right <= MAX_CAPTION_GAP
 }
 
 /// Returns where the part for `caption` starts within `span`, which it shares with `previous`.

@@ -5,6 +5,7 @@ mod initials;
 mod lookalikes;
 mod roles;
 mod samples;
+mod second_round;
 mod signature_blocks;
 mod signature_rows;
 mod signatures;
