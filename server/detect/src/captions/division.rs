@@ -1,7 +1,6 @@
 //! Division of a rule that carries several captions, such as "Signature", "Date" and "Time".
 
 use curbsign_pdf::content::Bounds;
-use itertools::Itertools;
 
 use super::{Caption, CaptionedBlank};
 use crate::blanks::Blank;

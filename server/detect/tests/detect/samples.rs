@@ -2,7 +2,6 @@
 
 use curbsign_detect::{Detection, detect_fields, extract_page_text};
 use curbsign_pdf::{ParsedPdf, normalize_pdfs};
-use curbsign_samples::fixtures::create_signature_png;
 use curbsign_samples::photos::{Camera, photograph_form};
 use curbsign_samples::{
     create_amendment, create_disclosure, create_document_without_fields, create_purchase_offer,
