@@ -129,10 +129,10 @@ export function waitForZoom(zoom: number) {
   return waitFor(() => expect(getPageRect(1).zoom).toBe(zoom));
 }
 
-export function fireGesture(testId: string, events: object[]) {
-  return act(async () =>
-    fireGestureHandler(getByGestureTestId(testId), events),
-  );
+export async function fireGesture(testId: string, events: object[]) {
+  // Gesture Handler installs the callbacks of the latest render in an immediate.
+  await act(() => new Promise((resolve) => setImmediate(resolve)));
+  await act(async () => fireGestureHandler(getByGestureTestId(testId), events));
 }
 
 /** Fires a tap or a long press. */

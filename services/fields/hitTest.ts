@@ -9,7 +9,7 @@ import {
   type Point,
 } from "./geometry";
 
-export const TOUCH_TARGET_SIZE = 48;
+const TOUCH_TARGET_SIZE = 48;
 
 export type DragTarget = Corner | "body";
 
@@ -30,7 +30,7 @@ export function getHandleHitArea(rect: Rect, corner: Corner): Rect {
   };
 }
 
-export function isNearRect(point: Point, rect: Rect): boolean {
+function isNearRect(point: Point, rect: Rect): boolean {
   "worklet";
   return getDistanceToRect(point, rect) <= TOUCH_TARGET_SIZE / 2;
 }

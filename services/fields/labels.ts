@@ -60,6 +60,8 @@ function listCaptions(
   if (!signerLabel) return ["No signer", "?"];
   const abbreviation =
     signerLabel.charAt(0) + (signerLabel.match(/\d+$/)?.[0] ?? "");
+  // These come in rows of small boxes, whose captions should match.
+  if (type === "initials" || type === "checkbox") return [abbreviation];
   return [
     `${signerLabel} ${type === "signature" ? "signs" : type}`,
     type === "date" || type === "text"
@@ -69,28 +71,29 @@ function listCaptions(
   ];
 }
 
+/** Returns the width in em, with padding. */
+function measureCaption(text: string): number {
+  return measureLine(text) * SEMIBOLD_WIDTH_RATIO + PADDING_EM;
+}
+
 /** Chooses the longest caption that fits a field of `size` screen points. */
 export function fitCaption(
   type: FieldType,
   signerLabel: string | undefined,
   size: Size,
 ): Caption {
-  const fontSize = Math.min(
+  const maxFontSize = Math.min(
     size.h * CAPTION_HEIGHT_RATIO,
     MAX_CAPTION_FONT_SIZE,
   );
-  const getSpareEm = (caption: string): number =>
-    size.w / fontSize -
-    PADDING_EM -
-    measureLine(caption) * SEMIBOLD_WIDTH_RATIO;
-  const text =
-    listCaptions(type, signerLabel).find(
-      (caption) => getSpareEm(caption) >= 0,
-    ) ?? "";
+  const text = listCaptions(type, signerLabel).reduce((longer, shorter) =>
+    measureCaption(longer) * maxFontSize <= size.w ? longer : shorter,
+  );
+  const fontSize = Math.min(maxFontSize, size.w / measureCaption(text));
   // The icon for initials is letters, which would read as part of the caption.
   const hasIcon =
     type !== "initials" &&
     fontSize >= MIN_FONT_SIZE_WITH_ICON &&
-    getSpareEm(text) >= ICON_WIDTH_EM;
+    (measureCaption(text) + ICON_WIDTH_EM) * fontSize <= size.w;
   return { text, fontSize, hasIcon };
 }

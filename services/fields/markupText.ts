@@ -11,7 +11,7 @@ export type TextLayout = {
 
 export const MAX_MARKUP_LENGTH = 500;
 /** Shown in a text markup, and sizes it, until the agent types. */
-export const TEXT_PLACEHOLDER = "Your text";
+const TEXT_PLACEHOLDER = "Your text";
 const LINE_HEIGHT = 1.2;
 
 function splitLines(text: string | null): string[] {
