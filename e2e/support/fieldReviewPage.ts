@@ -72,6 +72,12 @@ export class FieldReviewPage extends AppPage {
   ): Promise<void> {
     await expect(this.getText(text)).toBeVisible();
     await this.waitForPages();
+    // A page is no longer busy once its small image shows; the large one follows.
+    await this.page.waitForFunction(() =>
+      [...document.querySelectorAll("iframe")]
+        .flatMap((frame) => [...(frame.contentDocument?.images ?? [])])
+        .every((image) => image.complete),
+    );
     await super.saveScreenshot(name, text);
   }
 
