@@ -144,10 +144,10 @@ test("other fields, and offline", async ({
   await openInvitation({
     parties: [MARIA],
     fields: [
-      createField("text", 0.578, { page: 3, x: 0.09 }),
-      createField("checkbox", 0.722, { page: 3, x: 0.06 }),
-      createField("initials", 0.767, { page: 3, x: 0.09, required: false }),
-      createField("signature", 0.824, { page: 3, x: 0.09 }),
+      createField("text", 0.56, { page: 3, x: 0.09 }),
+      createField("checkbox", 0.71, { page: 3, x: 0.06 }),
+      createField("initials", 0.752, { page: 3, x: 0.09, required: false }),
+      createField("signature", 0.807, { page: 3, x: 0.09 }),
     ],
   });
   await signer.giveConsent();

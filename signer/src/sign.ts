@@ -5,6 +5,9 @@ import { showOutcomeScreen } from "./outcomeScreen";
 import { SessionStore } from "./sessionStore";
 import { clearProgress } from "./signing/progressStorage";
 import { getElement } from "./ui/dom";
+import { waitForImagePaint } from "./ui/imagePaint";
+
+const FIRST_PAGE_TIMEOUT_MS = 800;
 
 const initialSession: SignerSession = JSON.parse(
   getElement<HTMLScriptElement>("session").text,
@@ -22,7 +25,18 @@ function showOutcomeIfFinished(session: SignerSession): void {
   showOutcomeScreen(session);
 }
 
-if (initialSession.state === "signing") new DocumentScreen(store).show();
-showOutcomeIfFinished(initialSession);
-store.subscribe(showOutcomeIfFinished);
-store.startPolling();
+async function startPage(): Promise<void> {
+  if (initialSession.state === "signing") {
+    // On a slow phone, building the screen first would delay the paint of page 1.
+    await waitForImagePaint(
+      getElement("first-page-image"),
+      FIRST_PAGE_TIMEOUT_MS,
+    );
+    new DocumentScreen(store).show();
+  }
+  showOutcomeIfFinished(initialSession);
+  store.subscribe(showOutcomeIfFinished);
+  store.startPolling();
+}
+
+void startPage();

@@ -115,6 +115,7 @@
 
 .tile {
   display: flex;
+  flex-wrap: wrap;
   align-items: center;
   justify-content: space-between;
   min-height: var(--button-height);
@@ -123,13 +124,12 @@
   background: var(--screen);
 }
 
-.tile .button {
-  flex: none;
-  max-width: 60%;
+.tile .caption {
+  flex: 1 1 7rem;
 }
 
 .ink-preview {
-  flex: 1;
+  flex: 1 1 80px;
   height: calc(var(--button-height) - 12px);
 }
 
