@@ -30,7 +30,10 @@ export function buildErrorResponse(status: number, body: ErrorBody | string) {
   return new ErrorResponse(status, body);
 }
 
-export const UNAUTHENTICATED = buildErrorResponse(401, { code: "unauthenticated", message: "Sign in again." });
+export const UNAUTHENTICATED = buildErrorResponse(401, {
+  code: "unauthenticated",
+  message: "Sign in again.",
+});
 
 const runningServers: Server[] = [];
 

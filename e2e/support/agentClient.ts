@@ -35,7 +35,10 @@ export class AgentClient {
     readonly token: string,
   ) {}
 
-  static async signIn(server: DevServer, email: string): Promise<AgentClient> {
+  static async signIn(
+    server: Pick<DevServer, "url" | "waitForCode">,
+    email: string,
+  ): Promise<AgentClient> {
     await sendRequest("POST", `${server.url}/auth/code/request`, { email });
     const code = await server.waitForCode(email);
     const { token } = await sendRequest<SessionResponse>(

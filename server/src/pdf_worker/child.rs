@@ -9,7 +9,7 @@ use curbsign_detect::{Detection, detect_fields, extract_page_text};
 use curbsign_pdf::{
     NormalizeError, NormalizedFile, ParsedPdf, Widget, flatten_pdfs, normalize_pdfs,
 };
-use rustix::process::{Resource, Rlimit, Signal, getpid, kill_process_group, setrlimit};
+use rustix::process::{Resource, Rlimit, Signal, getpid, kill_process_group, nice, setrlimit};
 
 use super::count_cores;
 use super::protocol::{
@@ -18,6 +18,8 @@ use super::protocol::{
 
 /// Every thread can hold a decoded page, and they share one memory limit.
 const MAX_THREAD_COUNT: usize = 4;
+/// Lets the server answer requests at once while its children use every core.
+const NICENESS_INCREMENT: i32 = 10;
 
 /// The body of the `pdf-worker` subcommand. Call it before any runtime or thread starts.
 pub fn run_child() -> ExitCode {
@@ -56,6 +58,7 @@ fn exit_with_server(temporary_directory: &Path) {
 }
 
 fn apply_limits(limits: WorkerLimits) -> io::Result<()> {
+    nice(NICENESS_INCREMENT)?;
     // A core dump would write a contract to the disk outside the data directory.
     set_limit(Resource::Core, 0)?;
     set_limit(Resource::Cpu, limits.max_cpu_seconds)?;
