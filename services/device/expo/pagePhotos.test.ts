@@ -1,3 +1,4 @@
+import { Platform } from "react-native";
 import { resizePhotoToPage } from "./pagePhotos";
 
 const mockSizesByUri: Record<string, number> = {};
@@ -57,4 +58,11 @@ test("the full-resolution original is deleted", async () => {
 test("a page too large for 30 to fit in 25 MiB is compressed further", async () => {
   mockSizesByUri["quality-0.7.jpg"] = 900_000;
   expect(await resizePhoto(3024, 4032)).toBe("quality-0.5.jpg");
+});
+
+test("a page too large for 30 to fit in Android's print view is compressed further only there", async () => {
+  mockSizesByUri["quality-0.7.jpg"] = 400_000;
+  expect(await resizePhoto(3024, 4032)).toBe(
+    Platform.OS === "android" ? "quality-0.5.jpg" : "quality-0.7.jpg",
+  );
 });

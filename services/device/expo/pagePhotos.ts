@@ -6,13 +6,21 @@ import {
   type ImageRef,
   SaveFormat,
 } from "expo-image-manipulator";
+import { Platform } from "react-native";
 import { MAX_CAPTURE_PAGE_COUNT, MAX_PDF_BYTES } from "@/constants/limits";
 
 /** US Letter at 150 dpi. */
 const PAGE_SIZE_PIXELS = { width: 1275, height: 1650 };
-/** One page's share of the upload limit is reserved for the PDF's structure. */
-const MAX_PHOTO_BYTES = MAX_PDF_BYTES / (MAX_CAPTURE_PAGE_COUNT + 1);
-const JPEG_QUALITIES = [0.7, 0.5, 0.3];
+/**
+ * Android's print view loads its HTML as a data URL and drops one over 20 MiB.
+ * The photos are base64-encoded twice in it, which makes them 1.8 times larger.
+ */
+const ANDROID_MAX_CAPTURE_BYTES = 11 * 1024 * 1024;
+const MAX_CAPTURE_BYTES =
+  Platform.OS === "android" ? ANDROID_MAX_CAPTURE_BYTES : MAX_PDF_BYTES;
+/** One page's share of the limit is reserved for the document's structure. */
+const MAX_PHOTO_BYTES = MAX_CAPTURE_BYTES / (MAX_CAPTURE_PAGE_COUNT + 1);
+const JPEG_QUALITIES = [0.7, 0.5, 0.3, 0.15];
 
 async function compressImage(image: ImageRef): Promise<string> {
   for (const compress of JPEG_QUALITIES) {
