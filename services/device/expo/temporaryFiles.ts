@@ -10,7 +10,8 @@ export function getTemporaryDirectory(): Directory {
 export function createTemporaryFile(fileName: string): File {
   const directory = new Directory(getTemporaryDirectory(), randomUUID());
   directory.create({ intermediates: true });
-  return new File(directory, fileName);
+  // `File` leaves square brackets in a name unencoded, and Android rejects such a URI.
+  return new File(`${directory.uri}/${encodeURIComponent(fileName)}`);
 }
 
 export async function copyToTemporaryPdf(
