@@ -80,6 +80,13 @@ test("unlocking returns to the document and revokes the session", async () => {
   );
 });
 
+test("a VoiceOver double tap unlocks without a long press", async () => {
+  await startInPersonSigning();
+  await pressButton("Exit");
+  fireEvent(screen.getByText(UNLOCK_LABEL), "accessibilityTap");
+  await waitFor(() => expect(getRouteName()).toBe("DocumentDetail"));
+});
+
 test("a page that fails to load can be retried without unlocking", async () => {
   const { api } = await startInPersonSigning();
   const url = "https://curbsign.test/sign/second-token";

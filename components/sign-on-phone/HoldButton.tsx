@@ -41,6 +41,8 @@ export default function HoldButton({
       // A screen reader's activation is already deliberate.
       accessibilityActions={[{ name: "activate" }]}
       onAccessibilityAction={() => onHold()}
+      // VoiceOver's double tap does not invoke the "activate" action.
+      onAccessibilityTap={() => onHold()}
       className="min-h-14 flex-row items-center justify-center gap-2 overflow-hidden rounded-2xl bg-text"
     >
       <Animated.View
