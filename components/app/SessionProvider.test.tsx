@@ -67,6 +67,17 @@ test.each([
   expect(device.push.unregister).toHaveBeenCalled();
 });
 
+test("reconnecting after an offline sign-out invalidates the push token again", async () => {
+  device.network.setOnline(false);
+  await signOutWithoutServer();
+  await screen.findByLabelText("Work email");
+  device.push.unregister.mockClear();
+
+  device.network.setOnline(true);
+
+  expect(device.push.unregister).toHaveBeenCalledTimes(1);
+});
+
 test("signing out ends the session on the server", async () => {
   await signOut();
   await screen.findByLabelText("Work email");

@@ -7,6 +7,7 @@ import {
 } from "react";
 import { setApiSession } from "@/api/client";
 import { useDevice } from "@/hooks/useDevice";
+import { useIsOnline } from "@/hooks/useIsOnline";
 import {
   type Session,
   SessionContext,
@@ -20,7 +21,7 @@ import { SESSION_TOKEN_KEY } from "@/services/device/secureStore";
 export default function SessionProvider({
   children,
 }: PropsWithChildren): ReactElement | null {
-  const { secureStore, files, push } = useDevice();
+  const { secureStore, files } = useDevice();
   const [state, setState] = useState<SessionState | null>(null);
 
   const endSession = useCallback(
@@ -32,10 +33,9 @@ export default function SessionProvider({
         files.deleteTemporaryFiles(),
         // An expired session keeps unfinished captures, which are stored per agent.
         endReason !== "expired" && files.deleteStoredFiles(),
-        push.unregister(),
       ]);
     },
-    [secureStore, files, push],
+    [secureStore, files],
   );
 
   const activateSession = useCallback(
@@ -68,10 +68,24 @@ export default function SessionProvider({
     if (state?.status === "signedOut") void queryPersister.removeClient();
   }, [state]);
 
+  usePushUnregistration(state?.status === "signedOut");
+
   if (!state) return null;
   return (
     <SessionContext value={{ state, startSession, endSession }}>
       {children}
     </SessionContext>
   );
+}
+
+/**
+ * After an offline sign-out the server still has this phone's push token. Android
+ * can invalidate it only online, so each launch and reconnection tries again.
+ */
+function usePushUnregistration(isSignedOut: boolean): void {
+  const { push } = useDevice();
+  const isOnline = useIsOnline();
+  useEffect(() => {
+    if (isSignedOut) void Promise.allSettled([push.unregister()]);
+  }, [push, isSignedOut, isOnline]);
 }
