@@ -15,7 +15,7 @@ import { readPersistedCache, waitUntilPersisted } from "@/tests/queryCache";
 import { openTab, pressButton, renderApp, typeText } from "@/tests/renderApp";
 
 const OFFER = buildDocumentSummary();
-const STORED_FILE_PATH = "unfinished/page.txt";
+const STORED_FILE_PATH = `captures/${buildAgent().id}/capture-1/page.jpg`;
 
 let api: FakeApi;
 let device: DeviceDouble;
@@ -65,6 +65,16 @@ test.each([
   expect(await readPersistedCache()).toBe("null");
   expect(await device.files.readText(STORED_FILE_PATH)).toBeNull();
   expect(device.push.unregister).toHaveBeenCalled();
+});
+
+test("signing out keeps another agent's unfinished capture", async () => {
+  const otherAgentPath = "captures/agent-2/capture-1/page.jpg";
+  await device.files.writeText(otherAgentPath, "photo");
+
+  await signOut();
+  await screen.findByLabelText("Work email");
+
+  expect(await device.files.readText(otherAgentPath)).toBe("photo");
 });
 
 test("reconnecting after an offline sign-out invalidates the push token again", async () => {

@@ -31,8 +31,6 @@ export default function SessionProvider({
       await Promise.allSettled([
         secureStore.deleteItem(SESSION_TOKEN_KEY),
         files.deleteTemporaryFiles(),
-        // An expired session keeps unfinished captures, which are stored per agent.
-        endReason !== "expired" && files.deleteStoredFiles(),
       ]);
     },
     [secureStore, files],

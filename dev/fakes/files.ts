@@ -85,7 +85,6 @@ export const browserFiles: Files = {
     downloadNamesByUri.clear();
   },
 
-  deleteStoredFiles: () => queryBlobStore((store) => store.clear()),
   uploadFile,
 
   async downloadFile(url, fileName) {

@@ -18,7 +18,7 @@ import type {
   UpdateAccountRequest,
 } from "@/api/generated/types.gen";
 import { queryKeys } from "@/constants/queryKeys";
-import { useSession } from "@/hooks/useSession";
+import { useRemoveAccountFromPhone } from "@/hooks/account/useRemoveAccountFromPhone";
 import { PERSISTED_QUERY_OPTIONS } from "@/lib/queryPersister";
 import { useShareDownload } from "./useDownloads";
 
@@ -57,10 +57,10 @@ export function useExportAccount(): UseMutationResult<void, Error, void> {
 }
 
 export function useDeleteAccount(): UseMutationResult<void, Error, void> {
-  const { endSession } = useSession();
+  const removeAccountFromPhone = useRemoveAccountFromPhone();
   return useMutation({
     mutationFn: deleteAccount,
-    onSuccess: () => endSession("accountDeleted"),
+    onSuccess: () => removeAccountFromPhone("accountDeleted"),
   });
 }
 

@@ -9,6 +9,7 @@ import type {
   PasswordSignInRequest,
   VerifyCodeRequest,
 } from "@/api/generated/types.gen";
+import { useRemoveAccountFromPhone } from "@/hooks/account/useRemoveAccountFromPhone";
 import { useSession } from "@/hooks/useSession";
 
 export function useRequestCode(): UseMutationResult<void, Error, string> {
@@ -43,9 +44,9 @@ export function usePasswordSignIn(): UseMutationResult<
 
 /** Clears the phone even if the server is unreachable; the unused session then expires. */
 export function useSignOut(): UseMutationResult<void, Error, void> {
-  const { endSession } = useSession();
+  const removeAccountFromPhone = useRemoveAccountFromPhone();
   return useMutation({
     mutationFn: signOut,
-    onSettled: () => endSession("signedOut"),
+    onSettled: () => removeAccountFromPhone("signedOut"),
   });
 }

@@ -104,6 +104,10 @@ export class CaptureStore {
     await this.device.files.deleteDirectory(`${this.directory}/${capture.id}`);
   }
 
+  deleteAllCaptures(): Promise<void> {
+    return this.device.files.deleteDirectory(this.directory);
+  }
+
   /** Writes are serialized, because an upload can finish while another capture is edited. */
   private replaceInIndex(
     captureId: string,

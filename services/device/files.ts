@@ -31,8 +31,6 @@ export type Files = {
   deleteDirectory(path: string): Promise<void>;
   /** Deletes picked, shared and downloaded files. */
   deleteTemporaryFiles(): Promise<void>;
-  /** Deletes the durable storage, which holds unfinished captures. */
-  deleteStoredFiles(): Promise<void>;
   /** Resolves for every HTTP status; rejects on abort or a network failure. */
   uploadFile(request: UploadRequest): Promise<UploadResponse>;
   /** Resolves to the URI of a temporary file called `fileName`. */

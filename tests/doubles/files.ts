@@ -51,7 +51,6 @@ export function createFilesDouble() {
     },
     deleteDirectory: (path) => deleteByPrefix(`${STORAGE_PREFIX}${path}/`),
     deleteTemporaryFiles: () => deleteByPrefix(TEMPORARY_PREFIX),
-    deleteStoredFiles: () => deleteByPrefix(STORAGE_PREFIX),
     // Posts JSON instead of multipart, so that a test server needs no multipart parser.
     uploadFile: jest.fn(
       async (request: UploadRequest): Promise<UploadResponse> => {

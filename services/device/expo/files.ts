@@ -44,7 +44,6 @@ export const expoFiles: Files = {
   deleteDirectory: async (path) =>
     deleteIfPresent(new Directory(getStorageDirectory(), path)),
   deleteTemporaryFiles: async () => deleteIfPresent(getTemporaryDirectory()),
-  deleteStoredFiles: async () => deleteIfPresent(getStorageDirectory()),
 
   uploadFile: ({ uri, url, headers, parameters, signal, onProgress }) =>
     new File(uri).upload(url, {
