@@ -7,7 +7,7 @@ import { openAboveTabs } from "@/navigation/openAboveTabs";
 import type { RootNavigation, RootStackParamList } from "@/navigation/routes";
 import { type Capture, createDefaultTitle } from "@/services/capture/capture";
 import type { CaptureStore } from "@/services/capture/captureStore";
-import { generateId } from "@/services/fields/draft";
+import { generateId } from "@/services/generateId";
 import { useCaptureContext } from "./useCaptureContext";
 
 type CaptureScreenState = {

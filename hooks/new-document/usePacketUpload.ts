@@ -5,9 +5,9 @@ import type { Document } from "@/api/generated/types.gen";
 import { useUploadPdf } from "@/hooks/queries/useUploads";
 import { useDevice } from "@/hooks/useDevice";
 import type { LocalFile } from "@/services/device/files";
-import { generateId } from "@/services/fields/draft";
+import { generateId } from "@/services/generateId";
 
-export type PacketProgress = {
+type PacketProgress = {
   fileNumber: number;
   fileCount: number;
   fraction: number;

@@ -9,7 +9,7 @@ import {
 import type { SignerRole } from "@/services/roles";
 
 /** Each request is a new object, so that repeating one focuses the input again. */
-export type FocusRequest = { partyKey: string; input: PartyInputName };
+type FocusRequest = { partyKey: string; input: PartyInputName };
 
 export type PartyFocus = {
   request: FocusRequest | null;

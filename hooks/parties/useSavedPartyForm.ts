@@ -1,9 +1,8 @@
-import { useEffect, useRef, useState } from "react";
-import { isTransientError } from "@/api/errors";
+import { useRef, useState } from "react";
 import type { Document, Field } from "@/api/generated/types.gen";
 import { useSaveParties } from "@/hooks/queries/useParties";
-import { useIsOnline } from "@/hooks/useIsOnline";
-import { SaveQueue, type SaveState } from "@/services/fields/saveQueue";
+import { useSaveQueue } from "@/hooks/useSaveQueue";
+import type { SaveState } from "@/services/fields/saveQueue";
 import {
   createPartiesUpdate,
   createPartyForm,
@@ -24,23 +23,11 @@ export function useSavedPartyForm(
   fields: Field[],
 ): SavedPartyForm {
   const saveParties = useSaveParties(document.id);
-  const isOnline = useIsOnline();
   const [form, setForm] = useState(() => createPartyForm(document, fields));
   const latestForm = useRef(form);
-  const [saveState, setSaveState] = useState<SaveState>({ status: "saved" });
-  const [queue] = useState(
-    () =>
-      new SaveQueue<PartyForm>({
-        save: (value) => saveParties(createPartiesUpdate(value)),
-        isRetryable: isTransientError,
-        onStateChange: setSaveState,
-      }),
+  const { queue, saveState } = useSaveQueue((value: PartyForm) =>
+    saveParties(createPartiesUpdate(value)),
   );
-
-  useEffect(() => {
-    if (isOnline) void queue.flush();
-  }, [isOnline, queue]);
-  useEffect(() => () => queue.clear(), [queue]);
 
   return {
     form,

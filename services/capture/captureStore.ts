@@ -1,6 +1,6 @@
 import { MAX_CAPTURE_PAGE_COUNT } from "@/constants/limits";
 import type { MediaServices } from "@/services/device/media";
-import { generateId } from "@/services/fields/draft";
+import { generateId } from "@/services/generateId";
 import { moveItem } from "@/services/moveItem";
 import { type Capture, captureSchema } from "./capture";
 import { buildPagesHtml } from "./pageHtml";

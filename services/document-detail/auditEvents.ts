@@ -1,6 +1,6 @@
 import type { AuditEvent } from "@/api/generated/types.gen";
 
-export type EventDescription = { title: string; detail?: string };
+type EventDescription = { title: string; detail?: string };
 
 function describeResend({ partyName, metadata }: AuditEvent): EventDescription {
   const { correctionOnly, previousEmail, previousName, email } = metadata;

@@ -6,7 +6,7 @@ import type {
 import type { Tone } from "@/constants/theme";
 import { formatDateTime } from "@/services/documents/time";
 
-export type PartyStatusSummary = {
+type PartyStatusSummary = {
   label: string;
   tone: Tone;
   detail: string | null;

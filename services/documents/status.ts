@@ -13,7 +13,7 @@ export type StatusSource = Pick<
   "status" | "parties" | "verificationStatus"
 >;
 
-export type StatusSummary = {
+type StatusSummary = {
   /** The text of the status chip. */
   label: string;
   tone: Tone;

@@ -21,11 +21,6 @@ export function createDraft({ fields, markups }: FieldList): Draft {
   };
 }
 
-/** Ids need to be unique only within one document. */
-export function generateId(): string {
-  return Date.now().toString(36) + Math.random().toString(36).slice(2);
-}
-
 export function isField(box: Box): box is DraftField {
   return "role" in box;
 }

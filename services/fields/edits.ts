@@ -1,4 +1,5 @@
 import type { FieldType, Markup } from "@/api/generated/types.gen";
+import { generateId } from "@/services/generateId";
 import {
   dissolveSingleOptionChoices,
   expandToChoices,
@@ -8,7 +9,6 @@ import {
   type Box,
   type Draft,
   type DraftField,
-  generateId,
   isField,
   isUncertain,
 } from "./draft";

@@ -20,7 +20,7 @@ export const MARKUP_TYPE_LABELS: Record<MarkupType, string> = {
   check: "Check mark",
 };
 
-export type Caption = { text: string; fontSize: number; hasIcon: boolean };
+type Caption = { text: string; fontSize: number; hasIcon: boolean };
 
 const MAX_CAPTION_FONT_SIZE = 13;
 const CAPTION_HEIGHT_RATIO = 0.7;

@@ -4,12 +4,11 @@ import { BASELINE_OFFSET, measureLine } from "./textMetrics";
 
 export type PageSize = Pick<PageImage, "width" | "height">;
 
-export type TextLayout = {
+type TextLayout = {
   fontSize: number;
   lines: { text: string; baseline: number }[];
 };
 
-export const MAX_MARKUP_LENGTH = 500;
 /** Shown in a text markup, and sizes it, until the agent types. */
 const TEXT_PLACEHOLDER = "Your text";
 const LINE_HEIGHT = 1.2;

@@ -1,5 +1,6 @@
 import type { FieldType, Markup, MarkupType } from "@/api/generated/types.gen";
-import { type DraftField, generateId } from "./draft";
+import { generateId } from "@/services/generateId";
+import type { DraftField } from "./draft";
 import { type PageRect, pickRect, type Size } from "./geometry";
 import { measureText, type PageSize } from "./markupText";
 import { type Assignment, pickAssignment } from "./signers";

@@ -1,7 +1,7 @@
 export type SaveState =
   { status: "saved" | "saving" } | { status: "failed"; error: unknown };
 
-export type SaveQueueOptions<Value> = {
+type SaveQueueOptions<Value> = {
   save: (value: Value) => Promise<unknown>;
   isRetryable: (error: unknown) => boolean;
   onStateChange: (state: SaveState) => void;

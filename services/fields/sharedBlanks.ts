@@ -1,7 +1,8 @@
 // One blank can serve several people: "Initials of Buyer(s)". Its parts are
 // fields with one `sharedGroup`, side by side, and the blank is their union.
 import type { Rect } from "@/api/generated/types.gen";
-import { type DraftField, generateId } from "./draft";
+import { generateId } from "@/services/generateId";
+import type { DraftField } from "./draft";
 import { constrainToPage, getBoundingRect } from "./geometry";
 import { type FieldGroup, groupFields } from "./groupFields";
 import { getEnabledSectionNames } from "./participation";

@@ -63,7 +63,7 @@ function createSignerWithoutFields(role: SignerRole): Signer {
   };
 }
 
-export type RoleChoices = { existingRoles: Signer[]; newRoles: Signer[] };
+type RoleChoices = { existingRoles: Signer[]; newRoles: Signer[] };
 
 export function listRoleChoices(
   fields: DraftField[],

@@ -10,7 +10,7 @@ const EVENING_HOUR = 21;
 const END_OF_BUSINESS_HOUR = 17;
 const NOON_HOUR = 12;
 
-export type SignByChoice = { label: string; date: Date };
+type SignByChoice = { label: string; date: Date };
 
 function getLocalHour(now: Date, dayOffset: number, hour: number): Date {
   return setHours(startOfDay(addDays(now, dayOffset)), hour);

@@ -2,13 +2,10 @@ import { type ReactElement, useEffect, useRef, useState } from "react";
 import type { TextInput } from "react-native";
 import type { Markup } from "@/api/generated/types.gen";
 import TextField from "@/components/common/TextField";
+import { MAX_TEXT_LENGTH } from "@/constants/limits";
 import type { Editor } from "@/hooks/field-review/useEditor";
 import { updateMarkup } from "@/services/fields/edits";
-import {
-  MAX_MARKUP_LENGTH,
-  normalizeText,
-  replaceText,
-} from "@/services/fields/markupText";
+import { normalizeText, replaceText } from "@/services/fields/markupText";
 
 export type MarkupTextInputProps = { editor: Editor; markup: Markup };
 
@@ -45,10 +42,10 @@ export default function MarkupTextInput({
       isLabelHidden
       placeholder="A new price, a date, a name…"
       multiline
-      maxLength={MAX_MARKUP_LENGTH}
+      maxLength={MAX_TEXT_LENGTH}
       hint={
-        input.length >= MAX_MARKUP_LENGTH
-          ? `That’s the limit of ${MAX_MARKUP_LENGTH} characters.`
+        input.length >= MAX_TEXT_LENGTH
+          ? `That’s the limit of ${MAX_TEXT_LENGTH} characters.`
           : undefined
       }
       value={normalizeText(input) === text ? input : text}
