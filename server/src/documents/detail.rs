@@ -20,6 +20,8 @@ use crate::error::ApiResult;
 #[serde(rename_all = "camelCase")]
 pub struct Document {
     id: String,
+    #[serde(skip)]
+    pub(super) agent_id: String,
     title: String,
     status: DocumentStatus,
     page_count: u32,
@@ -131,6 +133,7 @@ pub async fn load_detail(context: &AppContext, document_id: &str) -> ApiResult<D
             .map(|party| Party::new(party, &document, now))
             .collect(),
         id: document.id,
+        agent_id: document.agent_id,
         title: document.title,
         status: document.status,
         page_count: document.page_count,

@@ -169,9 +169,9 @@ pub async fn list_parties_of_documents(
     document_ids: &[&str],
 ) -> sqlx::Result<Vec<PartyRecord>> {
     let document_ids = Json(document_ids);
-    sqlx::query_as!(
+    let mut parties = sqlx::query_as!(
         PartyRecord,
-        r#"SELECT id, document_id, position AS "position: _", name, email, role AS "role: _",
+        r#"SELECT parties.id, document_id, position AS "position: _", name, email, role AS "role: _",
                   role_index AS "role_index: _", role_label, signing_order AS "signing_order: _",
                   status AS "status: _", mail_state AS "mail_state: _",
                   link_generation AS "link_generation: _", link_expires_at AS "link_expires_at: _",
@@ -179,13 +179,15 @@ pub async fn list_parties_of_documents(
                   viewed_at AS "viewed_at: _", signed_at AS "signed_at: _",
                   signing_channel AS "signing_channel: _", time_zone,
                   declined_at AS "declined_at: _", decline_reason
-           FROM parties
-           WHERE document_id IN (SELECT value FROM json_each(?)) AND replaced_at IS NULL
-           ORDER BY signing_order, position"#,
+           FROM json_each(?) AS requested CROSS JOIN parties ON document_id = requested.value
+           WHERE replaced_at IS NULL"#,
         document_ids,
     )
     .fetch_all(executor)
-    .await
+    .await?;
+    // Every poll runs this query, and ORDER BY would make SQLite allocate a sorter for it.
+    parties.sort_by_key(|party| (party.signing_order, party.position));
+    Ok(parties)
 }
 
 pub async fn list_parties(

@@ -124,7 +124,7 @@ pub async fn list_documents_by_id(
            FROM json_each(?) AS requested
            CROSS JOIN documents ON documents.id = requested.value
            CROSS JOIN agents ON agents.id = documents.agent_id
-           ORDER BY requested.key"#,
+           ORDER BY requested.rowid"#,
         document_ids,
     )
     .fetch_all(executor)

@@ -2,16 +2,19 @@
 
 mod drain;
 mod headers;
+mod load_shedding;
 mod request_log;
 
 use std::any::Any;
+use std::sync::Arc;
 
 use anyhow::anyhow;
 use axum::Router;
 use axum::extract::{DefaultBodyLimit, Request};
 use axum::http::{Extensions, HeaderMap, StatusCode, Version, header};
-use axum::middleware::{Next, from_fn, map_request, map_response_with_state};
+use axum::middleware::{Next, from_fn, from_fn_with_state, map_request, map_response_with_state};
 use axum::response::{IntoResponse, Response};
+use tokio::sync::Semaphore;
 use tower::ServiceBuilder;
 use tower_http::catch_panic::CatchPanicLayer;
 use tower_http::compression::predicate::SizeAbove;
@@ -23,7 +26,9 @@ use crate::error::ApiError;
 
 /// Fits a submission with two ink images. Upload routes set their own limit.
 const DEFAULT_MAX_BODY_BYTES: usize = 4 * 1024 * 1024;
-const MIN_COMPRESSED_BYTES: u64 = 1400;
+/// Smaller bodies, such as a polled document, fit in the first flight of TCP segments anyway.
+const MIN_COMPRESSED_BYTES: u64 = 12 * 1024;
+const MAX_CONCURRENT_REQUEST_COUNT: usize = 2048;
 const COMPRESSIBLE_TYPES: [&str; 4] = ["text/", "application/json", "image/svg", "font/ttf"];
 
 pub fn apply_middleware(router: Router, context: &AppContext) -> Router {
@@ -40,6 +45,10 @@ pub fn apply_middleware(router: Router, context: &AppContext) -> Router {
         ))
         .layer(headers::create_cors_layer())
         .layer(map_request(drain::drain_body_on_drop))
+        .layer(from_fn_with_state(
+            Arc::new(Semaphore::new(MAX_CONCURRENT_REQUEST_COUNT)),
+            load_shedding::shed_excess_request,
+        ))
         .layer(DefaultBodyLimit::max(DEFAULT_MAX_BODY_BYTES))
         .layer(CatchPanicLayer::custom(convert_panic))
         .layer(compression);

@@ -1,4 +1,4 @@
-//! What the server and its child say to each other.
+//! The request and response types between the server and a child process.
 //!
 //! The request is one line of JSON on standard input, which then stays open while the server lives.
 //! Standard output holds the result, or with `ERROR_EXIT_CODE` a `PdfWorkerError` as JSON.

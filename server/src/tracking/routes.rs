@@ -10,9 +10,9 @@ use super::list::{self, DocumentList, ListQuery};
 use crate::auth::CurrentAgent;
 use crate::context::AppContext;
 use crate::documents::contact::{Contact, search_contacts};
-use crate::documents::detail::{Document, load_detail};
+use crate::documents::detail::Document;
 use crate::documents::file::sign_file_url;
-use crate::documents::owned::{DocumentPath, OwnedDocument};
+use crate::documents::owned::{DocumentPath, OwnedDocument, load_owned_detail};
 use crate::documents::page::{self, ImageSize, PageImage};
 use crate::documents::page_image::{WebpImage, load_page_image};
 use crate::documents::record;
@@ -69,9 +69,12 @@ async fn list_documents(
 )]
 async fn get_document(
     State(context): State<AppContext>,
-    OwnedDocument(document): OwnedDocument,
+    agent: CurrentAgent,
+    ApiPath(path): ApiPath<DocumentPath>,
 ) -> ApiResult<Json<Document>> {
-    load_detail(&context, &document.id).await.map(Json)
+    load_owned_detail(&context, &agent, &path.id)
+        .await
+        .map(Json)
 }
 
 /// Returns signed URLs of the page images. From Send on, they show the markups and the values.
