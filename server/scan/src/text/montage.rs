@@ -6,12 +6,13 @@ use image::{GrayImage, Luma};
 use itertools::iproduct;
 
 use super::Phrase;
+use super::excerpts::MIN_TEXT_LENGTH;
 use crate::raster::{PixelBox, WHITE, find_quantile, get_rows, sample_bicubic, to_pixels};
 
 const FONT_SIZE_PX: f32 = 28.0;
 /// Recognition takes time in proportion to a line's width, and condensed text reads as well.
 const CONDENSED_WIDTH_FACTOR: f32 = 0.75;
-/// The exception is small print, so a small caption of up to this many ems keeps its width.
+/// Enumerators, and small captions of up to this many ems, do not, so they keep their width.
 const MAX_SMALL_CAPTION_LENGTH: f32 = 12.0;
 const MAX_SMALL_FONT_SIZE: i32 = to_pixels(8.0);
 const LINE_HEIGHT_PX: i32 = 42;
@@ -21,7 +22,7 @@ const BLACK_QUANTILE: f32 = 0.98;
 /// Subtracted from the darkness, which clears the blur between letters.
 const WHITE_CUTOFF: f32 = 36.0;
 
-// The extent of a strip around its phrase, in ems.
+// The maximum extent of a strip around its phrase, in ems.
 const ASCENT: f32 = 0.88;
 const DESCENT: f32 = 0.27;
 const SIDE_PADDING: f32 = 0.1;
@@ -35,13 +36,17 @@ pub struct Strip<'a> {
 
 impl<'a> Strip<'a> {
     fn new(phrase: &'a Phrase, top: i32) -> Self {
+        let glyphs = phrase.glyph_bounds.expand(1);
+        let source_top = glyphs.top.max(phrase.baseline - phrase.convert_ems(ASCENT));
+        let source_bottom = glyphs
+            .bottom
+            .min(phrase.baseline + phrase.convert_ems(DESCENT));
         let source = PixelBox::new(
             phrase
                 .get_bounds()
                 .expand(phrase.convert_ems(SIDE_PADDING))
                 .columns(),
-            phrase.baseline - phrase.convert_ems(ASCENT)
-                ..phrase.baseline + phrase.convert_ems(DESCENT),
+            source_top..source_bottom,
         );
         let (scale_x, scale_y) = get_scales(phrase);
         let target = PixelBox::new(
@@ -113,7 +118,8 @@ fn get_scales(phrase: &Phrase) -> (f32, f32) {
     let scale = FONT_SIZE_PX / phrase.font_size;
     let is_small_caption = phrase.convert_ems(1.0) <= MAX_SMALL_FONT_SIZE
         && phrase.measure_length() <= MAX_SMALL_CAPTION_LENGTH;
-    let width_factor = if is_small_caption {
+    let keeps_width = is_small_caption || phrase.measure_length() < MIN_TEXT_LENGTH;
+    let width_factor = if keeps_width {
         1.0
     } else {
         CONDENSED_WIDTH_FACTOR

@@ -36,6 +36,8 @@ pub struct Phrase {
     pub baseline: i32,
     /// In pixels.
     pub font_size: f32,
+    /// Encloses the glyphs of the whole phrase, also after `split_by`.
+    pub glyph_bounds: PixelBox,
     pub ends_with_colon: bool,
 }
 
@@ -200,6 +202,7 @@ fn create_phrase(chain: &Chain, darkness: &GrayImage) -> Option<Phrase> {
         words: words.collect(),
         baseline,
         font_size,
+        glyph_bounds: chain.bounds,
         ends_with_colon: ends_with_colon(chain, baseline),
     })
 }
