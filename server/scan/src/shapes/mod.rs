@@ -43,7 +43,11 @@ impl PixelShape {
 
 /// Returns the shapes, and the bounds of the glyphs that remain in `ink`.
 pub fn extract_shapes(ink: &mut Ink, background: &GrayImage) -> (Vec<PixelShape>, Vec<PixelBox>) {
-    // Ovals come first, because their flat arcs would pass for rules.
+    let mut shaded_boxes = shading::find_shaded_boxes(background);
+    for shaded_box in &shaded_boxes {
+        shading::erase_halftone(ink, shaded_box.bounds);
+    }
+    // Ovals precede strokes, because their flat arcs would pass for rules.
     let (mut shapes, rectangles) = outlines::extract_outlines(ink);
     let strokes = strokes::extract_strokes(ink);
     let (boxes, strokes) = outlines::extract_boxes(ink, &rectangles, strokes);
@@ -62,7 +66,12 @@ pub fn extract_shapes(ink: &mut Ink, background: &GrayImage) -> (Vec<PixelShape>
                 .map(|bounds| PixelShape::new(kind, bounds)),
         );
     }
-    for shaded_box in shading::find_shaded_boxes(background, &rectangles) {
+    shaded_boxes.retain(|shaded_box| {
+        !rectangles
+            .iter()
+            .any(|&outlined| shading::are_coincident(shaded_box.bounds, outlined))
+    });
+    for shaded_box in shaded_boxes {
         shapes.retain(|shape| !shading::is_outline_fragment(shape.bounds, shaded_box.bounds));
         shapes.push(shaded_box);
     }

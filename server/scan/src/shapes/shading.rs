@@ -1,14 +1,18 @@
 //! Boxes without an outline: rectangles of the background with a sharp step on all four sides.
 //! Uneven light has no steps, and a shadow is not an upright rectangle.
 
+use std::ops::Range;
+
 use curbsign_pdf::content::ShapeKind;
 use image::GrayImage;
+use itertools::iproduct;
 
 use super::PixelShape;
 use super::outlines::is_rectangle;
+use crate::lighting::Ink;
 use crate::raster::{
-    Connectivity, PixelBox, combine_images, dilate, downsample, erode, find_runs, get_rows,
-    group_runs, to_pixels,
+    Connectivity, PixelBox, combine_images, dilate, downsample, erode, find_maximum, find_median,
+    find_runs, get_rows, get_value, group_runs, to_pixels,
 };
 
 /// The search runs on blocks of this side, which averages out noise.
@@ -21,10 +25,12 @@ const STEP_WIDTH: i32 = 4;
 const MIN_WIDTH: i32 = to_pixels(14.0);
 const MIN_HEIGHT: i32 = to_pixels(8.0);
 const OUTLINE_TOLERANCE: i32 = to_pixels(4.0);
+/// In a halftone, most cells of this side have a dot that is darker than noise and lighter than text.
+const HALFTONE_CELL_SIDE: i32 = to_pixels(4.0);
+const HALFTONE_DARKNESSES: Range<u8> = 24..100;
 
-/// Returns tinted boxes as `ShadedBox` and white boxes on a tinted panel as `Box`, except those
-/// that are already among the `outlined` rectangles.
-pub fn find_shaded_boxes(background: &GrayImage, outlined: &[PixelBox]) -> Vec<PixelShape> {
+/// Returns tinted boxes as `ShadedBox` and white boxes on a tinted panel as `Box`.
+pub fn find_shaded_boxes(background: &GrayImage) -> Vec<PixelShape> {
     let blocks = downsample(background, BLOCK_PX as usize);
     let steps = combine_images(&dilate(&blocks, 1), &erode(&blocks, 1), |max, min| {
         u8::from(f32::from(min) < (1.0 - MIN_STEP) * f32::from(max))
@@ -34,8 +40,8 @@ pub fn find_shaded_boxes(background: &GrayImage, outlined: &[PixelBox]) -> Vec<P
         .filter(|region| is_rectangle(region))
         .filter_map(|region| {
             let bounds = region.bounds.expand(STEP_MIDDLE).scale(BLOCK_PX);
-            let is_outlined = outlined.iter().any(|&other| are_coincident(bounds, other));
-            if bounds.width() < MIN_WIDTH || bounds.height() < MIN_HEIGHT || is_outlined {
+
+            if bounds.width() < MIN_WIDTH || bounds.height() < MIN_HEIGHT {
                 return None;
             }
             Some(PixelShape::new(
@@ -44,6 +50,24 @@ pub fn find_shaded_boxes(background: &GrayImage, outlined: &[PixelBox]) -> Vec<P
             ))
         })
         .collect()
+}
+
+/// A black-and-white scanner renders a tint as dots, which would pass for leaders and letters.
+pub fn erase_halftone(ink: &mut Ink, shaded_box: PixelBox) {
+    let [rows, columns] = [shaded_box.rows(), shaded_box.columns()]
+        .map(|range| range.step_by(HALFTONE_CELL_SIDE as usize));
+    let cells = iproduct!(rows, columns)
+        .map(|(y, x)| PixelBox::new(x..x + HALFTONE_CELL_SIDE, y..y + HALFTONE_CELL_SIDE));
+    let dot_darkness = find_median(cells.map(|cell| find_maximum(&ink.darkness, cell)));
+    if !HALFTONE_DARKNESSES.contains(&dot_darkness) {
+        return;
+    }
+    let region = shaded_box.expand(BLOCK_PX);
+    for (y, x) in iproduct!(region.rows(), region.columns()) {
+        if get_value(&ink.darkness, x, y) < HALFTONE_DARKNESSES.end {
+            ink.erase_region(PixelBox::new(x..x + 1, y..y + 1));
+        }
+    }
 }
 
 /// A shaded box often has an outline so faint that only parts of it are found.
@@ -88,7 +112,7 @@ fn measure_sides(blocks: &GrayImage, region: PixelBox) -> [f32; 4] {
     })
 }
 
-fn are_coincident(first: PixelBox, second: PixelBox) -> bool {
+pub fn are_coincident(first: PixelBox, second: PixelBox) -> bool {
     first.expand(OUTLINE_TOLERANCE).contains(second)
         && second.expand(OUTLINE_TOLERANCE).contains(first)
 }
