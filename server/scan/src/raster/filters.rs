@@ -1,7 +1,7 @@
 //! Whole-image filters, written as loops over slices so that the compiler vectorizes them.
 
-use image::GrayImage;
-use itertools::izip;
+use image::{GrayImage, Luma};
+use itertools::{Itertools, izip};
 
 /// Returns the maximum over a square of `2 * radius + 1` pixels.
 pub fn dilate(image: &GrayImage, radius: i32) -> GrayImage {
@@ -47,8 +47,15 @@ pub fn downsample(image: &GrayImage, factor: usize) -> GrayImage {
         .expect("there is one pixel per block")
 }
 
-pub fn transpose(image: &GrayImage) -> GrayImage {
-    GrayImage::from_fn(image.height(), image.width(), |x, y| *image.get_pixel(y, x))
+/// Writes only the pixels that are set, because each write misses the cache.
+pub fn transpose_mask(mask: &GrayImage) -> GrayImage {
+    let mut result = GrayImage::new(mask.height(), mask.width());
+    for (y, row) in (0..).zip(mask.chunks_exact(mask.width() as usize)) {
+        for x in row.iter().positions(|&value| value > 0) {
+            result.put_pixel(y, x as u32, Luma([row[x]]));
+        }
+    }
+    result
 }
 
 /// Each pass triples the window, so the cost is logarithmic in `radius`.

@@ -10,7 +10,7 @@ use image::GrayImage;
 
 pub use chains::{Chain, chain_boxes};
 pub use components::{Component, Connectivity, find_runs, group_runs};
-pub use filters::{blur, close, dilate, downsample, erode, transpose};
+pub use filters::{blur, close, dilate, downsample, erode, transpose_mask};
 pub use pixel_box::PixelBox;
 pub use resample::{sample_bicubic, sample_clamped};
 

@@ -28,11 +28,11 @@ pub fn sample_bicubic(image: &GrayImage, x: f32, y: f32) -> Option<u8> {
 }
 
 /// Returns the pixel of `image` that is nearest to `x`, `y`.
+#[inline]
 pub fn sample_clamped(image: &GrayImage, x: f32, y: f32) -> u8 {
-    image.get_pixel(
-        (x as u32).min(image.width() - 1),
-        (y as u32).min(image.height() - 1),
-    )[0]
+    let column = (x as i32).clamp(0, image.width() as i32 - 1) as usize;
+    let row = (y as i32).clamp(0, image.height() as i32 - 1) as usize;
+    image.as_raw()[row * image.width() as usize + column]
 }
 
 /// Returns the index of the first of the four pixels around `position`, and their weights.

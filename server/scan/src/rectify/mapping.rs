@@ -9,7 +9,7 @@ use itertools::Itertools;
 use super::curl::{Curl, SlopeSample};
 use super::direction::DirectionSample;
 use super::{Photo, Point};
-use crate::raster::{PIXELS_PER_POINT, sample_bicubic, sample_clamped};
+use crate::raster::PIXELS_PER_POINT;
 
 /// A photo does not show the paper's size. Letter and legal are this wide, and A4 within 3%.
 const SHORT_SIDE_PX: f32 = 612.0 * PIXELS_PER_POINT;
@@ -87,8 +87,8 @@ impl PageMapping {
         Rect { x, y, w, h }
     }
 
-    /// Continues the photo beyond its border with its `background`, so that no edge appears there.
-    pub(super) fn warp_photo(&self, photo: &GrayImage, background: &GrayImage) -> GrayImage {
+    /// `sample_photo` returns the brightness at a position in the photo.
+    pub(super) fn warp_photo(&self, sample_photo: impl Fn(f32, f32) -> u8) -> GrayImage {
         let mut page = GrayImage::new(self.width as u32, self.height as u32);
         for (row_index, row) in page.chunks_exact_mut(self.width as usize).enumerate() {
             let y = row_index as f32 + 0.5;
@@ -101,8 +101,7 @@ impl PageMapping {
                         start.0 + t * (end.0 - start.0),
                         start.1 + t * (end.1 - start.1),
                     );
-                    *value = sample_bicubic(photo, x, y)
-                        .unwrap_or_else(|| sample_clamped(background, x, y));
+                    *value = sample_photo(x, y);
                 }
                 start = end;
             }

@@ -10,10 +10,15 @@ mod print_map;
 use image::GrayImage;
 
 use crate::lighting::{estimate_background, measure_darkness};
+use crate::raster::{dilate, sample_bicubic, sample_clamped};
 pub use mapping::PageMapping;
 use photo::Photo;
 pub use photo::render_photo;
 use print_map::PrintMap;
+
+/// Most of a page is bare paper, which needs no interpolation.
+const MAX_BARE_PAPER_DARKNESS: u8 = 9;
+const INTERPOLATION_RADIUS_PX: i32 = 1;
 
 /// `x` and `y` in pixels.
 type Point = (f32, f32);
@@ -41,6 +46,13 @@ pub fn rectify_page(photo: &Photo) -> Option<RectifiedPage> {
         corners.rotate_left(1);
     }
     let mapping = PageMapping::new(photo, corners, &direction.samples)?;
-    let image = mapping.warp_photo(&photo.image, &background);
+    let nearby_darkness = dilate(&darkness, INTERPOLATION_RADIUS_PX);
+    let image = mapping.warp_photo(|x, y| {
+        if sample_clamped(&nearby_darkness, x, y) <= MAX_BARE_PAPER_DARKNESS {
+            return sample_clamped(&photo.image, x, y);
+        }
+        // The background continues the photo beyond its border without an edge or a streak of ink.
+        sample_bicubic(&photo.image, x, y).unwrap_or_else(|| sample_clamped(&background, x, y))
+    });
     Some(RectifiedPage { image, mapping })
 }

@@ -8,7 +8,7 @@ use itertools::Itertools;
 use crate::lighting::Ink;
 use crate::raster::{
     Component, Connectivity, PixelBox, find_median, find_runs, get_value, group_runs, to_pixels,
-    transpose,
+    transpose_mask,
 };
 
 /// Longer than the bar of a letter.
@@ -47,7 +47,7 @@ pub fn extract_strokes(ink: &mut Ink) -> Strokes {
         .iter()
         .map(Stroke::get_core)
         .collect_vec();
-    let transposed_mask = transpose(&ink.mask);
+    let transposed_mask = transpose_mask(&ink.mask);
     let vertical_strokes = find_strokes(&transposed_mask).filter(|stroke| {
         match count_joints(stroke.bounds.transpose(), &horizontal) {
             0 => stroke.is_rule(&transposed_mask, MAX_STEM_LENGTH),

@@ -51,7 +51,9 @@ pub fn find_caption(phrase: &Phrase, blank: PixelBox) -> Option<Range<i32>> {
         return (bounds.intersects(row) || bounds.intersects(column)).then(|| bounds.columns());
     }
     let is_before_blank = bounds.left < blank.left;
-    bounds.intersects(row).then(|| {
+    // Prose that lies mostly within the blank is inside a frame or above a separator.
+    let is_within_blank = 2 * bounds.measure_horizontal_gap(blank) < -bounds.width();
+    (bounds.intersects(row) && !is_within_blank).then(|| {
         if is_before_blank {
             bounds.right - phrase.convert_ems(LENGTH_BEFORE_BLANK)..bounds.right
         } else {
