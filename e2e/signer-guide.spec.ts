@@ -143,6 +143,26 @@ test("emptying a required text field disables Finish again", async ({
   await expect(signer.guide).toContainText("1 text field left");
 });
 
+test("text too long for its box can be shortened without signing again", async ({
+  openInvitation,
+  signer,
+}) => {
+  const text = "Closing date ".repeat(38).trim();
+  const textBox = signer.guide.getByRole("textbox");
+  await openInvitation(createSoloDocument(createField("text", 0.7)));
+  await signer.giveConsent();
+  await textBox.fill(text);
+  await signer.fillRequiredFields();
+
+  await signer.getButton("Finish").tap();
+
+  await expect(signer.guide.getByRole("alert")).toContainText("Shorten it");
+  await signer.getField("Filled in").tap();
+  await expect(textBox).toHaveValue(text);
+  await textBox.fill("Closing date");
+  await signer.finish();
+});
+
 test("nothing can be signed before the consent box is checked", async ({
   openInvitation,
   signer,

@@ -62,11 +62,11 @@ CREATE TABLE jobs (
     -- AUTOINCREMENT: a running job whose row was deleted must not share its id with a new job.
     id                   INTEGER PRIMARY KEY AUTOINCREMENT NOT NULL,
     agent_id             TEXT REFERENCES agents (id) ON DELETE CASCADE,
-    lane                 TEXT NOT NULL,
+    queue                 TEXT NOT NULL,
     payload              TEXT NOT NULL,
     run_at               TEXT NOT NULL,
     failed_attempt_count INTEGER NOT NULL DEFAULT 0
 );
 
-CREATE INDEX jobs_by_lane ON jobs (lane, run_at);
+CREATE INDEX jobs_by_queue ON jobs (queue, run_at);
 CREATE INDEX jobs_by_agent ON jobs (agent_id);

@@ -56,8 +56,8 @@ async fn run_document_task(
         }
         DocumentTask::ApplyExpiry => apply_expiry(context, document_id).await,
         DocumentTask::Seal => sealing::seal_document(context, &document).await,
-        DocumentTask::SendCompletion { addressee_index } => {
-            sealing::send_completion_email(context, &document, *addressee_index).await
-        }
+        DocumentTask::SendCompletion {
+            addressee_index, ..
+        } => sealing::send_completion_email(context, &document, *addressee_index).await,
     }
 }

@@ -47,6 +47,11 @@ impl Storage {
     pub fn create_temporary_directory(&self) -> io::Result<TempDir> {
         TempDir::new_in(&self.temporary_root)
     }
+
+    /// Creates an unnamed file, which the operating system removes when it is closed.
+    pub fn create_temporary_file(&self) -> io::Result<File> {
+        tempfile::tempfile_in(&self.temporary_root)
+    }
 }
 
 /// Creates `data_directory` and locks it against other servers until the returned file is closed.

@@ -15,7 +15,7 @@ use tokio_util::sync::CancellationToken;
 
 use crate::context::AppContext;
 use crate::dispatch::run_job;
-use crate::jobs::{self, Job, Lane, QueuedJob};
+use crate::jobs::{self, Job, JobQueue, QueuedJob};
 
 /// Bounds how late a job starts after the system clock has jumped.
 const MAX_POLL_INTERVAL: Duration = Duration::from_secs(30);
@@ -23,22 +23,23 @@ const DATABASE_RETRY_INTERVAL: Duration = Duration::from_secs(1);
 
 /// Runs jobs as they become due. After `shutdown`, returns once the running jobs have ended.
 pub async fn run_worker(context: AppContext, shutdown: CancellationToken) {
-    join_all(Lane::ALL.map(|lane| LaneWorker::new(context.clone(), lane).run(&shutdown))).await;
+    join_all(JobQueue::ALL.map(|queue| QueueWorker::new(context.clone(), queue).run(&shutdown)))
+        .await;
 }
 
-struct LaneWorker {
+struct QueueWorker {
     context: AppContext,
-    lane: Lane,
+    queue: JobQueue,
     /// Each task returns the id of its job.
     tasks: JoinSet<i64>,
     running_job_ids: HashSet<i64>,
 }
 
-impl LaneWorker {
-    fn new(context: AppContext, lane: Lane) -> Self {
+impl QueueWorker {
+    fn new(context: AppContext, queue: JobQueue) -> Self {
         Self {
             context,
-            lane,
+            queue,
             tasks: JoinSet::new(),
             running_job_ids: HashSet::new(),
         }
@@ -48,7 +49,7 @@ impl LaneWorker {
         let mut commits = self.context.database.subscribe_to_commits();
         while !shutdown.is_cancelled() {
             let delay = self.start_due_jobs().await.unwrap_or_else(|error| {
-                tracing::error!(%error, lane = ?self.lane, "cannot read the job queue");
+                tracing::error!(%error, queue = ?self.queue, "cannot read the job queue");
                 DATABASE_RETRY_INTERVAL
             });
             tokio::select! {
@@ -63,9 +64,9 @@ impl LaneWorker {
         self.tasks.join_all().await;
     }
 
-    /// Starts due jobs up to the lane's limit and returns the delay until the next check.
+    /// Starts due jobs up to the queue's limit and returns the delay until the next check.
     async fn start_due_jobs(&mut self) -> sqlx::Result<Duration> {
-        for job in jobs::list_upcoming_jobs(self.context.database.reader(), self.lane).await? {
+        for job in jobs::list_upcoming_jobs(self.context.database.reader(), self.queue).await? {
             let delay = (job.run_at - self.context.now())
                 .to_std()
                 .unwrap_or_default();
@@ -84,7 +85,7 @@ impl LaneWorker {
     }
 
     fn has_capacity(&self) -> bool {
-        self.running_job_ids.len() < self.lane.get_concurrency_limit()
+        self.running_job_ids.len() < self.queue.get_concurrency_limit()
     }
 }
 

@@ -92,7 +92,8 @@ function createDownloadLink({
       : ["secondary", "Download a copy"];
   return createElement(
     "a",
-    { class: `button button-${variant}`, href: downloadUrl, download: "" },
+    // A `download` attribute would hide the notice page for an altered PDF.
+    { class: `button button-${variant}`, href: downloadUrl },
     createIcon("download"),
     label,
   );

@@ -13,7 +13,7 @@ use curbsign::content_disposition::create_attachment_header;
 use curbsign::context::AppContext;
 use curbsign::error::{ApiError, ApiResult};
 use curbsign::extract::{ApiJson, ApiPath, ApiQuery};
-use curbsign::jobs::Lane;
+use curbsign::jobs::JobQueue;
 use curbsign_dev::{CaughtEmail, RecordedPush, wait_for_due_jobs};
 use serde::{Deserialize, Serialize};
 use tower_http::services::ServeDir;
@@ -188,6 +188,6 @@ async fn advance_clock(
         .stand_ins
         .clock
         .advance_by(TimeDelta::seconds(request.advance_seconds.into()));
-    wait_for_due_jobs(&state.context, &Lane::ALL).await?;
+    wait_for_due_jobs(&state.context, &JobQueue::ALL).await?;
     Ok(StatusCode::NO_CONTENT)
 }

@@ -29,7 +29,7 @@ pub use error::PdfError;
 pub use free_space::FreeSpaceQuery;
 pub use geometry::{PageSize, Rect};
 pub use ink::{InkError, InkImage};
-pub use marks::{Mark, MarkContent};
+pub use marks::{Mark, MarkContent, is_field_text_too_long};
 pub use normalize::{
     NormalizeError, NormalizedFile, NormalizedPdf, Refusal, flatten_pdfs, normalize_pdfs,
 };

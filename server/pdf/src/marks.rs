@@ -9,6 +9,7 @@ use crate::{InkImage, PageSize, PdfError, Rect};
 
 const STRIKE_WIDTH: f64 = 1.2;
 const FIELD_TEXT_STYLE: TextStyle = TextStyle::new(10.5, Color::INK);
+const MIN_FIELD_FONT_SIZE: f64 = 4.0;
 const MARKUP_TEXT_STYLE: TextStyle = TextStyle::new(f64::INFINITY, Color::INK);
 const CAPTION_STYLE: TextStyle = TextStyle::new(5.0, Color::from_hex(0x50597f));
 
@@ -64,6 +65,19 @@ impl<Image> Mark<Image> {
             content,
         }
     }
+}
+
+/// Returns whether `text` fits a field at `rect` only below the minimum legible font size. In a
+/// field too small for one character at that size, the minimum is the size at which one fits.
+pub fn is_field_text_too_long(text: &str, rect: Rect, page_size: PageSize) -> bool {
+    let bounds = remove_side_padding(rect.to_points(page_size)).size();
+    let compute_font_size = |text: &str| {
+        shrink_or_wrap_text(text, FIELD_TEXT_STYLE, bounds)
+            .style
+            .font_size
+    };
+    let first_character = &text[..text.ceil_char_boundary(1)];
+    compute_font_size(text) < MIN_FIELD_FONT_SIZE.min(compute_font_size(first_character))
 }
 
 /// Draws `mark` on `overlay`, which has the displayed size of the mark's page.

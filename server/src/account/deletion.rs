@@ -1,4 +1,4 @@
-//! Account deletion: access ends at once, and a job removes the data after the last owed email.
+//! Account deletion: access ends at once, and a job removes the data after the last pending email.
 
 use chrono::{DateTime, TimeDelta, Utc};
 use sqlx::SqliteConnection;
@@ -10,7 +10,7 @@ use crate::jobs::{self, Job};
 use crate::request_metadata::RequestMetadata;
 use crate::{documents, storage};
 
-/// How long the purge waits for seals and emails that signers are owed.
+/// How long the purge waits for pending seals and emails to signers.
 const MAX_PURGE_DELAY: TimeDelta = TimeDelta::hours(24);
 const MIN_RECHECK_DELAY: TimeDelta = TimeDelta::milliseconds(250);
 const MAX_RECHECK_DELAY: TimeDelta = TimeDelta::minutes(10);
@@ -103,14 +103,14 @@ async fn find_recheck_time(
     };
 
     let (now, deadline) = (context.now(), deleted_at + MAX_PURGE_DELAY);
-    if now >= deadline || !is_anything_owed(context, agent_id).await? {
+    if now >= deadline || !has_pending_delivery(context, agent_id).await? {
         return Ok(None);
     }
     let delay = (now - deleted_at).clamp(MIN_RECHECK_DELAY, MAX_RECHECK_DELAY);
     Ok(Some(deadline.min(now + delay)))
 }
 
-async fn is_anything_owed(context: &AppContext, agent_id: &str) -> sqlx::Result<bool> {
+async fn has_pending_delivery(context: &AppContext, agent_id: &str) -> sqlx::Result<bool> {
     let pending_jobs = jobs::list_agent_jobs(context.database.reader(), agent_id).await?;
     // A download link issued after the deletion replaces an attachment that was too large.
     let has_download_link = sqlx::query_scalar!(
@@ -120,7 +120,7 @@ async fn is_anything_owed(context: &AppContext, agent_id: &str) -> sqlx::Result<
     )
     .fetch_one(context.database.reader())
     .await?;
-    Ok(has_download_link || pending_jobs.iter().any(Job::is_owed_to_signers))
+    Ok(has_download_link || pending_jobs.iter().any(Job::blocks_purge))
 }
 
 /// Returns the number of documents removed. If the server stops between the commit and the

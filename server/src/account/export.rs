@@ -2,7 +2,6 @@
 
 use std::cell::Cell;
 use std::collections::HashSet;
-use std::fs::File;
 use std::io::{self, Seek, Write};
 
 use axum::body::{Body, Bytes};
@@ -124,7 +123,7 @@ fn add_documents(
         for entry in list_entries(context, &document.id)? {
             archive.start_file(format!("{directory_name}/{}", entry.name), options)?;
             match entry.content {
-                ExportContent::File(path) => _ = io::copy(&mut File::open(path)?, archive)?,
+                ExportContent::File(mut file) => _ = io::copy(&mut file, archive)?,
                 ExportContent::Bytes(bytes) => archive.write_all(&bytes)?,
             }
         }

@@ -80,14 +80,15 @@ async fn register_device(
 }
 
 /// Voids the agent's sent documents, ends every session and deletes all of the account's data.
-#[utoipa::path(delete, path = "/account", tag = "account", responses((status = NO_CONTENT)))]
+#[utoipa::path(delete, path = "/account", tag = "account", responses((status = OK, body = Agent)))]
 async fn delete_account(
     State(context): State<AppContext>,
     agent: CurrentAgent,
     metadata: RequestMetadata,
-) -> ApiResult<StatusCode> {
+) -> ApiResult<Json<Agent>> {
+    let profile = profile::get_profile(&context, &agent).await?;
     deletion::delete_account(&context, &agent, &metadata).await?;
-    Ok(StatusCode::NO_CONTENT)
+    Ok(Json(profile))
 }
 
 /// Returns a link to an archive of every document and audit trail.

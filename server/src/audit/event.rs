@@ -20,6 +20,10 @@ pub mod metadata_key {
     pub const REASON: &str = "reason";
     pub const RECIPIENTS: &str = "recipients";
     pub const SEAL_HASH: &str = "sealHash";
+    pub const SENDER_BROKERAGE: &str = "senderBrokerage";
+    pub const SENDER_EMAIL: &str = "senderEmail";
+    pub const SENDER_NAME: &str = "senderName";
+    pub const SENDER_PHONE: &str = "senderPhone";
     pub const SIGNATURE_METHOD: &str = "signatureMethod";
     pub const TIME_ZONE: &str = "timeZone";
     pub const VALUES_HASH: &str = "valuesHash";

@@ -17,7 +17,6 @@ use super::party::{PartyRecord, list_parties};
 use super::record::DocumentRecord;
 use crate::audit::{AuditEvent, AuditEventType, list_events, metadata_key};
 use crate::context::AppContext;
-use crate::emails::Sender;
 
 /// Builds the certificate of a completed, voided or expired document, up to the event that ended it.
 pub async fn build_certificate(
@@ -35,12 +34,8 @@ pub async fn build_certificate(
     let markups = list_markups(reader, &document.id).await?;
     let parties = list_parties(reader, &document.id).await?;
     let ink_images = load_ink_images(reader, &document.id).await?;
-    let Sender {
-        name,
-        email,
-        brokerage,
-        phone,
-    } = document.get_sender();
+    let sender = find_sender(&events)
+        .with_context(|| format!("document {} has no sent event with a sender", document.id))?;
 
     Ok(Certificate {
         document_id: document.id.clone(),
@@ -48,12 +43,7 @@ pub async fn build_certificate(
         page_count: document.page_count,
         outcome,
         ended_at: events[final_index].at.parse()?,
-        sender: CertificateSender {
-            name,
-            email,
-            brokerage,
-            phone,
-        },
+        sender,
         files: files
             .into_iter()
             .map(|file| CertificateFile {
@@ -80,6 +70,19 @@ pub async fn build_certificate(
             .try_collect()?,
         last_hash: events[final_index].hash.clone(),
         verify_url: context.config.build_url("/verify"),
+    })
+}
+
+fn find_sender(events: &[AuditEvent]) -> Option<CertificateSender> {
+    let sent_event = events
+        .iter()
+        .find(|event| event.event_type == AuditEventType::Sent)?;
+    let get_metadata = |key: &str| sent_event.metadata.get(key).cloned();
+    Some(CertificateSender {
+        name: get_metadata(metadata_key::SENDER_NAME)?,
+        email: get_metadata(metadata_key::SENDER_EMAIL)?,
+        brokerage: get_metadata(metadata_key::SENDER_BROKERAGE),
+        phone: get_metadata(metadata_key::SENDER_PHONE),
     })
 }
 

@@ -1,8 +1,10 @@
 //! The files of a document that leave the server: its PDF and its audit trail.
 
-use std::path::PathBuf;
+use std::fs::File;
+use std::io::{Seek, Write};
 
 use serde::Serialize;
+use tokio::sync::Semaphore;
 use tokio::task::spawn_blocking;
 
 use super::certificate::build_certificate;
@@ -17,13 +19,16 @@ use crate::text::sanitize_file_name;
 
 const AUDIT_TRAIL_FORMAT_VERSION: u32 = 1;
 
+/// Bounds the number of unsealed PDFs that are in memory at one time.
+static BUILD_PERMITS: Semaphore = Semaphore::const_new(2);
+
 pub struct ExportEntry {
     pub name: String,
     pub content: ExportContent,
 }
 
 pub enum ExportContent {
-    File(PathBuf),
+    File(File),
     Bytes(Vec<u8>),
 }
 
@@ -55,13 +60,9 @@ pub fn format_audit_trail_name(document: &DocumentRecord) -> String {
 
 /// Returns the sealed PDF or, without one, the pages with the marks so far.
 pub async fn export_pdf(context: &AppContext, document: &DocumentRecord) -> ApiResult<ExportEntry> {
-    let content = match &document.sealed_key {
-        Some(sealed_key) => ExportContent::File(get_file_path(context, &document.id, sealed_key)),
-        None => ExportContent::Bytes(build_unsealed_pdf(context, document).await?),
-    };
     Ok(ExportEntry {
         name: format_pdf_name(document),
-        content,
+        content: ExportContent::File(open_pdf(context, document).await?),
     })
 }
 
@@ -80,39 +81,92 @@ pub async fn export_audit_trail(
     })
 }
 
-/// Returns the PDF, the audit trail and the unchanged uploads, under distinct names.
+/// Returns the PDF, the audit trail and the unchanged uploads, under distinct names. An error entry
+/// replaces each file that cannot be opened.
 pub async fn list_export_entries(
     context: &AppContext,
     document_id: &str,
 ) -> ApiResult<Vec<ExportEntry>> {
     let document = get_document(context.database.reader(), document_id).await?;
+    let pdf = open_pdf(context, &document).await;
     let mut entries = vec![
-        export_pdf(context, &document).await?,
+        create_file_entry(document_id, format_pdf_name(&document), pdf),
         export_audit_trail(context, &document).await?,
     ];
     for (number, file) in (1..).zip(list_files(context.database.reader(), document_id).await?) {
-        entries.push(ExportEntry {
-            name: format!("{} (upload {number}).pdf", file.get_safe_stem()),
-            content: ExportContent::File(get_file_path(context, document_id, &file.storage_key)),
-        });
+        let name = format!("{} (upload {number}).pdf", file.get_safe_stem());
+        let upload = open_stored_file(context, document_id, &file.storage_key).await;
+        entries.push(create_file_entry(document_id, name, upload));
     }
     Ok(entries)
 }
 
+fn create_file_entry(document_id: &str, name: String, file: anyhow::Result<File>) -> ExportEntry {
+    match file {
+        Ok(file) => ExportEntry {
+            name,
+            content: ExportContent::File(file),
+        },
+        Err(error) => {
+            tracing::error!(
+                document_id,
+                error = format!("{error:#}"),
+                "cannot export a file"
+            );
+            let message = format!(
+                "“{name}” is not in this export, because the server could not read it.\n\
+                 Export again. If it is still missing, contact whoever runs your Curbsign server.\n"
+            );
+            ExportEntry {
+                name: format!("ERROR - {name} is missing.txt"),
+                content: ExportContent::Bytes(message.into_bytes()),
+            }
+        }
+    }
+}
+
+async fn open_pdf(context: &AppContext, document: &DocumentRecord) -> anyhow::Result<File> {
+    match &document.sealed_key {
+        Some(sealed_key) => open_stored_file(context, &document.id, sealed_key).await,
+        None => build_unsealed_pdf(context, document).await,
+    }
+}
+
+async fn open_stored_file(
+    context: &AppContext,
+    document_id: &str,
+    storage_key: &str,
+) -> anyhow::Result<File> {
+    let file = tokio::fs::File::open(get_file_path(context, document_id, storage_key)).await?;
+    Ok(file.into_std().await)
+}
+
+/// Returns a temporary file, so that a slow client holds neither memory nor a permit.
 async fn build_unsealed_pdf(
     context: &AppContext,
     document: &DocumentRecord,
-) -> anyhow::Result<Vec<u8>> {
-    let pdf = tokio::fs::read(get_file_path(context, &document.id, &document.source_key)).await?;
+) -> anyhow::Result<File> {
+    let permit = BUILD_PERMITS.acquire().await?;
+    let source =
+        tokio::fs::read(get_file_path(context, &document.id, &document.source_key)).await?;
     let marks = load_marks(context, document).await?;
-    let task = if matches!(
-        document.status,
-        DocumentStatus::Voided | DocumentStatus::Expired
-    ) {
-        let certificate = build_certificate(context, document).await?;
-        spawn_blocking(move || curbsign_pdf::export_record(&pdf, &marks, &certificate))
-    } else {
-        spawn_blocking(move || curbsign_pdf::stamp_pdf(&pdf, &marks))
+    let certificate = match document.status {
+        DocumentStatus::Voided | DocumentStatus::Expired => {
+            Some(build_certificate(context, document).await?)
+        }
+        _ => None,
     };
-    Ok(task.await??)
+    let mut file = context.storage.create_temporary_file()?;
+    spawn_blocking(move || {
+        // The task outlives a cancelled request, so it owns the permit.
+        let _permit = permit;
+        let pdf = match certificate {
+            Some(certificate) => curbsign_pdf::export_record(&source, &marks, &certificate)?,
+            None => curbsign_pdf::stamp_pdf(&source, &marks)?,
+        };
+        file.write_all(&pdf)?;
+        file.rewind()?;
+        Ok(file)
+    })
+    .await?
 }

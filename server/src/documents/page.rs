@@ -71,6 +71,11 @@ pub async fn list_pages(
     list_page_range(executor, document, 1, document.page_count).await
 }
 
+/// Returns the 1-based `page` from the result of [`list_pages`].
+pub fn select_page(pages: &[PageRecord], page: u32) -> ApiResult<&PageRecord> {
+    pages.get(page as usize - 1).ok_or_else(ApiError::not_found)
+}
+
 pub async fn get_page(
     executor: impl SqliteExecutor<'_>,
     document: &DocumentRecord,

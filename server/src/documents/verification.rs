@@ -63,6 +63,12 @@ pub async fn verify_stored_pdf(
     Ok(status)
 }
 
+/// Runs [`verify_stored_pdf`] if the document is sealed. An unsealed document is never altered.
+pub async fn detect_alteration(context: &AppContext, document: &DocumentRecord) -> ApiResult<bool> {
+    Ok(document.sealed_key.is_some()
+        && verify_stored_pdf(context, document).await? == VerificationStatus::Altered)
+}
+
 async fn hash_file(path: &Path) -> io::Result<String> {
     let mut chunks = ReaderStream::with_capacity(tokio::fs::File::open(path).await?, MEBIBYTE / 4);
     let mut hasher = Sha256::new();

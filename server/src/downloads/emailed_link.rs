@@ -7,6 +7,7 @@ use crate::context::AppContext;
 use crate::documents::export::sign_pdf_url;
 use crate::documents::link::render_link_notice;
 use crate::documents::record::get_document;
+use crate::documents::verification::detect_alteration;
 use crate::error::ApiResult;
 use crate::token::hash_token;
 use crate::web::Notice;
@@ -23,9 +24,12 @@ pub async fn follow_download_link(context: &AppContext, token: &str) -> ApiResul
     let Some(link) = link else {
         return Ok(render_link_notice(Notice::Unknown, None));
     };
+    let document = get_document(context.database.reader(), &link.document_id).await?;
     if link.expires_at <= context.now() {
-        let document = get_document(context.database.reader(), &link.document_id).await?;
         return Ok(render_link_notice(Notice::Expired, Some(&document)));
+    }
+    if detect_alteration(context, &document).await? {
+        return Ok(render_link_notice(Notice::Altered, Some(&document)));
     }
     Ok(Redirect::to(&sign_pdf_url(context, &link.document_id)).into_response())
 }

@@ -13,8 +13,8 @@ const CHUNK_BYTES: usize = 128 * 1024;
 pub async fn create_file_response(entry: ExportEntry, content_type: &str) -> io::Result<Response> {
     let (byte_count, body) = match entry.content {
         ExportContent::Bytes(bytes) => (bytes.len() as u64, Body::from(bytes)),
-        ExportContent::File(path) => {
-            let file = tokio::fs::File::open(path).await?;
+        ExportContent::File(file) => {
+            let file = tokio::fs::File::from_std(file);
             let byte_count = file.metadata().await?.len();
             (
                 byte_count,

@@ -18,11 +18,14 @@ use crate::jobs::DocumentTask;
 pub async fn add_files(context: &AppContext, document_id: &str, upload: Upload) -> ApiResult<()> {
     let reader = context.database.reader();
     let base = get_document(reader, document_id).await?;
-    if find_repeated_upload(reader, &base.agent_id, &upload)
-        .await?
-        .is_some()
-    {
-        return Ok(());
+    match find_repeated_upload(reader, &base.agent_id, &upload).await? {
+        Some(existing_id) if existing_id == document_id => return Ok(()),
+        Some(_) => {
+            let message =
+                "That upload was already added to another document. Choose the file again.";
+            return Err(ApiError::conflict("upload_id_in_use", message));
+        }
+        None => {}
     }
     base.require_draft()?;
     let stored_files = list_files(reader, document_id).await?;
@@ -45,7 +48,7 @@ pub async fn add_files(context: &AppContext, document_id: &str, upload: Upload) 
         .collect::<Vec<_>>()
     {
         files
-            .move_in(
+            .move_path(
                 &normalized.upload.get_path(key),
                 get_file_path(context, document_id, key),
             )

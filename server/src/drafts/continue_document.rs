@@ -22,6 +22,8 @@ pub async fn continue_document(
     }
 
     let mut upload = Upload::new(context)?;
+    // The pages passed the limit at upload, and certificate pages do not count toward it.
+    upload.max_page_count = u32::MAX;
     let storage_key = generate_upload_key();
     let sealed_path = get_file_path(context, document_id, document.require_sealed_key()?);
     tokio::fs::hard_link(&sealed_path, upload.get_path(&storage_key)).await?;

@@ -30,7 +30,7 @@ pub async fn copy_to_draft(
     let staging_directory = link_pdfs(context, source).await?;
     let mut files = UncommittedFiles::default();
     files
-        .move_in(
+        .move_path(
             staging_directory.path(),
             context.storage.get_document_directory(&id),
         )

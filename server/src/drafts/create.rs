@@ -32,7 +32,7 @@ pub async fn create_draft(
     let id = generate_id();
     let mut files = UncommittedFiles::default();
     files
-        .move_in(
+        .move_path(
             normalized.upload.directory.path(),
             context.storage.get_document_directory(&id),
         )

@@ -1,9 +1,16 @@
 use curbsign_pdf::Rect;
 
+use crate::documents::field::Field;
+use crate::documents::limits::MAX_PARTY_COUNT;
+use crate::documents::page::PageRecord;
 use crate::error::{ApiError, ApiResult};
 
 /// Absorbs the rounding of clients that compute `x + w` or `y + h` in floating point.
 const EDGE_TOLERANCE: f64 = 1e-4;
+
+/// The shortest side of a field: this many points, or this fraction of a smaller page.
+const MIN_FIELD_SIDE_POINTS: f64 = 2.0;
+const MIN_FIELD_SIDE_FRACTION: f64 = 0.004;
 
 /// Refuses a box that has no area or is not entirely on an existing page.
 pub fn check_position(subject: &str, page: u32, rect: Rect, page_count: u32) -> ApiResult<()> {
@@ -20,4 +27,20 @@ pub fn check_position(subject: &str, page: u32, rect: Rect, page_count: u32) -> 
         return Ok(());
     };
     Err(ApiError::invalid("invalid_position", message))
+}
+
+/// Refuses a field on `page` that is too small to show a value.
+pub fn check_field_size(field: &Field, page: &PageRecord) -> ApiResult<()> {
+    let compute_min_fraction =
+        |page_side: f64| (MIN_FIELD_SIDE_POINTS / page_side).min(MIN_FIELD_SIDE_FRACTION);
+    // The app divides the width of a shared blank among the parties.
+    let min_width = compute_min_fraction(page.width) / MAX_PARTY_COUNT as f64;
+    if field.w < min_width || field.h < compute_min_fraction(page.height) {
+        let message = format!(
+            "A field on page {} is too small to fill in. Make it larger.",
+            field.page
+        );
+        return Err(ApiError::invalid("field_too_small", message));
+    }
+    Ok(())
 }

@@ -1,4 +1,4 @@
-//! Turns an upload into a normalized PDF, or refuses it with the cause and the way out.
+//! Normalizes an upload, and maps each `Refusal` to an error message with a corrective action.
 
 use curbsign_pdf::{NormalizedFile, Refusal};
 
@@ -35,7 +35,7 @@ pub async fn normalize_upload(
             .map(|file| upload.get_path(&file.storage_key))
             .collect(),
         output: upload.get_path(&source_key),
-        max_page_count: MAX_PAGE_COUNT,
+        max_page_count: upload.max_page_count,
     };
     let result = context.pdf_worker.normalize(request).await;
     let files = result.map_err(|error| describe_failure(error, &upload.form.files))?;

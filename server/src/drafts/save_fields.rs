@@ -3,7 +3,7 @@ use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use super::detection::end_detection;
-use super::geometry::check_position;
+use super::geometry::{check_field_size, check_position};
 use crate::context::AppContext;
 use crate::documents::field::{Field, FieldSource, FieldType, insert_fields, list_fields};
 use crate::documents::limits::{
@@ -11,6 +11,7 @@ use crate::documents::limits::{
     parse_line, parse_ordinal,
 };
 use crate::documents::markup::{Markup, MarkupType, insert_markups, list_markups};
+use crate::documents::page::{list_pages, select_page};
 use crate::documents::record::{DocumentRecord, get_document};
 use crate::documents::role::Role;
 use crate::error::{ApiError, ApiResult};
@@ -100,6 +101,10 @@ pub async fn save_fields(
         .into_iter()
         .map(|input| parse_field(input, document.page_count))
         .try_collect()?;
+    let pages = list_pages(context.database.reader(), document).await?;
+    for field in &fields {
+        check_field_size(field, select_page(&pages, field.page)?)?;
+    }
     check_ids(fields.iter().map(|field| field.id.as_str()))?;
     check_ids(markups.iter().map(|markup| markup.id.as_str()))?;
 

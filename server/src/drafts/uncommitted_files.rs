@@ -11,7 +11,7 @@ pub struct UncommittedFiles {
 }
 
 impl UncommittedFiles {
-    pub async fn move_in(&mut self, from: &Path, to: PathBuf) -> io::Result<()> {
+    pub async fn move_path(&mut self, from: &Path, to: PathBuf) -> io::Result<()> {
         self.paths.push(to.clone());
         move_durably(from, to).await
     }

@@ -12,7 +12,8 @@ use utoipa::ToSchema;
 
 use crate::context::AppContext;
 use crate::documents::limits::{
-    MAX_DOCUMENT_BYTES, MAX_FILE_BYTES, MAX_FILE_COUNT, MAX_NAME_CHARACTERS, MEBIBYTE, parse_line,
+    MAX_DOCUMENT_BYTES, MAX_FILE_BYTES, MAX_FILE_COUNT, MAX_NAME_CHARACTERS, MAX_PAGE_COUNT,
+    MEBIBYTE, parse_line,
 };
 use crate::error::{ApiError, ApiResult};
 use crate::text::normalize_line;
@@ -51,6 +52,8 @@ pub struct UploadedFile {
 pub struct Upload {
     pub form: UploadForm,
     pub directory: TempDir,
+    /// The page limit of the document that receives this upload.
+    pub max_page_count: u32,
 }
 
 impl Upload {
@@ -58,6 +61,7 @@ impl Upload {
         Ok(Self {
             form: UploadForm::default(),
             directory: context.storage.create_temporary_directory()?,
+            max_page_count: MAX_PAGE_COUNT,
         })
     }
 

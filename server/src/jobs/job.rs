@@ -1,6 +1,9 @@
 use serde::{Deserialize, Serialize};
 
-use super::Lane;
+use super::JobQueue;
+
+/// With the concurrency limit of [`JobQueue::Completion`], bounds its attachment bytes in memory.
+const MAX_SMALL_ATTACHMENT_BYTES: usize = 4 * 1024 * 1024;
 
 /// Background work. A job holds no secret, and running it twice changes nothing that is stored.
 #[derive(Clone, Debug, PartialEq, Serialize, Deserialize)]
@@ -46,6 +49,7 @@ pub enum DocumentTask {
     Seal,
     SendCompletion {
         addressee_index: usize,
+        attachment_byte_count: usize,
     },
 }
 
@@ -62,17 +66,17 @@ pub enum Notice {
 }
 
 impl Job {
-    pub fn get_lane(&self) -> Lane {
+    pub fn get_queue(&self) -> JobQueue {
         match self {
-            Self::SendSignInCode { .. } => Lane::SignIn,
-            Self::SendPush { .. } => Lane::Delivery,
-            Self::PurgeAccount { .. } => Lane::Maintenance,
-            Self::Document { task, .. } => task.get_lane(),
+            Self::SendSignInCode { .. } => JobQueue::SignIn,
+            Self::SendPush { .. } => JobQueue::Delivery,
+            Self::PurgeAccount { .. } => JobQueue::Maintenance,
+            Self::Document { task, .. } => task.get_queue(),
         }
     }
 
     /// Tells whether the purge of a deleted account waits for this job.
-    pub fn is_owed_to_signers(&self) -> bool {
+    pub fn blocks_purge(&self) -> bool {
         let Self::Document { task, .. } = self else {
             return false;
         };
@@ -86,14 +90,35 @@ impl Job {
 }
 
 impl DocumentTask {
-    fn get_lane(&self) -> Lane {
+    fn get_queue(&self) -> JobQueue {
         match self {
-            Self::Detect { .. } => Lane::Detection,
-            Self::RenderFirstPage | Self::Seal => Lane::Pdf,
-            Self::SendLink { .. } | Self::SendNotice(_) | Self::SendCompletion { .. } => {
-                Lane::Delivery
-            }
-            Self::RemindBeforeDeadline { .. } | Self::ApplyExpiry => Lane::Maintenance,
+            Self::Detect { .. } => JobQueue::Detection,
+            Self::RenderFirstPage | Self::Seal => JobQueue::Pdf,
+            Self::SendLink { .. } | Self::SendNotice(_) => JobQueue::Delivery,
+            Self::SendCompletion {
+                attachment_byte_count: ..=MAX_SMALL_ATTACHMENT_BYTES,
+                ..
+            } => JobQueue::Completion,
+            Self::SendCompletion { .. } => JobQueue::LargeCompletion,
+            Self::RemindBeforeDeadline { .. } | Self::ApplyExpiry => JobQueue::Maintenance,
         }
+    }
+}
+
+#[cfg(test)]
+mod tests {
+    use super::*;
+
+    #[test]
+    fn only_small_attachments_are_sent_in_parallel() {
+        let byte_counts = [MAX_SMALL_ATTACHMENT_BYTES, MAX_SMALL_ATTACHMENT_BYTES + 1];
+        let limits = byte_counts.map(|attachment_byte_count| {
+            let task = DocumentTask::SendCompletion {
+                addressee_index: 0,
+                attachment_byte_count,
+            };
+            task.get_queue().get_concurrency_limit()
+        });
+        assert_eq!(limits, [8, 1]);
     }
 }

@@ -7,7 +7,6 @@ use async_trait::async_trait;
 use lettre::message::Mailbox;
 use lettre::transport::smtp::{Error as SmtpError, PoolConfig};
 use lettre::{AsyncSmtpTransport, AsyncTransport, Tokio1Executor};
-use tokio::sync::Semaphore;
 use tokio::task::spawn_blocking;
 use tokio::time::timeout;
 
@@ -16,8 +15,6 @@ use super::{MailError, Mailer, OutgoingEmail};
 
 const BASE_SEND_TIMEOUT: Duration = Duration::from_secs(30);
 const SEND_TIMEOUT_PER_MEBIBYTE: Duration = Duration::from_secs(10);
-/// Bounds the attachments being sent at once, since encoding holds several copies of each.
-const MAX_IN_FLIGHT_MEBIBYTES: u32 = 32;
 
 /// RFC 3463 status codes and phrases that identify the cause of a permanent reply.
 const SIZE_MARKERS: [&str; 6] = ["5.3.4", "5.2.3", "too large", "too big", "too long", "size"];
@@ -34,7 +31,6 @@ const CONFIGURATION_MARKERS: [&str; 6] = [
 pub struct SmtpMailer {
     transport: AsyncSmtpTransport<Tokio1Executor>,
     sender: Mailbox,
-    attachment_permits: Semaphore,
 }
 
 impl SmtpMailer {
@@ -44,11 +40,7 @@ impl SmtpMailer {
             // lettre would return a timed-out connection to its pool, where it stalls later emails.
             .pool_config(PoolConfig::new().max_size(0))
             .build();
-        Ok(Self {
-            transport,
-            sender,
-            attachment_permits: Semaphore::new(MAX_IN_FLIGHT_MEBIBYTES as usize),
-        })
+        Ok(Self { transport, sender })
     }
 }
 
@@ -56,9 +48,6 @@ impl SmtpMailer {
 impl Mailer for SmtpMailer {
     async fn send(&self, email: OutgoingEmail) -> Result<(), MailError> {
         let mebibytes = count_attachment_mebibytes(&email);
-        let permit_count = mebibytes.min(MAX_IN_FLIGHT_MEBIBYTES);
-        let _permits = self.attachment_permits.acquire_many(permit_count).await;
-
         let recipient = email.to.email.clone();
         let sender = self.sender.clone();
         let message = spawn_blocking(move || build_message(&sender, email))
@@ -78,7 +67,6 @@ impl Mailer for SmtpMailer {
     }
 }
 
-/// Rounds down, so that a small email never waits for a large one.
 fn count_attachment_mebibytes(email: &OutgoingEmail) -> u32 {
     let byte_count = email.attachment.as_ref().map_or(0, |file| file.bytes.len());
     (byte_count / (1024 * 1024)) as u32
@@ -103,13 +91,15 @@ fn report_error(error: &SmtpError, recipient: &str) -> MailError {
 fn classify_reply(status: u16, reply: &str) -> MailError {
     let has_marker = |markers: &[&str]| markers.iter().any(|marker| reply.contains(marker));
     match status {
+        // Authentication or TLS is required, or has failed.
+        530 | 534 | 535 | 538 => MailError::Temporary,
         552 if reply.contains(MAILBOX_FULL_MARKER) => MailError::RecipientRefused,
         552 => MailError::MessageTooLarge,
         500.. if has_marker(&SIZE_MARKERS) => MailError::MessageTooLarge,
         _ if has_marker(&CONFIGURATION_MARKERS) => MailError::Temporary,
         501 if reply.contains("5.1.3") => MailError::RecipientRefused,
         550 | 551 | 553 | 556 => MailError::RecipientRefused,
-        554 => MailError::MessageRefused,
+        500.. => MailError::MessageRefused,
         _ => MailError::Temporary,
     }
 }
@@ -129,6 +119,13 @@ mod tests {
             (554, "5.3.4 rejected", MessageTooLarge),
             (550, "message too large", MessageTooLarge),
             (554, "5.7.1 content rejected", MessageRefused),
+            (501, "syntax error in parameters", MessageRefused),
+            (521, "host does not accept mail", MessageRefused),
+            (541, "rejected by policy", MessageRefused),
+            (555, "parameters not recognized", MessageRefused),
+            (530, "5.7.0 must issue starttls first", Temporary),
+            (534, "5.7.9 mechanism is too weak", Temporary),
+            (538, "5.7.11 encryption required", Temporary),
             (451, "4.7.1 try again later", Temporary),
             (535, "5.7.8 bad credentials", Temporary),
             (554, "5.7.1 relay access denied", Temporary),

@@ -22,6 +22,7 @@ use crate::token::{generate_token, hash_token};
 pub async fn schedule_completion_emails(
     connection: &mut SqliteConnection,
     document: &DocumentRecord,
+    attachment_byte_count: usize,
     now: DateTime<Utc>,
 ) -> ApiResult<()> {
     let parties = list_parties(&mut *connection, &document.id).await?;
@@ -33,7 +34,10 @@ pub async fn schedule_completion_emails(
         addressee
             .set_mail_state(connection, &document.id, MailState::Queued)
             .await?;
-        let task = DocumentTask::SendCompletion { addressee_index };
+        let task = DocumentTask::SendCompletion {
+            addressee_index,
+            attachment_byte_count,
+        };
         schedule_task(connection, document, task, now).await?;
     }
     Ok(())

@@ -20,6 +20,7 @@ pub async fn seal_document(context: &AppContext, document: &DocumentRecord) -> A
         return Ok(());
     }
     let (pdf, seal_hash) = build_sealed_pdf(context, document).await?;
+    let byte_count = pdf.len();
     store_file(context, &document.id, SEALED_KEY, pdf).await?;
 
     let mut transaction = context.database.begin_write().await?;
@@ -35,7 +36,7 @@ pub async fn seal_document(context: &AppContext, document: &DocumentRecord) -> A
     )
     .execute(&mut *transaction)
     .await?;
-    schedule_completion_emails(&mut transaction, document, now).await?;
+    schedule_completion_emails(&mut transaction, document, byte_count, now).await?;
     schedule_push(
         &mut transaction,
         document,

@@ -9,11 +9,11 @@ use super::rules::list_send_problems;
 use crate::audit::{AuditEventType, NewEvent, append_event, metadata_key};
 use crate::context::AppContext;
 use crate::documents::contact::save_contact;
-use crate::documents::field::list_fields;
+use crate::documents::field::{Field, FieldType, list_fields};
 use crate::documents::file::list_files;
 use crate::documents::invitation::invite_next_parties;
 use crate::documents::party::{PartyRecord, list_parties};
-use crate::documents::record::get_document;
+use crate::documents::record::{DocumentRecord, get_document};
 use crate::documents::schedule::schedule_task;
 use crate::documents::status::{DocumentStatus, Transition, apply_transition};
 use crate::documents::time_zone::parse_time_zone;
@@ -40,6 +40,7 @@ pub async fn send_document(
     let mut transaction = context.database.begin_write().await?;
     let now = context.now();
     let document = get_document(&mut *transaction, document_id).await?;
+    require_active_agent(&mut transaction, &document.agent_id).await?;
     if document.status == DocumentStatus::Sent {
         return Ok(());
     }
@@ -51,10 +52,8 @@ pub async fn send_document(
     .execute(&mut *transaction)
     .await?;
     let parties = list_parties(&mut *transaction, document_id).await?;
-    let problems = list_send_problems(
-        &parties,
-        &list_fields(&mut *transaction, document_id).await?,
-    );
+    let fields = list_fields(&mut *transaction, document_id).await?;
+    let problems = list_send_problems(&parties, &fields);
     if let Some(problem) = problems.first() {
         return Err(
             ApiError::invalid("send_blocked", problem.message.clone()).with_problems(problems)
@@ -76,6 +75,7 @@ pub async fn send_document(
             )
             .await?;
         save_contact(&mut transaction, &document.agent_id, party, now).await?;
+        ensure_required_signature(&mut transaction, party, &fields).await?;
     }
     let time_zone = parse_time_zone(request.time_zone.as_deref())
         .unwrap_or_default()
@@ -89,7 +89,7 @@ pub async fn send_document(
     )
     .execute(&mut *transaction)
     .await?;
-    append_sent_event(&mut transaction, document_id, &parties, metadata, now).await?;
+    append_sent_event(&mut transaction, &document, &parties, metadata, now).await?;
     invite_next_parties(&mut transaction, &document, now).await?;
     schedule_task(
         &mut transaction,
@@ -101,22 +101,64 @@ pub async fn send_document(
     Ok(transaction.commit().await?)
 }
 
+/// The account can be deleted between the request's authentication and its transaction.
+async fn require_active_agent(connection: &mut SqliteConnection, agent_id: &str) -> ApiResult<()> {
+    sqlx::query!(
+        "SELECT id FROM agents WHERE id = ? AND deleted_at IS NULL",
+        agent_id
+    )
+    .fetch_optional(connection)
+    .await?
+    .ok_or_else(ApiError::unauthenticated)?;
+    Ok(())
+}
+
+/// Makes the first signature field of `party` required if all of them are optional.
+async fn ensure_required_signature(
+    connection: &mut SqliteConnection,
+    party: &PartyRecord,
+    fields: &[Field],
+) -> sqlx::Result<()> {
+    let signatures = fields
+        .iter()
+        .filter(|field| field.field_type == FieldType::Signature && field.belongs_to(&party.id));
+    if signatures.clone().any(|field| field.required) {
+        return Ok(());
+    }
+    let first_id = signatures
+        .min_by(|a, b| a.page.cmp(&b.page).then(a.y.total_cmp(&b.y)))
+        .map(|field| &field.id);
+    sqlx::query!(
+        "UPDATE fields SET required = TRUE WHERE document_id = ? AND id = ?",
+        party.document_id,
+        first_id,
+    )
+    .execute(connection)
+    .await?;
+    Ok(())
+}
+
 async fn append_sent_event(
     connection: &mut SqliteConnection,
-    document_id: &str,
+    document: &DocumentRecord,
     parties: &[PartyRecord],
     metadata: &RequestMetadata,
     now: DateTime<Utc>,
 ) -> sqlx::Result<()> {
-    let files = list_files(&mut *connection, document_id).await?;
+    let files = list_files(&mut *connection, &document.id).await?;
     let file_hashes = files.iter().map(|file| &file.sha256).join(" ");
     let recipients = parties
         .iter()
         .map(|party| format!("{} ({})", party.name, party.email))
         .join(", ");
+    let sender = document.get_sender();
     let event = NewEvent::new(AuditEventType::Sent, now)
         .with_request(metadata)
         .with_metadata(metadata_key::FILE_HASHES, file_hashes.as_str())
-        .with_metadata(metadata_key::RECIPIENTS, recipients.as_str());
-    append_event(connection, document_id, event).await
+        .with_metadata(metadata_key::RECIPIENTS, recipients.as_str())
+        .with_metadata(metadata_key::SENDER_NAME, sender.name.as_str())
+        .with_metadata(metadata_key::SENDER_EMAIL, sender.email.as_str())
+        .with_metadata(metadata_key::SENDER_BROKERAGE, sender.brokerage.as_deref())
+        .with_metadata(metadata_key::SENDER_PHONE, sender.phone.as_deref());
+    append_event(connection, &document.id, event).await
 }

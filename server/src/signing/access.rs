@@ -91,6 +91,11 @@ impl From<InvalidLink> for ApiError {
                 "link_replaced",
                 "This link was replaced. Use the newest email, or contact your agent.",
             ),
+            Notice::Altered => (
+                StatusCode::CONFLICT,
+                "document_altered",
+                "The stored PDF was altered after sealing. Contact your agent.",
+            ),
             Notice::Voided => (
                 StatusCode::GONE,
                 "document_voided",

@@ -50,12 +50,20 @@ impl SignerLocale {
         if medium_text == format_with(&LanguageIdentifier::UNKNOWN, YMD::medium())? {
             // ICU has no data for the language, and would write "2027 M01 10".
             format_with(&DEFAULT_LANGUAGE, YMD::medium())
-        } else if medium_text.chars().any(char::is_alphabetic) {
-            Ok(medium_text)
-        } else {
+        } else if has_numeric_month(&medium_text) {
             format_with(&language, YMD::long())
+        } else {
+            Ok(medium_text)
         }
     }
+}
+
+/// The day and the year are two numbers, so a third is the month.
+fn has_numeric_month(date_text: &str) -> bool {
+    let numbers = date_text
+        .split(|character: char| !character.is_numeric())
+        .filter(|digits| !digits.is_empty());
+    numbers.count() > 2
 }
 
 #[cfg(test)]
@@ -83,6 +91,19 @@ mod tests {
     #[test]
     fn locale_with_numeric_medium_date_uses_long_date() {
         assert_eq!(format_in("de-DE"), "10. Januar 2027");
+    }
+
+    #[test]
+    fn numeric_month_with_a_year_suffix_uses_long_date() {
+        assert!(format_in("bg-BG").starts_with("10 януари 2027"));
+    }
+
+    #[test]
+    fn cjk_dates_keep_their_month_marker() {
+        assert_eq!(
+            ["zh-CN", "ja-JP", "ko-KR"].map(format_in),
+            ["2027年1月10日", "2027年1月10日", "2027년 1월 10일"]
+        );
     }
 
     #[test]

@@ -1,7 +1,7 @@
 use axum::Json;
 use axum::extract::State;
 use axum::http::Method;
-use axum::response::{Redirect, Response};
+use axum::response::{IntoResponse, Redirect, Response};
 use utoipa_axum::router::OpenApiRouter;
 use utoipa_axum::routes;
 
@@ -18,11 +18,12 @@ use crate::documents::export::sign_pdf_url;
 use crate::documents::link::render_link_notice;
 use crate::documents::page::ImageSize;
 use crate::documents::page_image::{WebpImage, load_page_image};
+use crate::documents::verification::detect_alteration;
 use crate::documents::wait::wait_for_seal;
 use crate::error::ApiResult;
 use crate::extract::{ApiJson, ApiPath, OptionalJson};
 use crate::request_metadata::RequestMetadata;
-use crate::web::render_signer_page;
+use crate::web::{Notice, render_signer_page};
 
 pub fn create_router() -> OpenApiRouter<AppContext> {
     OpenApiRouter::new()
@@ -153,9 +154,12 @@ async fn download_as_signer(
     access: SignerAccess,
     metadata: RequestMetadata,
     method: Method,
-) -> ApiResult<Redirect> {
+) -> ApiResult<Response> {
+    if detect_alteration(&context, &access.document).await? {
+        return Ok(render_link_notice(Notice::Altered, Some(&access.document)));
+    }
     if method != Method::HEAD {
         record_download(&context, &access, &metadata).await?;
     }
-    Ok(Redirect::to(&sign_pdf_url(&context, &access.document.id)))
+    Ok(Redirect::to(&sign_pdf_url(&context, &access.document.id)).into_response())
 }

@@ -4,7 +4,7 @@ use std::collections::hash_map::Entry;
 use std::collections::{BTreeMap, HashMap};
 
 use base64::prelude::{BASE64_STANDARD, Engine};
-use curbsign_pdf::{InkError, InkImage};
+use curbsign_pdf::{InkError, InkImage, PageSize, is_field_text_too_long};
 use itertools::Itertools;
 use serde::Deserialize;
 use serde_json::json;
@@ -14,6 +14,7 @@ use utoipa::ToSchema;
 use super::date::SignerLocale;
 use crate::documents::field::{Field, FieldType};
 use crate::documents::limits::{MAX_TEXT_CHARACTERS, parse_line};
+use crate::documents::page::{PageRecord, select_page};
 use crate::error::{ApiError, ApiResult};
 
 const CHECKED_VALUE: &str = "checked";
@@ -40,11 +41,12 @@ pub struct SignerEntries {
     fields: Vec<FilledField>,
 }
 
+/// Both properties are required if a filled field uses the image.
 #[derive(Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 struct InkInput {
-    method: InkMethod,
-    png_base64: String,
+    method: Option<InkMethod>,
+    png_base64: Option<String>,
 }
 
 #[derive(Clone, Copy, Deserialize, ToSchema)]
@@ -75,7 +77,11 @@ pub struct Submission {
 
 impl Submission {
     /// Validates `entries` against the party's `own_fields`. Decodes images, so it blocks.
-    pub fn parse(entries: &SignerEntries, own_fields: &[Field]) -> ApiResult<Self> {
+    pub fn parse(
+        entries: &SignerEntries,
+        own_fields: &[Field],
+        pages: &[PageRecord],
+    ) -> ApiResult<Self> {
         if !entries.consent {
             return Err(ApiError::invalid(
                 "consent_required",
@@ -106,15 +112,10 @@ impl Submission {
                 }
                 FieldType::Date => None,
                 FieldType::Checkbox => Some(CHECKED_VALUE.to_owned()),
-                FieldType::Text => {
-                    let subject = format!("The {}", field.format_name());
-                    let Some(text) =
-                        parse_line(&subject, filled.text.as_deref(), MAX_TEXT_CHARACTERS)?
-                    else {
-                        continue;
-                    };
-                    Some(text)
-                }
+                FieldType::Text => match parse_text(field, filled.text.as_deref(), pages)? {
+                    Some(text) => Some(text),
+                    None => continue,
+                },
             };
             submission.values.insert(field.id.clone(), value);
         }
@@ -178,16 +179,43 @@ impl Submission {
                 return Err(ApiError::invalid("missing_field", message));
             }
         }
+        if !self.inks.contains_key(&FieldType::Signature) {
+            let message = "Sign in at least one place before you finish.";
+            return Err(ApiError::invalid("missing_field", message));
+        }
         Ok(())
     }
 }
 
+/// Returns the normalized value of a text field, or `None` if `text` is blank.
+fn parse_text(
+    field: &Field,
+    text: Option<&str>,
+    pages: &[PageRecord],
+) -> ApiResult<Option<String>> {
+    let subject = format!("The {}", field.format_name());
+    let Some(text) = parse_line(&subject, text, MAX_TEXT_CHARACTERS)? else {
+        return Ok(None);
+    };
+    let &PageRecord { width, height, .. } = select_page(pages, field.page)?;
+    if is_field_text_too_long(&text, field.get_rect(), PageSize { width, height }) {
+        let message = format!(
+            "The text on page {} that starts “{text:.20}” is too long to read in its box. \
+             Shorten it, then tap Finish again.",
+            field.page
+        );
+        return Err(ApiError::invalid("text_does_not_fit", message));
+    }
+    Ok(Some(text))
+}
+
 fn decode_ink(input: Option<&InkInput>) -> Result<Ink, InkError> {
     let input = input.ok_or(InkError::Blank)?;
+    let png_base64 = input.png_base64.as_ref().ok_or(InkError::Blank)?;
     let png = BASE64_STANDARD
-        .decode(&input.png_base64)
+        .decode(png_base64)
         .map_err(|_| InkError::Invalid)?;
-    let method = match input.method {
+    let method = match input.method.ok_or(InkError::Invalid)? {
         InkMethod::Drawn => "drawn",
         InkMethod::Typed => "typed",
     };

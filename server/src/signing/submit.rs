@@ -13,6 +13,7 @@ use crate::context::AppContext;
 use crate::documents::field::{FieldType, list_fields};
 use crate::documents::invitation::invite_next_parties;
 use crate::documents::link::Channel;
+use crate::documents::page::list_pages;
 use crate::documents::party::{PartyRecord, list_parties};
 use crate::documents::record::DocumentRecord;
 use crate::documents::schedule::{schedule_push, schedule_task};
@@ -104,11 +105,12 @@ async fn parse_submission(
 ) -> ApiResult<Submission> {
     let mut fields = list_fields(context.database.reader(), &access.document.id).await?;
     fields.retain(|field| field.belongs_to(&access.party.id));
+    let pages = list_pages(context.database.reader(), &access.document).await?;
     let _permit = DECODING_PERMITS
         .acquire()
         .await
         .map_err(anyhow::Error::from)?;
-    spawn_blocking(move || Submission::parse(&entries, &fields))
+    spawn_blocking(move || Submission::parse(&entries, &fields, &pages))
         .await
         .map_err(anyhow::Error::from)?
 }

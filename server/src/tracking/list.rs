@@ -182,7 +182,9 @@ async fn select_ids(
         .filter(|search| !search.trim().is_empty());
 
     let ids = if let Some(search) = search {
-        let match_query = build_match_query(agent_id, search);
+        let Some(match_query) = build_match_query(agent_id, search) else {
+            return Ok(Vec::new());
+        };
         sqlx::query_scalar!(
             "SELECT id FROM document_search CROSS JOIN documents ON sequence = document_search.rowid
              WHERE document_search MATCH ?1 AND document_search.rowid < ?2

@@ -13,6 +13,8 @@ pub enum Notice {
     Voided,
     Replaced,
     Unknown,
+    /// The stored sealed PDF does not match its `seal_hash`.
+    Altered,
 }
 
 pub struct NoticeDetails<'a> {
@@ -56,6 +58,13 @@ impl Notice {
                 heading: "This link was replaced",
                 explanation: "Open the newest email about this document. If you can’t find one, contact your agent.",
             },
+            Self::Altered => NoticeContent {
+                icon: "shield-alert",
+                tone: "error",
+                heading: "This PDF was altered",
+                explanation: "The stored copy no longer matches its seal, so it can’t be downloaded. \
+                              Use the PDF attached to your email, or contact your agent.",
+            },
             Self::Unknown => NoticeContent {
                 icon: "unlink",
                 tone: "muted",
@@ -70,6 +79,7 @@ impl Notice {
 pub fn render_notice_page(notice: Notice, details: Option<NoticeDetails<'_>>) -> Response {
     let status = match notice {
         Notice::Unknown => StatusCode::NOT_FOUND,
+        Notice::Altered => StatusCode::CONFLICT,
         Notice::Expired | Notice::Voided | Notice::Replaced => StatusCode::GONE,
     };
     render_page(

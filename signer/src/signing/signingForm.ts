@@ -1,6 +1,6 @@
 import type { Field } from "@/api/generated/types.gen";
 import type { Submission } from "../api";
-import type { Ink, InkKind } from "../ink/ink";
+import { type Ink, type InkKind, isInkKind } from "../ink/ink";
 import type { Progress } from "./progressStorage";
 import { createSteps, findNextStepIndex, type Step } from "./steps";
 
@@ -10,6 +10,8 @@ export class SigningForm {
   readonly progress: Progress;
   hasConsented: boolean;
   private readonly stepIndexes = new Map<string, number>();
+  /** The signatures and initials on the row of each optional date, by its id. */
+  private readonly inkFieldsByDateId = new Map<string, Field[]>();
   private readonly listeners: (() => void)[] = [];
 
   constructor(
@@ -26,6 +28,10 @@ export class SigningForm {
     this.steps.forEach((step, index) => {
       for (const { id } of step.fields) this.stepIndexes.set(id, index);
     });
+    for (const field of fields) {
+      if (field.type === "date" && !field.required)
+        this.inkFieldsByDateId.set(field.id, listInkFieldsOnRow(field, fields));
+    }
   }
 
   subscribe(listener: () => void): void {
@@ -58,8 +64,12 @@ export class SigningForm {
     return this.progress.values.get(field.id) ?? "";
   }
 
+  /** A date fills itself, unless it is optional and the ink fields on its row are all empty. */
   isFilled(field: Field): boolean {
-    return field.type === "date" || this.progress.values.has(field.id);
+    const { values } = this.progress;
+    if (field.type !== "date") return values.has(field.id);
+    const inkFields = this.inkFieldsByDateId.get(field.id) ?? [];
+    return inkFields.length === 0 || inkFields.some(({ id }) => values.has(id));
   }
 
   isStepFilled(step: Step): boolean {
@@ -113,4 +123,13 @@ export class SigningForm {
   private notifyListeners(): void {
     for (const listener of this.listeners) listener();
   }
+}
+
+function listInkFieldsOnRow(date: Field, fields: Field[]): Field[] {
+  return fields.filter(
+    ({ type, page, y, h }) =>
+      isInkKind(type) &&
+      page === date.page &&
+      Math.abs(y + h / 2 - (date.y + date.h / 2)) < Math.max(h, date.h) / 2,
+  );
 }

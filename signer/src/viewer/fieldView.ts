@@ -63,7 +63,7 @@ export class FieldView {
     const isCurrent =
       this.form.hasConsented && this.form.progress.stepIndex === this.stepIndex;
     this.element.classList.toggle("is-current", isCurrent);
-    const value = this.field.type === "date" ? dateText : this.getValue();
+    const value = this.getValue(dateText);
     if (value === this.renderedValue) return;
     this.renderedValue = value;
     this.element.classList.toggle("is-filled", Boolean(value));
@@ -75,9 +75,10 @@ export class FieldView {
       this.element.setAttribute("aria-label", this.describe(value));
   }
 
-  private getValue(): Ink | string | boolean {
+  private getValue(dateText: string): Ink | string | boolean {
     const { field, form } = this;
     if (!form.isFilled(field)) return false;
+    if (field.type === "date") return dateText;
     if (isInkKind(field.type)) return form.progress.inks[field.type] ?? false;
     return form.getText(field) || true;
   }

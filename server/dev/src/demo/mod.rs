@@ -9,7 +9,7 @@ use std::net::Ipv4Addr;
 use anyhow::Context;
 use chrono::Utc;
 use curbsign::context::AppContext;
-use curbsign::jobs::Lane;
+use curbsign::jobs::JobQueue;
 use curbsign::{router, server, worker};
 use curbsign_dev::wait_for_due_jobs;
 use serde_json::json;
@@ -86,7 +86,7 @@ async fn sign_in_agent(
     client
         .post("/auth/code/request", json!({ "email": AGENT.email }))
         .await?;
-    wait_for_due_jobs(context, &[Lane::SignIn]).await?;
+    wait_for_due_jobs(context, &[JobQueue::SignIn]).await?;
     let emails = stand_ins.mail_catcher.list_emails_to(AGENT.email);
     let code = emails.last().and_then(|email| email.find_sign_in_code());
     let body = json!({ "email": AGENT.email, "code": code });

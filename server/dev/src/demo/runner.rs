@@ -3,7 +3,7 @@
 use anyhow::Context;
 use chrono::{TimeDelta, Utc};
 use curbsign::context::AppContext;
-use curbsign::jobs::Lane;
+use curbsign::jobs::JobQueue;
 use curbsign_dev::{build_submission, wait_for_due_jobs};
 use reqwest::multipart::{Form, Part};
 use serde_json::{Value, json};
@@ -32,12 +32,12 @@ impl ScenarioRunner<'_> {
     pub async fn run_scenario(&self, scenario: &Scenario) -> anyhow::Result<()> {
         self.stand_ins.clock.set_time(Utc::now() - scenario.age);
         let document_path = self.upload_document(scenario).await?;
-        wait_for_due_jobs(self.context, &Lane::ALL).await?;
+        wait_for_due_jobs(self.context, &JobQueue::ALL).await?;
         for step in scenario.steps {
             self.stand_ins.clock.advance_by(ACTION_INTERVAL);
             self.run_step(step, &document_path, scenario.parties)
                 .await?;
-            wait_for_due_jobs(self.context, &Lane::ALL).await?;
+            wait_for_due_jobs(self.context, &JobQueue::ALL).await?;
         }
         Ok(())
     }

@@ -18,15 +18,15 @@ const HIDDEN_FLAG: i64 = 1 << 1;
 const NO_ROTATE_FLAG: i64 = 1 << 4;
 const NO_VIEW_FLAG: i64 = 1 << 5;
 
-pub(super) enum Artwork {
+pub(super) enum AppearanceSource {
     /// The upload's own appearance stream.
     Stored(Stream),
     Generated(Drawing),
 }
 
 pub(super) struct FlattenedAnnotation {
-    pub artwork: Artwork,
-    /// Maps the artwork, as a Form XObject, into the page's user space.
+    pub source: AppearanceSource,
+    /// Maps the appearance, as a Form XObject, into the page's user space.
     pub transform: Affine,
     /// Whether it is blended with the page, so that the text below it stays readable.
     pub is_highlight: bool,
@@ -53,16 +53,16 @@ pub(super) fn flatten_annotation(
     };
     Ok(placement
         .filter(
-            |(artwork, _)| !matches!(artwork, Artwork::Generated(drawing) if drawing.is_empty()),
+            |(source, _)| !matches!(source, AppearanceSource::Generated(drawing) if drawing.is_empty()),
         )
-        .map(|(artwork, transform)| FlattenedAnnotation {
-            artwork,
+        .map(|(source, transform)| FlattenedAnnotation {
+            source,
             transform: compute_counter_rotation(annotation, frame) * transform,
             is_highlight: annotation.get_name("Subtype") == Some(b"Highlight"),
         }))
 }
 
-fn place_field(field: Field<'_>) -> Option<(Artwork, Affine)> {
+fn place_field(field: Field<'_>) -> Option<(AppearanceSource, Affine)> {
     let rect = field.widget.get_rect("Rect")?;
     if let Some(appearance) = field.find_current_appearance() {
         return Some(place_appearance(&appearance, rect));
@@ -73,13 +73,13 @@ fn place_field(field: Field<'_>) -> Option<(Artwork, Affine)> {
         .and_then(|options| options.get_integer("R"));
     let (mut drawing, transform) = create_rotated_drawing(rect, rotation);
     draw_field(&mut drawing, field);
-    Some((Artwork::Generated(drawing), transform))
+    Some((AppearanceSource::Generated(drawing), transform))
 }
 
 fn place_markup(
     annotation: Node<'_>,
     frame: PageFrame,
-) -> Result<Option<(Artwork, Affine)>, Refusal> {
+) -> Result<Option<(AppearanceSource, Affine)>, Refusal> {
     let rect = annotation.get_rect("Rect");
     let is_free_text = annotation.get_name("Subtype") == Some(b"FreeText");
     let appearance = Appearance::find(annotation, annotation.get_name("AS")).filter(|appearance| {
@@ -90,17 +90,17 @@ fn place_markup(
     }
     if let Some(drawing) = draw_geometric_markup(annotation, frame.media_box) {
         let transform = Affine::translate(frame.media_box.origin().to_vec2());
-        return Ok(Some((Artwork::Generated(drawing), transform)));
+        return Ok(Some((AppearanceSource::Generated(drawing), transform)));
     }
     let Some(rect) = rect else { return Ok(None) };
     let (mut drawing, transform) = create_rotated_drawing(rect, annotation.get_integer("Rotate"));
     draw_boxed_markup(&mut drawing, annotation)?;
-    Ok(Some((Artwork::Generated(drawing), transform)))
+    Ok(Some((AppearanceSource::Generated(drawing), transform)))
 }
 
-fn place_appearance(appearance: &Appearance<'_>, rect: Rect) -> (Artwork, Affine) {
+fn place_appearance(appearance: &Appearance<'_>, rect: Rect) -> (AppearanceSource, Affine) {
     (
-        Artwork::Stored(appearance.to_form()),
+        AppearanceSource::Stored(appearance.to_form()),
         map_rect(appearance.get_transformed_bounds(), rect),
     )
 }

@@ -126,8 +126,8 @@ fn reaches_lost_object<'a>(document: &'a Document, mut pending: Vec<&'a Object>)
     false
 }
 
-/// A reference to an object that never existed is legal and means null. Without a usable
-/// cross-reference table there is no telling, so the object is presumed lost.
+/// Returns whether the file defined object `id`; a reference to an undefined object is a valid null.
+/// A reconstructed cross-reference table omits lost objects, so every `id` then counts as defined.
 fn was_in_file(document: &Document, id: ObjectId) -> bool {
     match document.reference_table.get(id.0) {
         // Some writers list their unused ids as in use at offset 0.

@@ -3,7 +3,7 @@
 use hayro::kurbo::{Affine, Size};
 use lopdf::{Dictionary, Document, ObjectId, Stream, dictionary};
 
-use super::annotation::Artwork;
+use super::annotation::AppearanceSource;
 use super::page::{PageFrame, SourcePage};
 use super::source::Source;
 use crate::PdfError;
@@ -65,7 +65,7 @@ impl Packet {
 struct PageWriter<'a> {
     target: &'a mut Document,
     importer: Importer,
-    /// Generated artwork and the ids reserved for it. Converting it together shares its fonts.
+    /// Generated appearances and their reserved ids. Converting them together shares their fonts.
     drawings: Vec<Drawing>,
     drawing_ids: Vec<ObjectId>,
 }
@@ -74,7 +74,7 @@ impl PageWriter<'_> {
     /// Adds a page that draws its content, then its annotations, then its overlay.
     fn add_page(&mut self, page: SourcePage) -> Result<ObjectId, PdfError> {
         let mut xobjects = dictionary! {
-            CONTENT_NAME => self.add_artwork(Artwork::Stored(page.content)),
+            CONTENT_NAME => self.add_appearance(AppearanceSource::Stored(page.content)),
             OVERLAY_NAME => self.target.add_object(create_empty_overlay(page.frame)),
         };
         let mut calls = format_xobject_call(CONTENT_NAME, Affine::IDENTITY);
@@ -86,7 +86,7 @@ impl PageWriter<'_> {
             } else {
                 calls += &call;
             }
-            xobjects.set(name, self.add_artwork(annotation.artwork));
+            xobjects.set(name, self.add_appearance(annotation.source));
         }
         calls += &format_xobject_call(OVERLAY_NAME, page.frame.get_display_transform().inverse());
 
@@ -106,13 +106,13 @@ impl PageWriter<'_> {
         Ok(self.target.add_object(object))
     }
 
-    fn add_artwork(&mut self, artwork: Artwork) -> ObjectId {
-        match artwork {
-            Artwork::Stored(form) => {
+    fn add_appearance(&mut self, source: AppearanceSource) -> ObjectId {
+        match source {
+            AppearanceSource::Stored(form) => {
                 let imported = self.importer.import_object(form.into(), self.target);
                 self.target.add_object(imported)
             }
-            Artwork::Generated(drawing) => {
+            AppearanceSource::Generated(drawing) => {
                 let id = self.target.new_object_id();
                 self.drawings.push(drawing);
                 self.drawing_ids.push(id);

@@ -5,7 +5,7 @@ use lopdf::{Dictionary, Document, ObjectId, Stream};
 
 use super::Refusal;
 use super::annotation::{
-    Artwork, FlattenedAnnotation, flatten_annotation, list_visible_annotations,
+    AppearanceSource, FlattenedAnnotation, flatten_annotation, list_visible_annotations,
 };
 use super::content_stream::read_content_stream;
 use super::field::Field;
@@ -37,9 +37,9 @@ impl SourcePage {
         let lengths = self
             .annotations
             .iter()
-            .map(|annotation| match &annotation.artwork {
-                Artwork::Stored(form) => form.content.len(),
-                Artwork::Generated(_) => 0,
+            .map(|annotation| match &annotation.source {
+                AppearanceSource::Stored(form) => form.content.len(),
+                AppearanceSource::Generated(_) => 0,
             });
         self.content.content.len() + lengths.sum::<usize>()
     }

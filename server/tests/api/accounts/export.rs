@@ -3,7 +3,6 @@ use std::io::{Cursor, Read};
 
 use chrono::TimeDelta;
 use itertools::Itertools;
-use reqwest::Method;
 use serde_json::Value;
 use zip::ZipArchive;
 
@@ -85,15 +84,28 @@ async fn export_holds_nothing_of_another_agent() {
 }
 
 #[tokio::test]
-async fn unreadable_document_fails_the_download_instead_of_being_omitted() {
+async fn missing_file_becomes_an_error_entry_and_the_rest_is_exported() {
     let app = TestApp::start().await;
+    app.clock.set_time("2031-03-04T12:00:00Z".parse().unwrap());
     let agent = app.sign_in(AGENT_EMAIL).await;
-    let offer = Offer::create_draft(&agent, "Offer").await;
-    std::fs::remove_dir_all(app.context.storage.get_document_directory(&offer.id)).unwrap();
+    let offer = Offer::create_sealed(&app, &agent, "A").await;
+    Offer::create_draft(&agent, "B").await;
+    let directory = app.context.storage.get_document_directory(&offer.id);
+    std::fs::remove_file(directory.join("sealed.pdf")).unwrap();
 
-    let request = agent.build_request(Method::GET, &request_export_url(&agent).await);
+    let entries = download_export(&app, &agent).await;
 
-    assert!(async { request.send().await?.bytes().await }.await.is_err());
+    assert_eq!(
+        entries.keys().collect_vec(),
+        [
+            "2031-03-04 A/A (audit trail).json",
+            "2031-03-04 A/ERROR - A (signed).pdf is missing.txt",
+            "2031-03-04 A/offer (upload 1).pdf",
+            "2031-03-04 B/B (audit trail).json",
+            "2031-03-04 B/B.pdf",
+            "2031-03-04 B/offer (upload 1).pdf",
+        ]
+    );
 }
 
 #[tokio::test]
@@ -136,7 +148,7 @@ async fn export_url_ends_with_the_account() {
     let agent = app.sign_in(AGENT_EMAIL).await;
     let url = request_export_url(&agent).await;
 
-    agent.delete("/account").await.expect_status(204);
+    agent.delete("/account").await.expect_status(200);
 
     app.create_client().get(&url).await.expect_status(404);
 }

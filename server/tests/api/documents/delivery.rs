@@ -1,7 +1,10 @@
 use chrono::TimeDelta;
+use curbsign::jobs::JobQueue;
 use serde_json::json;
 
 use super::deal::{AGENT, Deal, MARIA, SAM, get_column};
+use super::verification::alter_sealed_pdf;
+use crate::support::TestApp;
 
 const OFFICE: &str = "office@example.com";
 
@@ -85,6 +88,30 @@ async fn emailed_download_link_lasts_fourteen_days() {
     let (deal, url) = complete_with_size_limit().await;
     deal.advance_clock(TimeDelta::days(14)).await;
     deal.app.create_client().get(&url).await.expect_status(410);
+}
+
+#[tokio::test]
+async fn emailed_download_link_shows_a_notice_for_an_altered_pdf() {
+    let (deal, url) = complete_with_size_limit().await;
+    alter_sealed_pdf(&deal);
+    let response = deal.app.create_client().get(&url).await;
+    assert!(response.expect_status(409).text().contains("was altered"));
+}
+
+#[tokio::test]
+async fn completion_emails_do_not_use_the_queue_of_invitations() {
+    let deal = Deal::create_draft_in(TestApp::start().await).await;
+    deal.send().await;
+    deal.sign(MARIA).await;
+    deal.get_link(SAM).sign().await.expect_json();
+
+    deal.app
+        .run_due_jobs_in(&[JobQueue::Pdf, JobQueue::Delivery])
+        .await;
+    assert_eq!(count_sealed_copies(&deal, MARIA), 0);
+
+    deal.app.run_due_jobs_in(&[JobQueue::Completion]).await;
+    assert_eq!(count_sealed_copies(&deal, MARIA), 1);
 }
 
 #[tokio::test]

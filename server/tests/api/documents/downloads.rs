@@ -1,8 +1,12 @@
 use chrono::TimeDelta;
+use curbsign::documents::export::{ExportContent, export_pdf};
+use curbsign::documents::record::get_document;
+use futures_util::future::try_join_all;
 use serde_json::json;
 
 use super::deal::Deal;
 use super::sealing::extract_text;
+use crate::support::wait_with_timeout;
 
 async fn get_download_url(deal: &Deal) -> String {
     deal.get("/download").await.expect_json()["url"]
@@ -68,4 +72,24 @@ async fn open_document_has_no_final_download() {
         .get("/download")
         .await
         .expect_error(409, "wrong_status");
+}
+
+#[tokio::test]
+async fn unread_unsealed_pdfs_are_files_that_block_no_other_download() {
+    let deal = Deal::create_sent().await;
+    deal.run_action("/void", json!({})).await;
+    let context = &deal.app.context;
+    let document = get_document(context.database.reader(), &deal.id)
+        .await
+        .unwrap();
+
+    let exports = try_join_all((0..4).map(|_| export_pdf(context, &document)));
+    let unread_entries = wait_with_timeout(exports).await.unwrap();
+
+    assert!(deal.download("url").await.bytes.starts_with(b"%PDF"));
+    assert!(
+        unread_entries
+            .iter()
+            .all(|entry| matches!(entry.content, ExportContent::File(_)))
+    );
 }

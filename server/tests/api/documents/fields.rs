@@ -123,3 +123,20 @@ async fn free_space_returns_the_requested_number_of_boxes() {
     let response = deal.post("/free-space", request).await.expect_json();
     assert_eq!(response["boxes"].as_array().unwrap().len(), 2);
 }
+
+#[tokio::test]
+async fn degenerate_field_is_refused() {
+    let deal = Deal::create_draft().await;
+    for size in [json!({ "w": 0.0001 }), json!({ "h": 0.002 })] {
+        save_one_field(&deal, size)
+            .await
+            .expect_error(422, "field_too_small");
+    }
+}
+
+#[tokio::test]
+async fn smallest_part_of_a_shared_blank_is_saved() {
+    let deal = Deal::create_draft().await;
+    let size = json!({ "w": 0.0004, "h": 0.007 });
+    save_one_field(&deal, size).await.expect_json();
+}

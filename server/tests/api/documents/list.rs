@@ -91,6 +91,27 @@ async fn search_operators_are_plain_text() {
 }
 
 #[tokio::test]
+async fn search_without_a_letter_or_digit_matches_nothing() {
+    let deal = Deal::create_draft().await;
+    for search in ["#", "🏠", "– *"] {
+        assert_eq!(count_listed(&deal, "search", search).await, 0, "{search}");
+    }
+}
+
+#[tokio::test]
+async fn search_matches_consecutive_characters_of_a_cjk_name() {
+    let deal = Deal::create_draft().await;
+    deal.save_second_party(build_party("王秀英", SAM, 2)).await;
+    for (search, expected) in [("王秀英", 1), ("王", 1), ("秀英", 1), ("英秀", 0)] {
+        assert_eq!(
+            count_listed(&deal, "search", search).await,
+            expected,
+            "{search}"
+        );
+    }
+}
+
+#[tokio::test]
 async fn search_forgets_a_party_who_was_removed() {
     let deal = Deal::create_draft().await;
     deal.save_second_party(build_party("Lee Tran", "lee@example.com", 2))

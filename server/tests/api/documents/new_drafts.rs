@@ -1,6 +1,9 @@
+use curbsign::documents::limits::MAX_PAGE_COUNT;
+use curbsign_samples::fixtures::create_text_pages;
 use serde_json::{Value, json};
 
-use super::deal::{Deal, MARIA, SAM, get_column};
+use super::deal::{Deal, MARIA, SAM, build_upload, get_column};
+use crate::support::TestApp;
 
 #[tokio::test]
 async fn copy_keeps_fields_and_parties_but_no_signature() {
@@ -42,4 +45,16 @@ async fn deleting_a_continued_draft_leaves_the_sealed_pdf_intact() {
         deal.run_action("/verify", json!({})).await["verificationStatus"],
         "intact"
     );
+}
+
+#[tokio::test]
+async fn document_at_the_page_limit_can_be_continued() {
+    let form = build_upload("packet.pdf", create_text_pages(MAX_PAGE_COUNT));
+    let deal = Deal::upload(TestApp::start().await, form).await;
+    deal.prepare().await;
+    deal.complete().await;
+
+    let draft = deal.post("/continue", json!({})).await.expect_json();
+
+    assert!(draft["pageCount"].as_u64().unwrap() > u64::from(MAX_PAGE_COUNT));
 }

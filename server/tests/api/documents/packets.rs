@@ -108,3 +108,17 @@ async fn restart_removes_files_whose_rows_never_committed() {
 
     assert_eq!(count_pdfs(&deal.app), 2);
 }
+
+#[tokio::test]
+async fn upload_id_of_another_document_is_a_conflict() {
+    let deal = Deal::create_draft().await;
+    let form = build_upload("other.pdf", create_amendment()).text("uploadId", "used");
+    deal.agent
+        .post_multipart("/documents", form)
+        .await
+        .expect_json();
+
+    add_files(&deal, build_addendum().text("uploadId", "used"))
+        .await
+        .expect_error(409, "upload_id_in_use");
+}

@@ -151,3 +151,16 @@ async fn repeated_seal_job_keeps_the_first_seal() {
 
     assert_eq!(deal.get_detail().await, earlier_detail);
 }
+
+#[tokio::test]
+async fn certificate_names_the_sender_as_recorded_at_send() {
+    let deal = Deal::create_sent().await;
+    let profile = json!({ "name": "Lee Tran" });
+    deal.agent.patch("/account", profile).await.expect_json();
+    deal.sign(MARIA).await;
+    deal.sign(SAM).await;
+
+    let text = extract_text(&deal.download("url").await.bytes);
+
+    assert!(text.contains("Dana Reyes") && !text.contains("Lee Tran"));
+}

@@ -205,3 +205,30 @@ async fn send_over_the_daily_invitation_limit_sends_nothing() {
         .expect_error(429, "rate_limited");
     assert_eq!(deal.get_detail().await["status"], "ready");
 }
+
+#[tokio::test]
+async fn first_signature_becomes_required_for_a_party_without_a_required_one() {
+    let deal = Deal::create_draft().await;
+    let fields = [
+        ("a", 1, 3, false),
+        ("b", 1, 2, false),
+        ("c", 2, 1, false),
+        ("d", 2, 2, true),
+    ]
+    .map(|(id, role_index, page, required)| {
+        merge(
+            build_field(id, "signature", role_index),
+            json!({ "page": page, "required": required }),
+        )
+    });
+    deal.put("/fields", json!({ "fields": fields }))
+        .await
+        .expect_json();
+
+    deal.send().await;
+
+    assert_eq!(
+        get_column(&deal.get_fields().await, "required"),
+        [false, true, false, true]
+    );
+}

@@ -25,6 +25,14 @@ async fn submit_ids(deal: &Deal, extra_ids: &[&str]) -> TestResponse {
         .await
 }
 
+/// Submits Maria's signature and `text` in the field `note`.
+async fn submit_note(deal: &Deal, text: &str) -> TestResponse {
+    let fields = json!([{ "id": "maria" }, { "id": "note", "text": text }]);
+    deal.get_link(MARIA)
+        .sign_with(json!({ "fields": fields }))
+        .await
+}
+
 fn encode_transparent_png(width: u32) -> String {
     let mut png = std::io::Cursor::new(Vec::new());
     RgbaImage::new(width, 40)
@@ -64,11 +72,7 @@ async fn required_text_must_have_1_to_500_characters() {
         ("  ".to_owned(), "missing_field"),
         ("x".repeat(501), "text_too_long"),
     ] {
-        let fields = json!([{ "id": "maria" }, { "id": "note", "text": text }]);
-        deal.get_link(MARIA)
-            .sign_with(json!({ "fields": fields }))
-            .await
-            .expect_error(422, code);
+        submit_note(&deal, &text).await.expect_error(422, code);
     }
 }
 
@@ -136,6 +140,20 @@ async fn unused_initials_are_ignored() {
 }
 
 #[tokio::test]
+async fn unused_initials_may_be_incomplete() {
+    let deal = Deal::create_sent().await;
+    for (address, initials) in [
+        (MARIA, json!({})),
+        (SAM, json!({ "method": "typed", "pngBase64": null })),
+    ] {
+        deal.get_link(address)
+            .sign_with(json!({ "initials": initials }))
+            .await
+            .expect_json();
+    }
+}
+
+#[tokio::test]
 async fn date_is_the_signers_own_at_finish_whatever_the_client_says() {
     let deal = send_with_fields(&[build_field("date", "date", 1)]).await;
     let link = deal.get_link(MARIA);
@@ -160,11 +178,7 @@ async fn repeated_finish_succeeds_and_changes_nothing() {
     deal.sign(MARIA).await;
     let earlier_state = (deal.get_fields().await, deal.get_detail().await);
 
-    let fields = json!([{ "id": "maria" }, { "id": "note", "text": "Changed" }]);
-    deal.get_link(MARIA)
-        .sign_with(json!({ "fields": fields }))
-        .await
-        .expect_json();
+    submit_note(&deal, "Changed").await.expect_json();
 
     assert_eq!(
         (deal.get_fields().await, deal.get_detail().await),
@@ -199,4 +213,37 @@ async fn signed_event_records_disclosure_method_and_values_hash() {
     );
     assert_eq!(metadata["signatureMethod"], "typed");
     assert_eq!(metadata["valuesHash"].as_str().unwrap().len(), 64);
+}
+
+#[tokio::test]
+async fn finish_needs_a_signature_even_if_none_is_required() {
+    let deal = Deal::create_sent().await;
+    deal.execute_sql("UPDATE fields SET required = FALSE")
+        .await
+        .unwrap();
+    deal.get_link(MARIA)
+        .sign_with(json!({ "fields": [] }))
+        .await
+        .expect_error(422, "missing_field");
+}
+
+#[tokio::test]
+async fn text_that_fits_only_below_four_points_must_be_shortened() {
+    let size = json!({ "w": 0.15, "h": 0.018 });
+    let deal = send_with_fields(&[merge(build_field("note", "text", 1), size)]).await;
+    submit_note(&deal, &"Closing date ".repeat(38))
+        .await
+        .expect_error(422, "text_does_not_fit");
+    submit_note(&deal, "Closing date to be agreed")
+        .await
+        .expect_json();
+}
+
+#[tokio::test]
+async fn field_too_low_for_four_point_text_accepts_one_line() {
+    let size = json!({ "h": 0.005 });
+    let deal = send_with_fields(&[merge(build_field("note", "text", 1), size)]).await;
+    submit_note(&deal, "Closing date to be agreed")
+        .await
+        .expect_json();
 }

@@ -2,7 +2,7 @@ use curbsign_samples::create_amendment;
 use reqwest::multipart::Form;
 use serde_json::{Value, json};
 
-use super::deal::Deal;
+use super::deal::{Deal, MARIA};
 use crate::support::{TestClient, create_file_part};
 
 async fn verify_copy(client: &TestClient, path: &str, pdf: Vec<u8>) -> Value {
@@ -10,8 +10,7 @@ async fn verify_copy(client: &TestClient, path: &str, pdf: Vec<u8>) -> Value {
     client.post_multipart(path, form).await.expect_json()
 }
 
-async fn create_altered_deal() -> Deal {
-    let deal = Deal::create_sealed().await;
+pub fn alter_sealed_pdf(deal: &Deal) {
     let path = deal
         .app
         .context
@@ -21,6 +20,11 @@ async fn create_altered_deal() -> Deal {
     let mut pdf = std::fs::read(&path).unwrap();
     pdf[1000] ^= 1;
     std::fs::write(path, pdf).unwrap();
+}
+
+async fn create_altered_deal() -> Deal {
+    let deal = Deal::create_sealed().await;
+    alter_sealed_pdf(&deal);
     deal
 }
 
@@ -41,6 +45,14 @@ async fn download_verifies_the_stored_file() {
         deal.get("/download").await.expect_json()["verificationStatus"],
         "altered"
     );
+}
+
+#[tokio::test]
+async fn signer_gets_a_notice_instead_of_an_altered_pdf() {
+    let deal = create_altered_deal().await;
+    let response = deal.get_link(MARIA).get("/download").await;
+    assert!(response.expect_status(409).text().contains("was altered"));
+    assert_eq!(deal.get_detail().await["verificationStatus"], "altered");
 }
 
 #[tokio::test]

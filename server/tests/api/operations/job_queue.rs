@@ -31,10 +31,10 @@ async fn worker_runs_each_of_many_concurrent_jobs_once() {
 }
 
 #[tokio::test]
-async fn unreadable_job_does_not_block_its_lane() {
+async fn unreadable_job_does_not_block_its_queue() {
     let app = TestApp::start_with_worker().await;
     let mut transaction = app.context.database.begin_write().await.unwrap();
-    sqlx::query("INSERT INTO jobs (lane, payload, run_at) VALUES ('sign_in', '{}', ?)")
+    sqlx::query("INSERT INTO jobs (queue, payload, run_at) VALUES ('sign_in', '{}', ?)")
         .bind(app.context.now())
         .execute(&mut *transaction)
         .await

@@ -7,7 +7,7 @@ use chrono::TimeDelta;
 use curbsign::config::Config;
 use curbsign::context::{AppContext, Services};
 use curbsign::database::Database;
-use curbsign::jobs::Lane;
+use curbsign::jobs::JobQueue;
 use curbsign::pdf_worker::PdfWorker;
 use curbsign::{router, server, worker};
 use curbsign_dev::{AdjustableClock, MailCatcher, PushRecorder, find_due_job, wait_for_due_jobs};
@@ -119,7 +119,7 @@ impl TestApp {
             .post("/auth/code/request", json!({ "email": email }))
             .await
             .expect_status(204);
-        self.run_due_jobs_in(&[Lane::SignIn]).await;
+        self.run_due_jobs_in(&[JobQueue::SignIn]).await;
         let message = self.mail_catcher.list_emails_to(email).pop().unwrap();
         message.find_sign_in_code().unwrap().to_owned()
     }
@@ -130,16 +130,16 @@ impl TestApp {
 
     /// Returns once no job is due. With the background worker, waits for it instead of running them.
     pub async fn run_due_jobs(&self) {
-        self.run_due_jobs_in(&Lane::ALL).await;
+        self.run_due_jobs_in(&JobQueue::ALL).await;
     }
 
-    pub async fn run_due_jobs_in(&self, lanes: &[Lane]) {
+    pub async fn run_due_jobs_in(&self, queues: &[JobQueue]) {
         if self.has_worker {
-            return wait_with_timeout(wait_for_due_jobs(&self.context, lanes))
+            return wait_with_timeout(wait_for_due_jobs(&self.context, queues))
                 .await
                 .unwrap();
         }
-        while let Some(job) = find_due_job(&self.context, lanes).await.unwrap() {
+        while let Some(job) = find_due_job(&self.context, queues).await.unwrap() {
             worker::execute_job(&self.context, &job).await;
         }
     }
