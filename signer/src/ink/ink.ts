@@ -1,11 +1,11 @@
-import type { SubmitRequest } from "@/api/generated/types.gen";
+import type { InkInput } from "@/api/generated/types.gen";
 import { createElement } from "../ui/dom";
 
 const PNG_URL_PREFIX = "data:image/png;base64,";
 
 /** An adopted signature or set of initials. */
-export type Ink = NonNullable<SubmitRequest["signature"]>;
-export type InkMethod = Ink["method"];
+export type Ink = { method: InkMethod; pngBase64: string };
+export type InkMethod = NonNullable<InkInput["method"]>;
 export type InkKind = "signature" | "initials";
 
 /** One tab of the adopt sheet. */
