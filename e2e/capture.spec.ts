@@ -1,11 +1,10 @@
-import { AppPage } from "./support/appPage";
 import { expect, test } from "./support/fixtures";
 
 test("acceptance 3: three photos become a 3-page PDF in Field review, without a library prompt", async ({
+  app,
   page,
   openApp,
 }) => {
-  const app = new AppPage(page);
   let pickerCount = 0;
   page.on("filechooser", () => {
     pickerCount += 1;
@@ -21,12 +20,12 @@ test("acceptance 3: three photos become a 3-page PDF in Field review, without a 
 });
 
 test("a capture survives a restart and going offline, and uploads once", async ({
+  app,
   page,
   context,
   agent,
   openApp,
 }) => {
-  const app = new AppPage(page);
   await openApp();
   await app.takePhotos(2);
 

@@ -39,11 +39,11 @@ test.beforeEach(async ({ page, openApp }) => {
 });
 
 test("an offer is uploaded, sent, signed by both buyers and downloaded sealed", async ({
+  app,
   page,
   context,
   server,
 }) => {
-  const app = new AppPage(page);
   await prepareForBuyers(app, ["purchase-offer.pdf"]);
   await app.tapButton("Send to 2 people");
   await expect(app.getText("Waiting for Maria and Sam")).toBeVisible();
@@ -73,10 +73,10 @@ test.describe("on a first Send, which also asks for the agent's name", () => {
   test.use({ agentProfile: {} });
 
   test("a 12-page, two-buyer offer takes at most 10 taps besides typing", async ({
+    app,
     page,
     server,
   }) => {
-    const app = new AppPage(page);
     await prepareForBuyers(app, ["purchase-offer-12.pdf"]);
     await app.tapButton("Send to 2 people");
     await expect(page.getByLabel("Full name", { exact: true })).toBeFocused();

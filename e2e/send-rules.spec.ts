@@ -1,4 +1,3 @@
-import { AppPage } from "./support/appPage";
 import { expect, test } from "./support/fixtures";
 import { MARIA } from "./support/people";
 
@@ -6,11 +5,11 @@ const BOX = { x: 0.1, y: 0.5, w: 0.3, h: 0.04 };
 const BUYER = { role: "buyer", roleIndex: 1 } as const;
 
 test("acceptance 5: a field without a party blocks Send, with a message that leads to it", async ({
+  app,
   page,
   agent,
   openApp,
 }) => {
-  const app = new AppPage(page);
   const { id } = await agent.createDraft({
     parties: [MARIA],
     fields: [
@@ -36,11 +35,10 @@ test("acceptance 5: a field without a party blocks Send, with a message that lea
 });
 
 test("a party with only initials gets a signature field in one tap", async ({
-  page,
+  app,
   agent,
   openApp,
 }) => {
-  const app = new AppPage(page);
   const { id } = await agent.createDraft({
     parties: [MARIA],
     fields: [{ ...BOX, ...BUYER, type: "initials", page: 1 }],

@@ -51,7 +51,7 @@ test("acceptance 9: a link older than 14 days shows the expiry notice and no fie
   await expectNoAxeViolations(page);
 });
 
-test("a document voided while the page is open shows the notice on Finish and forgets the ink", async ({
+test("a document voided while the page is open shows the notice on Finish and deletes the stored ink", async ({
   openInvitation,
   signer,
   agent,
@@ -178,7 +178,7 @@ test("repeating Finish after a lost response shows success and signs once", asyn
   expect(auditEvents.filter(({ type }) => type === "signed")).toHaveLength(1);
 });
 
-test("after signing, the page names who is left and then offers the sealed PDF", async ({
+test("after signing, the page names the pending parties and then offers the sealed PDF", async ({
   openInvitation,
   signer,
   server,

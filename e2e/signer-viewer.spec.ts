@@ -66,7 +66,7 @@ test("a tap among crowded fields on a small page zooms in and fills nothing", as
   );
 });
 
-test("a pinch zooms the document, loads a sharper image and leaves the panel alone", async ({
+test("a pinch zooms the document, loads a sharper image and does not scale the panel", async ({
   openInvitation,
   signer,
   page,

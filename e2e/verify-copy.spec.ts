@@ -1,4 +1,3 @@
-import { AppPage } from "./support/appPage";
 import { expect, test } from "./support/fixtures";
 import { MARIA } from "./support/people";
 import { signByApi } from "./support/signing";
@@ -7,12 +6,11 @@ import { changeOneByte, waitForSealedPdf } from "./support/verification";
 const COPY = { name: "copy.pdf", mimeType: "application/pdf" };
 
 test("acceptance 10: a sealed PDF with one changed byte shows as altered", async ({
-  page,
+  app,
   server,
   agent,
   openApp,
 }) => {
-  const app = new AppPage(page);
   await agent.sendDocument({ parties: [MARIA] });
   await signByApi(await server.waitForSigningLink(MARIA.email));
   const pdf = await waitForSealedPdf(server);

@@ -1,5 +1,4 @@
 import type { Page } from "@playwright/test";
-import { AppPage } from "../support/appPage";
 import { expect, test } from "../support/fixtures";
 
 test.use({ contextOptions: { reducedMotion: "reduce" } });
@@ -8,8 +7,13 @@ async function openAccountTab(page: Page) {
   await page.getByRole("tab", { name: "Account" }).tap();
 }
 
-test("Account and its sheets", async ({ page, context, agent, openApp }) => {
-  const app = new AppPage(page);
+test("Account and its sheets", async ({
+  app,
+  page,
+  context,
+  agent,
+  openApp,
+}) => {
   await agent.request("PATCH", "/account", { pushEnabled: true });
   await openApp();
   await openAccountTab(page);
@@ -44,11 +48,11 @@ test("Account and its sheets", async ({ page, context, agent, openApp }) => {
 });
 
 test("Account with long text and a denied permission", async ({
+  app,
   page,
   agent,
   openApp,
 }) => {
-  const app = new AppPage(page);
   await agent.request("PATCH", "/account", {
     name: "Alexandria Montgomery-Featherstonehaugh de la Cruz",
     brokerage:
@@ -66,11 +70,11 @@ test("Account with long text and a denied permission", async ({
 });
 
 test("a new account on a server without a push relay", async ({
+  app,
   page,
   agent,
   openApp,
 }) => {
-  const app = new AppPage(page);
   const account = await agent.request<object>("GET", "/account");
   const json = {
     ...account,
@@ -85,8 +89,11 @@ test("a new account on a server without a push relay", async ({
   await app.saveScreenshot("account-new", "Add your name");
 });
 
-test("Account while loading and after a failure", async ({ page, openApp }) => {
-  const app = new AppPage(page);
+test("Account while loading and after a failure", async ({
+  app,
+  page,
+  openApp,
+}) => {
   await page.route("**/account", () => {});
   await openApp();
   await openAccountTab(page);

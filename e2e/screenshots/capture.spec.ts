@@ -1,11 +1,9 @@
-import { AppPage } from "../support/appPage";
 import { test } from "../support/fixtures";
 
 test.use({ contextOptions: { reducedMotion: "reduce" } });
 test.beforeEach(({ openApp }) => openApp());
 
-test("Capture", async ({ page, context }) => {
-  const app = new AppPage(page);
+test("Capture", async ({ app, page, context }) => {
   await app.takePhotos(3);
   await app.saveBothSizes("capture", "Page 4 of up to 30");
 
@@ -34,8 +32,7 @@ test("Capture", async ({ page, context }) => {
   await app.saveScreenshot("capture-uploading", "Your PDF is ready");
 });
 
-test("Capture without pages", async ({ page }) => {
-  const app = new AppPage(page);
+test("Capture without pages", async ({ app, page }) => {
   await app.takePhotos(0);
   await app.saveScreenshot("capture-empty", "Page 1 of up to 30");
 

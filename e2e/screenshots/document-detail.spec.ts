@@ -1,6 +1,5 @@
 import type { Page } from "@playwright/test";
 import type { Document } from "@/api/generated/types.gen";
-import { AppPage } from "../support/appPage";
 import { test } from "../support/fixtures";
 import { LONG_NAMED_BUYER, LONG_TITLE } from "../support/longText";
 import {
@@ -31,13 +30,13 @@ async function overrideDocument(
 test.use({ contextOptions: { reducedMotion: "reduce" } });
 
 test("Document detail, from sent to voided", async ({
+  app,
   page,
   context,
   server,
   agent,
   openApp,
 }) => {
-  const app = new AppPage(page);
   await agent.sendDocument({
     signBy: new Date(Date.now() + 3 * HOUR_MS).toISOString(),
   });
@@ -67,8 +66,13 @@ test("Document detail, from sent to voided", async ({
   await app.saveScreenshot("detail-voided", /^Voided$/);
 });
 
-test("Document detail, completed", async ({ page, server, agent, openApp }) => {
-  const app = new AppPage(page);
+test("Document detail, completed", async ({
+  app,
+  page,
+  server,
+  agent,
+  openApp,
+}) => {
   const { id } = await agent.sendDocument();
   for (const { email } of [MARIA, SAM])
     await signByApi(await server.waitForSigningLink(email));
@@ -106,12 +110,11 @@ test("Document detail, completed", async ({ page, server, agent, openApp }) => {
 });
 
 test("Document detail, from needing attention to expired", async ({
-  page,
+  app,
   server,
   agent,
   openApp,
 }) => {
-  const app = new AppPage(page);
   await agent.sendDocument({
     parties: [
       MARIA,
@@ -133,11 +136,10 @@ test("Document detail, from needing attention to expired", async ({
 });
 
 test("Document detail with long text, at the agent's turn", async ({
-  page,
+  app,
   agent,
   openApp,
 }) => {
-  const app = new AppPage(page);
   await agent.sendDocument({
     title: LONG_TITLE,
     parties: [
@@ -150,8 +152,7 @@ test("Document detail with long text, at the agent's turn", async ({
   await app.saveBothSizes("detail-long-text", "0 of 2 signed");
 });
 
-test("Document detail of a draft", async ({ page, agent, openApp }) => {
-  const app = new AppPage(page);
+test("Document detail of a draft", async ({ app, page, agent, openApp }) => {
   const { id } = await agent.createDraft({
     parties: [MARIA, SAM],
     files: ["purchase-offer.pdf", "disclosure.pdf"].map(getSamplePath),

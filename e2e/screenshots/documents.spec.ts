@@ -1,6 +1,5 @@
 import type { PartyInput } from "@/api/generated/types.gen";
 import type { AgentClient } from "../support/agentClient";
-import { AppPage } from "../support/appPage";
 import { expect, test } from "../support/fixtures";
 import { LONG_TITLE } from "../support/longText";
 import {
@@ -34,13 +33,13 @@ function sendForm(
 }
 
 test("documents in progress, search and offline", async ({
+  app,
   page,
   context,
   server,
   agent,
   openApp,
 }) => {
-  const app = new AppPage(page);
   const agentParty = { ...SAM, name: AGENT_PROFILE.name, email: AGENT_EMAIL };
   const signBy = new Date((Math.ceil(Date.now() / HOUR_MS) + 3) * HOUR_MS);
   await sendForm(agent, "Buyer representation, Nair", [PRIYA, agentParty]);
@@ -69,12 +68,12 @@ test("documents in progress, search and offline", async ({
 });
 
 test("documents that need the agent, and Completed", async ({
+  app,
   page,
   server,
   agent,
   openApp,
 }) => {
-  const app = new AppPage(page);
   await sendForm(agent, "Listing agreement, 22 Quarry Road", [SAM]);
   const amendment = await sendForm(
     agent,
@@ -105,8 +104,12 @@ test("documents that need the agent, and Completed", async ({
   await app.saveScreenshot("documents-completed", "Signed and sealed");
 });
 
-test("Drafts with an unfinished capture", async ({ page, agent, openApp }) => {
-  const app = new AppPage(page);
+test("Drafts with an unfinished capture", async ({
+  app,
+  page,
+  agent,
+  openApp,
+}) => {
   await agent.createDraft({ title: "Offer, 91 Juniper Way" });
   await openApp();
   await app.takePhotos(2);
@@ -120,8 +123,7 @@ test("Drafts with an unfinished capture", async ({ page, agent, openApp }) => {
   await app.saveScreenshot("account-sign-out-capture", "will be deleted");
 });
 
-test("the empty, loading and error states", async ({ page, openApp }) => {
-  const app = new AppPage(page);
+test("the empty, loading and error states", async ({ app, page, openApp }) => {
   await page.route("**/documents?*", () => {});
   await openApp();
   await app.saveScreenshot("documents-loading", "In progress");

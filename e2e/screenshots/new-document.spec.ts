@@ -1,4 +1,3 @@
-import { AppPage } from "../support/appPage";
 import { test } from "../support/fixtures";
 import { getSamplePath } from "../support/samples";
 
@@ -13,8 +12,7 @@ const INVALID_PDF = {
 
 test.use({ contextOptions: { reducedMotion: "reduce" } });
 
-test("New document", async ({ page, context, openApp }) => {
-  const app = new AppPage(page);
+test("New document", async ({ app, page, context, openApp }) => {
   await openApp();
   await app.openNewDocument();
   await app.saveBothSizes("new-document-empty", "Choose PDF");
@@ -44,8 +42,7 @@ test("New document", async ({ page, context, openApp }) => {
   await app.saveScreenshot("new-document-refused", /isn.t a PDF/);
 });
 
-test("Add pages", async ({ page, agent, openApp }) => {
-  const app = new AppPage(page);
+test("Add pages", async ({ app, agent, openApp }) => {
   await agent.createDraft();
   await openApp();
   await app.openDocument("Drafts");

@@ -1,12 +1,10 @@
-import { AppPage } from "../support/appPage";
 import { test } from "../support/fixtures";
 import { LONG_NAMED_BUYER, LONG_TITLE } from "../support/longText";
 import { MARIA, SAM } from "../support/people";
 
 test.use({ contextOptions: { reducedMotion: "reduce" } });
 
-test("Parties", async ({ page, context, agent, openApp }) => {
-  const app = new AppPage(page);
+test("Parties", async ({ app, page, context, agent, openApp }) => {
   await agent.sendDocument({ title: "Buyer representation" });
   await agent.createDraft();
   await openApp();
@@ -55,8 +53,7 @@ test("Parties", async ({ page, context, agent, openApp }) => {
   await app.saveScreenshot("parties-offline", "You’re offline");
 });
 
-test("Parties with a problem", async ({ page, agent, openApp }) => {
-  const app = new AppPage(page);
+test("Parties with a problem", async ({ app, agent, openApp }) => {
   await agent.createDraft({
     fields: [{ type: "initials", page: 3, x: 0.1, y: 0.5, w: 0.1, h: 0.04 }],
   });
@@ -73,11 +70,11 @@ test("Parties with a problem", async ({ page, agent, openApp }) => {
 });
 
 test("Parties before the account has loaded", async ({
+  app,
   page,
   agent,
   openApp,
 }) => {
-  const app = new AppPage(page);
   await agent.createDraft();
   await page.route("**/account", (route) => route.abort());
   await openApp();
@@ -94,11 +91,10 @@ test.describe("without an agent name", () => {
   test.use({ agentProfile: {} });
 
   test("Parties with long text, at the first Send", async ({
-    page,
+    app,
     agent,
     openApp,
   }) => {
-    const app = new AppPage(page);
     await agent.createDraft({
       title: LONG_TITLE,
       parties: [LONG_NAMED_BUYER, SAM],

@@ -1,4 +1,3 @@
-import { AppPage } from "../support/appPage";
 import { test } from "../support/fixtures";
 import { AGENT_EMAIL } from "../support/people";
 import {
@@ -11,8 +10,7 @@ const CODE_LIFETIME_SECONDS = 600;
 
 test.use({ contextOptions: { reducedMotion: "reduce" } });
 
-test("sign-in with a code", async ({ page, context, server, openApp }) => {
-  const app = new AppPage(page);
+test("sign-in with a code", async ({ app, page, context, server, openApp }) => {
   await openApp({ isSignedIn: false });
   await page.getByLabel("Work email").fill(AGENT_EMAIL);
   await app.saveBothSizes("sign-in", "Work email");
@@ -34,8 +32,7 @@ test("sign-in with a code", async ({ page, context, server, openApp }) => {
   await app.saveScreenshot("sign-in-code-expired", "Email me a new code");
 });
 
-test("sign-in with a password", async ({ page, server, openApp }) => {
-  const app = new AppPage(page);
+test("sign-in with a password", async ({ app, page, server, openApp }) => {
   await openApp({ isSignedIn: false });
   await page.getByLabel("Work email").fill(AGENT_EMAIL);
   await page.getByRole("button", { name: "Use password" }).tap();
@@ -49,8 +46,7 @@ test("sign-in with a password", async ({ page, server, openApp }) => {
   await app.saveScreenshot("sign-in-password-offer", "Save a password?");
 });
 
-test("an expired session", async ({ page, agent, openApp }) => {
-  const app = new AppPage(page);
+test("an expired session", async ({ app, agent, openApp }) => {
   await agent.request("POST", "/auth/sign-out");
   await openApp();
   await app.saveScreenshot("sign-in-session-expired", "You’ve been signed out");

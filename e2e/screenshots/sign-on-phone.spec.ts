@@ -1,4 +1,3 @@
-import { AppPage } from "../support/appPage";
 import { test } from "../support/fixtures";
 import { MARIA } from "../support/people";
 import { SignerPage } from "../support/signerPage";
@@ -6,8 +5,7 @@ import { signInBrowser } from "../support/signing";
 
 test.use({ contextOptions: { reducedMotion: "reduce" } });
 
-test("Sign on this phone", async ({ page, agent, openApp }) => {
-  const app = new AppPage(page);
+test("Sign on this phone", async ({ app, page, agent, openApp }) => {
   const frame = page.getByTitle("Signing page").contentFrame();
   await agent.sendDocument();
   await openApp();

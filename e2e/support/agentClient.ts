@@ -15,7 +15,7 @@ import { getSamplePath } from "./samples";
 
 export const DEFAULT_TITLE = "Offer, 48 Alder Lane";
 
-export type DraftOptions = {
+type DraftOptions = {
   title?: string;
   /** Paths of PDFs. The default is the 3-page purchase offer. */
   files?: string[];

@@ -23,21 +23,26 @@ export type Email = {
 
 type Push = { title: string; body: string; documentId: string };
 
-/** A `curbsign-dev` process with an empty in-memory database, which also serves the exported preview. */
+/** A `curbsign-dev` process with an empty in-memory database. */
 export class DevServer {
   private constructor(
     readonly url: string,
     private readonly child: ChildProcess,
   ) {}
 
-  static async start(): Promise<DevServer> {
+  static async start({
+    servesPreview,
+  }: {
+    servesPreview: boolean;
+  }): Promise<DevServer> {
+    const previewDirectory = path.join(ROOT_DIRECTORY, "dist-web");
     const child = spawn(
       getBinaryPath("curbsign-dev"),
       [
         "--in-memory",
         "--no-demo-data",
         "--bind-address=127.0.0.1:0",
-        `--preview-directory=${path.join(ROOT_DIRECTORY, "dist-web")}`,
+        ...(servesPreview ? [`--preview-directory=${previewDirectory}`] : []),
       ],
       { stdio: ["ignore", "pipe", "inherit"] },
     );

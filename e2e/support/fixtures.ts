@@ -2,24 +2,29 @@ import { test as base } from "@playwright/test";
 import type { UpdateAccountRequest } from "@/api/generated/types.gen";
 import { SESSION_TOKEN_KEY } from "@/services/device/secureStore";
 import { AgentClient } from "./agentClient";
+import { AppPage } from "./appPage";
 import { DevServer } from "./devServer";
 import { AGENT_EMAIL, AGENT_PROFILE } from "./people";
 
 export { expect } from "@playwright/test";
 
 type Fixtures = {
+  /** Whether `/` is the exported preview instead of the landing page. */
+  servesPreview: boolean;
   /** Each test has its own server, so it can advance the clock and reuse addresses. */
   server: DevServer;
   agentProfile: UpdateAccountRequest;
   agent: AgentClient;
+  app: AppPage;
   /** Opens the app's exported browser preview in `page`. */
   openApp(options?: { isSignedIn?: boolean }): Promise<void>;
 };
 
 export const test = base.extend<Fixtures>({
-  // biome-ignore lint/correctness/noEmptyPattern: Playwright reads a fixture's dependencies from this pattern.
-  server: async ({}, use) => {
-    const server = await DevServer.start();
+  servesPreview: [true, { option: true }],
+
+  server: async ({ servesPreview }, use) => {
+    const server = await DevServer.start({ servesPreview });
     await use(server);
     await server.stop();
   },
@@ -31,6 +36,8 @@ export const test = base.extend<Fixtures>({
     await agent.request("PATCH", "/account", agentProfile);
     await use(agent);
   },
+
+  app: ({ page }, use) => use(new AppPage(page)),
 
   openApp: async ({ page, server, agent }, use) => {
     await use(async ({ isSignedIn = true } = {}) => {

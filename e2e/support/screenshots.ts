@@ -2,14 +2,17 @@ import path from "node:path";
 import type { Page } from "@playwright/test";
 import { ROOT_DIRECTORY } from "./binaries";
 
-/** Writes `screenshots/<name>.png`. */
+export function getScreenshotPath(name: string): string {
+  return path.join(ROOT_DIRECTORY, "screenshots", `${name}.png`);
+}
+
 export async function saveScreenshot(
   page: Page,
   name: string,
   { fullPage = false } = {},
 ): Promise<void> {
   await page.screenshot({
-    path: path.join(ROOT_DIRECTORY, "screenshots", `${name}.png`),
+    path: getScreenshotPath(name),
     animations: "disabled",
     fullPage,
   });

@@ -16,7 +16,7 @@ const FIELD_SIZES: Record<FieldType, { w: number; h: number }> = {
   checkbox: { w: 0.02, h: 0.0155 },
 };
 
-export type Invitation = { documentId: string; link: string };
+type Invitation = { documentId: string; link: string };
 
 type SignerFixtures = {
   signer: SignerPage;

@@ -1,6 +1,8 @@
 import type { Page } from "@playwright/test";
+import type { AgentClient } from "./agentClient";
 import type { DevServer } from "./devServer";
-import { MARIA } from "./people";
+import { MARIA, SAM } from "./people";
+import { signByApi } from "./signing";
 
 /** Returns the PDF attached to Maria's completion email. */
 export async function waitForSealedPdf(server: DevServer): Promise<Buffer> {
@@ -9,6 +11,17 @@ export async function waitForSealedPdf(server: DevServer): Promise<Buffer> {
   if (!attachment) throw new Error("The completion email has no attachment");
   const response = await fetch(new URL(attachment.url, server.url));
   return Buffer.from(await response.arrayBuffer());
+}
+
+/** Sends the sample offer, signs it as both buyers and returns the sealed PDF. */
+export async function createSealedPdf(
+  agent: AgentClient,
+  server: DevServer,
+): Promise<Buffer> {
+  await agent.sendDocument();
+  for (const { email } of [MARIA, SAM])
+    await signByApi(await server.waitForSigningLink(email));
+  return waitForSealedPdf(server);
 }
 
 export function changeOneByte(bytes: Buffer): Buffer {

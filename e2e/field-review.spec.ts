@@ -3,6 +3,7 @@ import type { FieldList } from "@/api/generated/types.gen";
 import type { AgentClient } from "./support/agentClient";
 import { FieldReviewPage } from "./support/fieldReviewPage";
 import { expect, test } from "./support/fixtures";
+import { MARIA } from "./support/people";
 import { getSamplePath } from "./support/samples";
 import { dragFinger, getStableBox, pinch } from "./support/touch";
 
@@ -119,4 +120,38 @@ test("added pages get their fields, and earlier edits are kept", async ({
   await expect(
     page.getByRole("checkbox", { name: "Buyer 2", exact: true }),
   ).not.toBeChecked();
+});
+
+test("edits that could not be saved survive a restart and are sent", async ({
+  page,
+  agent,
+  openApp,
+}) => {
+  const app = new FieldReviewPage(page);
+  const { id } = await agent.createDraft({
+    fields: [FIELD, { ...FIELD, role: "seller", y: 0.6 }],
+  });
+  async function restartApp() {
+    await page.reload();
+    await page.unrouteAll();
+    await app.openDraft();
+  }
+  await openApp();
+  await app.openDraft();
+  await app.getButton("Add parties").waitFor();
+  await page.route("**/fields", (route) => route.abort());
+  await app.tapOption("checkbox", "Seller 1");
+  await app.getText("Changes not saved").waitFor();
+  await restartApp();
+
+  await app.tapButton("Add parties");
+  await page.route("**/parties", (route) => route.abort());
+  await page.getByLabel("Buyer 1 email").fill(`${MARIA.name} <${MARIA.email}>`);
+  await app.getText("Not saved yet").waitFor();
+  await restartApp();
+
+  await app.tapButton("Add parties");
+  await app.tapButton("Send to 1 person");
+  await expect(app.getText(`Waiting for ${MARIA.name}`)).toBeVisible();
+  expect(await listFields(agent, id)).toMatchObject([{ role: "buyer" }]);
 });

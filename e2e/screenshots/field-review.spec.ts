@@ -4,7 +4,7 @@ import { test as base } from "../support/fixtures";
 import { LONG_TITLE } from "../support/longText";
 import { MARIA, SAM } from "../support/people";
 import { getSamplePath } from "../support/samples";
-import { signByApi } from "../support/signing";
+import { createSealedPdf } from "../support/verification";
 
 const test = base.extend<{ app: FieldReviewPage }>({
   app: ({ page }, use) => use(new FieldReviewPage(page)),
@@ -32,7 +32,7 @@ test("Field review", async ({ app, agent, openApp }) => {
   await app.saveBothSizes("field-review-new-field", "Delete field");
 });
 
-test("Field review with doubtful fields and a long title", async ({
+test("Field review with uncertain fields and a long title", async ({
   app,
   agent,
   openApp,
@@ -82,10 +82,7 @@ test("Field review of a counter-offer, and the signed pages", async ({
   server,
   openApp,
 }) => {
-  await agent.sendDocument();
-  for (const { email } of [MARIA, SAM])
-    await signByApi(await server.waitForSigningLink(email));
-  await server.waitForEmail(MARIA.email, /^Completed/);
+  await createSealedPdf(agent, server);
   await openApp();
   await app.openDocument("Completed");
   await app.tapButton(/^View pages/);
@@ -168,4 +165,24 @@ test("Field review without a connection", async ({
   );
   await app.tapButton("Back");
   await app.saveScreenshot("field-review-unsaved", "Leave without saving?");
+});
+
+test("Field review of a draft that another phone has sent", async ({
+  app,
+  agent,
+  page,
+  openApp,
+}) => {
+  const { id } = await agent.createDraft({ parties: [MARIA, SAM] });
+  await openApp();
+  await app.openDraft();
+  await app.getButton("Add parties").waitFor();
+  await agent.request("POST", `/documents/${id}/send`, {
+    timeZone: "America/Toronto",
+  });
+  // Reconnecting refetches the document.
+  await page.context().setOffline(true);
+  await app.getText("changes save when you reconnect").waitFor();
+  await page.context().setOffline(false);
+  await app.saveScreenshot("field-review-already-sent", "Already sent");
 });
