@@ -1,6 +1,7 @@
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { navigationRef } from "@/navigation/navigationRef";
 import {
+  buildDocument,
   buildDocumentList,
   buildDocumentSummary,
   buildParty,
@@ -37,7 +38,7 @@ beforeEach(async () => {
   serveTabs({ inProgress: [OFFER], completed: [WAIVER] });
 });
 
-test("a row shows the title, who is holding it up, the status, the signed count and the time", async () => {
+test("a row shows the title, the pending party, the status, the signed count and the time", async () => {
   await renderApp({ api });
 
   expect(
@@ -156,6 +157,60 @@ describe("refreshing", () => {
 
     expect(await screen.findByText(/^Can’t reach Curbsign/)).toBeOnTheScreen();
     expect(screen.getByText(OFFER.title)).toBeOnTheScreen();
+  });
+});
+
+describe("a list of four pages", () => {
+  const getPageRequestCount = () =>
+    api
+      .getRequests("GET /documents")
+      .filter(({ query }) => query.tab === "inProgress").length;
+
+  function servePages(title: string) {
+    api.on("GET /documents", ({ query }) => {
+      if (query.tab !== "inProgress") return buildDocumentList([]);
+      const page = Number(query.cursor ?? 1);
+      return buildDocumentList(
+        [{ ...OFFER, id: `document-${page}`, title: `${title} ${page}` }],
+        { nextCursor: page < 4 ? String(page + 1) : null },
+      );
+    });
+  }
+
+  beforeEach(async () => {
+    servePages("Offer");
+    await renderApp({ api });
+    await screen.findByText("Offer 4");
+  });
+
+  test("shows the change to an opened document without refetching its pages", async () => {
+    const requestCount = getPageRequestCount();
+    api.on(
+      "GET /documents/document-4",
+      buildDocument({ id: "document-4", title: "Renamed" }),
+    );
+
+    await pressButton("Offer 4");
+    await screen.findAllByText("Renamed");
+    await pressButton("Back");
+
+    expect(
+      await screen.findByRole("button", { name: "Renamed" }),
+    ).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(api.getRequests("GET /documents").at(-1).query.tab).not.toBe(
+        "inProgress",
+      ),
+    );
+    expect(getPageRequestCount()).toBe(requestCount);
+  });
+
+  test("refreshes when it is scrolled back to the top", async () => {
+    servePages("Counter-offer");
+
+    fireEvent(screen.getByTestId("document-list"), "startReached");
+
+    expect(await screen.findByText("Counter-offer 1")).toBeOnTheScreen();
   });
 });
 

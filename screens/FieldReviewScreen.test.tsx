@@ -10,7 +10,8 @@ import {
   renderViewerScreen,
   startDraftApi,
 } from "@/tests/fieldReview";
-import { pressButton } from "@/tests/renderApp";
+import { pressButton, renderApp } from "@/tests/renderApp";
+import { waitForRoute } from "@/tests/waitForRoute";
 
 const NOTHING_FOUND = "Couldn't find fields — add them manually";
 
@@ -28,6 +29,8 @@ async function openDuringDetection() {
 }
 
 describe("detection", () => {
+  afterEach(() => jest.useRealTimers());
+
   test("the detected fields replace the spinner", async () => {
     const { api, endDetection } = await openDuringDetection();
     api.saveFields({ body: { fields: [BUYER_1] } });
@@ -48,6 +51,21 @@ describe("detection", () => {
       expect(await screen.findByText(NOTHING_FOUND)).toBeOnTheScreen();
     },
   );
+
+  test("a request with no response times out after the server's 60 s", async () => {
+    // Sockets need the real `setImmediate` and `nextTick`.
+    jest.useFakeTimers({
+      advanceTimers: true,
+      doNotFake: ["setImmediate", "nextTick", "queueMicrotask"],
+    });
+    await openDuringDetection();
+
+    await act(() => jest.advanceTimersByTimeAsync(45_000));
+    expect(screen.getByText("Finding who signs where…")).toBeOnTheScreen();
+    await act(() => jest.advanceTimersByTimeAsync(17_000));
+
+    expect(await screen.findByText(NOTHING_FOUND)).toBeOnTheScreen();
+  });
 
   test("the wait can be skipped", async () => {
     await openDuringDetection();
@@ -150,4 +168,15 @@ test("fields that fail to load cannot be overwritten, and load on retry", async 
   expect(
     await screen.findByLabelText("Signature for Buyer 1, page 1"),
   ).toBeOnTheScreen();
+});
+
+test("a sent document shows Already sent and leads to Document detail", async () => {
+  const api = await startDraftApi({ document: { status: "sent" } });
+  const params = { documentId: "document-1" };
+  await renderApp({ api, route: { name: "FieldReview", params } });
+  await screen.findByText("Already sent");
+  expect(screen.queryByRole("button", { name: "Add field" })).toBeNull();
+
+  await pressButton("Open document");
+  await waitForRoute("DocumentDetail", params);
 });

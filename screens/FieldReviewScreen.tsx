@@ -8,10 +8,12 @@ import FieldEditor, {
   FIELD_REVIEW_TITLE,
 } from "@/components/field-review/FieldEditor";
 import PagesPlaceholder from "@/components/page-viewer/PagesPlaceholder";
+import { useChangeLog } from "@/hooks/autosave/useChangeLog";
 import { useDocument } from "@/hooks/queries/useDocuments";
 import { usePages } from "@/hooks/queries/usePages";
 import type { RootScreenProps } from "@/navigation/routes";
 import { isDraft } from "@/services/documents/status";
+import { FIELD_LOG_FORMAT } from "@/services/fields/changeLogFormat";
 
 export default function FieldReviewScreen({
   navigation,
@@ -20,15 +22,19 @@ export default function FieldReviewScreen({
   const { documentId } = route.params;
   const documentQuery = useDocument(documentId);
   const pagesQuery = usePages(documentId);
+  const changeLogQuery = useChangeLog(documentId, FIELD_LOG_FORMAT);
+  const queries = [pagesQuery, documentQuery, changeLogQuery];
+  const unloadedQueries = queries.filter(({ data }) => !data);
   const document = documentQuery.data;
   const isSent = document !== undefined && !isDraft(document.status);
 
-  if (document && pagesQuery.data && !isSent) {
+  if (document && pagesQuery.data && changeLogQuery.data && !isSent) {
     return (
       <FieldEditor
         key={documentId}
         document={document}
         pages={pagesQuery.data.pages}
+        changeLog={changeLogQuery.data}
         onRenewUrls={pagesQuery.refetch}
       />
     );
@@ -54,10 +60,9 @@ export default function FieldReviewScreen({
         </EmptyState>
       ) : (
         <PagesPlaceholder
-          query={pagesQuery.data ? documentQuery : pagesQuery}
+          query={unloadedQueries[0] ?? pagesQuery}
           onRetry={() => {
-            void documentQuery.refetch();
-            void pagesQuery.refetch();
+            for (const query of unloadedQueries) void query.refetch();
           }}
         />
       )}

@@ -162,7 +162,7 @@ test("a Send whose response is lost still opens Document detail", async () => {
   ]);
 });
 
-test("a draft that turns out to be sent already opens Document detail", async () => {
+test("a draft that the server reports as sent opens Document detail", async () => {
   const { api, document } = await openParties();
   document.status = "sent";
   api.on(

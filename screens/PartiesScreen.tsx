@@ -4,12 +4,15 @@ import Screen from "@/components/common/Screen";
 import ScreenHeader from "@/components/common/ScreenHeader";
 import PartiesForm from "@/components/parties/PartiesForm";
 import PartiesSkeleton from "@/components/parties/PartiesSkeleton";
+import { useChangeLog } from "@/hooks/autosave/useChangeLog";
 import { useAccount } from "@/hooks/queries/useAccount";
 import { useDocument } from "@/hooks/queries/useDocuments";
 import { useFields } from "@/hooks/queries/useFields";
 import { openAboveTabs } from "@/navigation/openAboveTabs";
 import type { RootScreenProps } from "@/navigation/routes";
 import { isDraft } from "@/services/documents/status";
+import { FIELD_LOG_FORMAT } from "@/services/fields/changeLogFormat";
+import { PARTY_LOG_FORMAT } from "@/services/parties/changeLogFormat";
 
 export default function PartiesScreen({
   route,
@@ -19,6 +22,8 @@ export default function PartiesScreen({
   const account = useAccount();
   const document = useDocument(documentId);
   const fields = useFields(documentId);
+  const fieldLog = useChangeLog(documentId, FIELD_LOG_FORMAT);
+  const partyLog = useChangeLog(documentId, PARTY_LOG_FORMAT);
 
   // Following the status also covers a Send whose response was lost.
   const isSent = document.data !== undefined && !isDraft(document.data.status);
@@ -26,17 +31,25 @@ export default function PartiesScreen({
     if (isSent) openAboveTabs(navigation, "DocumentDetail", documentId);
   }, [isSent, navigation, documentId]);
 
-  if (account.data && document.data && fields.data) {
+  if (
+    account.data &&
+    document.data &&
+    fields.data &&
+    fieldLog.data &&
+    partyLog.data
+  ) {
     return (
       <PartiesForm
         agent={account.data}
         document={document.data}
         fieldList={fields.data}
+        fieldLog={fieldLog.data}
+        partyLog={partyLog.data}
       />
     );
   }
 
-  const failedQueries = [account, document, fields].filter(
+  const failedQueries = [account, document, fields, fieldLog, partyLog].filter(
     ({ data, isError, isPaused }) => !data && (isError || isPaused),
   );
   return (

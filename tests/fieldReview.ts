@@ -13,6 +13,7 @@ import type {
 } from "@/api/generated/types.gen";
 import type { Point } from "@/services/fields/geometry";
 import { buildDocument } from "./builders";
+import type { DeviceDouble } from "./doubles/device";
 import { buildDraft, buildPageImages } from "./draftBuilders";
 import { type RecordedRequest, startFakeApi } from "./fakeApi";
 import { renderApp } from "./renderApp";
@@ -69,9 +70,11 @@ export async function renderViewerScreen(
   api: DraftApi,
   name: "FieldReview" | "DocumentPages",
   params = {},
+  device?: DeviceDouble,
 ) {
   const app = await renderApp({
     api,
+    device,
     route: { name, params: { documentId: "document-1", ...params } },
   });
   fireEvent(await screen.findByTestId("page-viewport"), "layout", {

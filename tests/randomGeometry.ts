@@ -1,7 +1,7 @@
 import type { Rect } from "@/api/generated/types.gen";
 import { MIN_BOX_SIZE, type Point } from "@/services/fields/geometry";
 
-export type RandomSource = (min: number, max: number) => number;
+type RandomSource = (min: number, max: number) => number;
 
 const SEED = 20_240_607;
 const CASE_COUNT = 300;

@@ -2,7 +2,7 @@ import { requestEmpty, requestJson } from "@/api/client";
 import type { DetectionResult } from "@/api/generated/types.gen";
 import { zDetectionResult } from "@/api/generated/zod.gen";
 
-/** The server gives up after 60 s; the rest is for its response to arrive. */
+/** The server times out after 60 s; the remainder allows for its response. */
 const DETECTION_TIMEOUT_MS = 62_000;
 
 export function waitForDetection(

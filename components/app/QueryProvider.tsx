@@ -6,9 +6,9 @@ import {
   useEffect,
   useState,
 } from "react";
+import { createQueryClient, subscribeToDeviceState } from "@/api/queryClient";
 import { useDevice } from "@/hooks/useDevice";
 import { useSession } from "@/hooks/useSession";
-import { createQueryClient, subscribeToDeviceState } from "@/lib/queryClient";
 import { persistOptions } from "@/lib/queryPersister";
 
 /**

@@ -7,12 +7,14 @@ export type UnsavedChangesGuardProps = {
   hasUnsavedChanges: boolean;
   /** Resolves to whether everything is saved. */
   saveChanges: () => Promise<boolean>;
+  discardChanges: () => void;
 };
 
 /** Delays leaving the screen until the changes are saved, and asks first if they cannot be. */
 export default function UnsavedChangesGuard({
   hasUnsavedChanges,
   saveChanges,
+  discardChanges,
 }: UnsavedChangesGuardProps): ReactElement {
   const navigation = useNavigation();
   const { requestConfirmation, sheetProps } = useConfirmation();
@@ -25,8 +27,11 @@ export default function UnsavedChangesGuard({
     const isSaved = await saveChanges();
     // Back can be pressed twice during a slow save, but must go back once.
     if (!navigation.isFocused()) return;
-    if (isSaved) leaveScreen();
-    else requestConfirmation(leaveScreen);
+    if (isSaved) return leaveScreen();
+    requestConfirmation(() => {
+      discardChanges();
+      leaveScreen();
+    });
   });
 
   return (

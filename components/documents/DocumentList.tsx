@@ -66,6 +66,7 @@ export default function DocumentList({
         ListHeaderComponent={captureRows}
         ListEmptyComponent={captureRows && state.documents ? null : placeholder}
         ListFooterComponent={state.isLoadingMore ? DocumentRowSkeleton : null}
+        onStartReached={state.refreshLongLists}
         onEndReached={state.loadMore}
         onEndReachedThreshold={2}
         // Anchoring would leave a document that moves to the top above the viewport.

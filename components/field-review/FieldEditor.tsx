@@ -9,6 +9,7 @@ import { useAddNearby } from "@/hooks/field-review/useAddNearby";
 import { useEditor } from "@/hooks/field-review/useEditor";
 import { useRouteActions } from "@/hooks/field-review/useRouteActions";
 import { useDetection, useSkipDetection } from "@/hooks/queries/useDetection";
+import type { FieldChangeLog } from "@/services/fields/changeLogFormat";
 import BottomBar from "./BottomBar";
 import DetectionStatus from "./DetectionStatus";
 import EditorSheets from "./EditorSheets";
@@ -20,17 +21,24 @@ export const FIELD_REVIEW_TITLE = "Review fields";
 export type FieldEditorProps = {
   document: Document;
   pages: PageImage[];
+  changeLog: FieldChangeLog;
   onRenewUrls: () => void;
 };
 
 export default function FieldEditor({
   document,
   pages,
+  changeLog,
   onRenewUrls,
 }: FieldEditorProps): ReactElement {
   const detection = useDetection(document.id, document.pageCount);
   const skip = useSkipDetection(document.id);
-  const editor = useEditor(document.id, pages, detection.data !== undefined);
+  const editor = useEditor(
+    document.id,
+    pages,
+    changeLog,
+    detection.data !== undefined,
+  );
   const nearby = useAddNearby(editor);
   useRouteActions(editor, nearby);
 
@@ -84,6 +92,7 @@ export default function FieldEditor({
       <UnsavedChangesGuard
         hasUnsavedChanges={editor.saveState.status !== "saved"}
         saveChanges={editor.flushEdits}
+        discardChanges={editor.discardEdits}
       />
     </Screen>
   );

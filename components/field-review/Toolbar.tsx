@@ -15,7 +15,7 @@ const TOOL_CLASS = "grow rounded-2xl bg-accentTint";
 
 export type ToolbarProps = {
   editor: Editor;
-  /** Fields are about to be added, so going on would leave them out. */
+  /** Fields are about to be added, so continuing would omit them. */
   isBusy: boolean;
 };
 

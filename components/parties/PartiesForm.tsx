@@ -61,6 +61,7 @@ export default function PartiesForm(data: PartiesData): ReactElement {
           isDraft(document.status) && editor.saveState.status !== "saved"
         }
         saveChanges={editor.saveForm}
+        discardChanges={editor.discardEdits}
       />
     </Screen>
   );

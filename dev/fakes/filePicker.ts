@@ -1,7 +1,7 @@
 import type { FilePicker } from "@/services/device/filePicker";
 import type { LocalFile } from "@/services/device/files";
 
-export function toLocalFile(file: File): LocalFile {
+export function convertToLocalFile(file: File): LocalFile {
   return { uri: URL.createObjectURL(file), name: file.name, size: file.size };
 }
 
@@ -15,7 +15,7 @@ export const browserFilePicker: FilePicker = {
       input.hidden = true;
 
       const handleClose = (): void => {
-        resolve(Array.from(input.files ?? [], toLocalFile));
+        resolve(Array.from(input.files ?? [], convertToLocalFile));
         input.remove();
       };
       input.addEventListener("change", handleClose);

@@ -1,5 +1,5 @@
 import type { IncomingShare } from "@/services/device/incomingShare";
-import { toLocalFile } from "./filePicker";
+import { convertToLocalFile } from "./filePicker";
 
 /** Dropping files on the window stands in for sharing them from another app. */
 export const browserIncomingShare: IncomingShare = {
@@ -11,7 +11,7 @@ export const browserIncomingShare: IncomingShare = {
       event.preventDefault();
       const files = Array.from(event.dataTransfer?.files ?? []);
       const pdfs = files.filter((file) => file.type === "application/pdf");
-      listener(pdfs.map(toLocalFile));
+      listener(pdfs.map(convertToLocalFile));
     };
 
     window.addEventListener(

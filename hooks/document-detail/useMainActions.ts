@@ -1,12 +1,21 @@
 import { useNavigation } from "@react-navigation/native";
+import type { LucideIcon } from "lucide-react-native";
 import Copy from "lucide-react-native/icons/copy";
 import Download from "lucide-react-native/icons/download";
 import Signature from "lucide-react-native/icons/signature";
 import type { Document } from "@/api/generated/types.gen";
-import type { ButtonProps } from "@/components/common/Button";
 import { useIsOnline } from "@/hooks/useIsOnline";
 import type { RootNavigation } from "@/navigation/routes";
 import type { NewDraftActions } from "./useNewDraftActions";
+
+type MainAction = {
+  label: string;
+  icon?: LucideIcon;
+  variant?: "text" | "destructiveText";
+  isDisabled?: boolean;
+  isLoading?: boolean;
+  onPress: () => void;
+};
 
 type ActionHandlers = {
   newDraft: NewDraftActions;
@@ -18,7 +27,7 @@ type ActionHandlers = {
 export function useMainActions(
   { id: documentId, status, parties, sealHash }: Document,
   { newDraft, onDownload, onVoid }: ActionHandlers,
-): ButtonProps[] {
+): MainAction[] {
   const navigation = useNavigation<RootNavigation>();
   const isDisabled = !useIsOnline();
 

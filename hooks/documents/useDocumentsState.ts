@@ -5,6 +5,7 @@ import type { DocumentTab } from "@/api/endpoints/documents";
 import type { DocumentSummary } from "@/api/generated/types.gen";
 import { queryKeys } from "@/constants/queryKeys";
 import {
+  hasListOverRefetchLimit,
   truncateDocumentLists,
   useDocumentList,
 } from "@/hooks/queries/useDocuments";
@@ -21,6 +22,8 @@ export type DocumentsState = {
   isRefreshing: boolean;
   error: Error | null;
   refresh: () => void;
+  /** Call at the top of the list, where dropping later pages does not move it. */
+  refreshLongLists: () => void;
   loadMore: () => void;
   retry: () => void;
 };
@@ -84,7 +87,10 @@ export function useDocumentsState(
   };
 }
 
-function useListRefresh(): Pick<DocumentsState, "isRefreshing" | "refresh"> {
+function useListRefresh(): Pick<
+  DocumentsState,
+  "isRefreshing" | "refresh" | "refreshLongLists"
+> {
   const queryClient = useQueryClient();
   const isOnline = useIsOnline();
   const [isRefreshing, setIsRefreshing] = useState(false);
@@ -98,12 +104,20 @@ function useListRefresh(): Pick<DocumentsState, "isRefreshing" | "refresh"> {
     }, [queryClient]),
   );
 
+  function reloadLists(): Promise<void> {
+    truncateDocumentLists(queryClient);
+    return queryClient.invalidateQueries({ queryKey: queryKeys.documentLists });
+  }
+
   async function refresh(): Promise<void> {
     setIsRefreshing(true);
-    truncateDocumentLists(queryClient);
-    await queryClient.invalidateQueries({ queryKey: queryKeys.documentLists });
+    await reloadLists();
     setIsRefreshing(false);
   }
 
-  return { isRefreshing: isRefreshing && isOnline, refresh };
+  function refreshLongLists(): void {
+    if (hasListOverRefetchLimit(queryClient)) void reloadLists();
+  }
+
+  return { isRefreshing: isRefreshing && isOnline, refresh, refreshLongLists };
 }

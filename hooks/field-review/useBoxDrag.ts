@@ -37,7 +37,7 @@ export function getDraggedRect(box: Box, drag: Drag | null): Rect {
   return drag?.boxId === box.id ? drag.rect : box;
 }
 
-/** Moves and resizes `box` on the UI thread. React hears only of the start and the drop. */
+/** Moves and resizes `box` on the UI thread. React is notified only of the start and the drop. */
 export function useBoxDrag({
   viewer: { cameraValues, scene },
   box,

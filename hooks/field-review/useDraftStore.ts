@@ -1,12 +1,16 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import type { FieldList } from "@/api/generated/types.gen";
-import { useFields } from "@/hooks/queries/useFields";
+import { useAutosave } from "@/hooks/autosave/useAutosave";
+import { useFields, useSaveFields } from "@/hooks/queries/useFields";
 import { useToast } from "@/hooks/useToast";
+import type { SaveState } from "@/services/autosave/saveQueue";
+import type { FieldChangeLog } from "@/services/fields/changeLogFormat";
 import {
   countBoxes,
   createDraft,
   type Draft,
   MAX_BOX_COUNT,
+  removeBlankMarkups,
 } from "@/services/fields/draft";
 import { normalizeDraft } from "@/services/fields/edits";
 import {
@@ -15,8 +19,6 @@ import {
   recordChange,
   undoChange,
 } from "@/services/fields/history";
-import type { SaveState } from "@/services/fields/saveQueue";
-import { useAutosave } from "./useAutosave";
 
 const UNLOADED_HISTORY = createHistory<Draft>({ fields: [], markups: [] });
 const LIMIT_MESSAGE = `A document can have up to ${MAX_BOX_COUNT} fields and markups.`;
@@ -31,10 +33,12 @@ export type DraftStore = {
   undoEdit: () => void;
   /** Resolves to whether every edit is saved. */
   flushEdits: () => Promise<boolean>;
+  discardEdits: () => void;
 };
 
 type DraftStoreOptions = {
   documentId: string;
+  changeLog: FieldChangeLog;
   hasDetectionEnded: boolean;
   /** Loading can save, and a save between two uploads would cancel a detection. */
   isAddingPages: boolean;
@@ -42,6 +46,7 @@ type DraftStoreOptions = {
 
 export function useDraftStore({
   documentId,
+  changeLog,
   hasDetectionEnded,
   isAddingPages,
 }: DraftStoreOptions): DraftStore {
@@ -54,7 +59,9 @@ export function useDraftStore({
   // An edit can arrive before the previous one has rendered, or after a request.
   const newestHistory = useRef(history);
   const savedJson = useRef<string | null>(null);
-  const { queue, saveState } = useAutosave(documentId, (saved) => {
+  const { mutateAsync: saveFields } = useSaveFields(documentId);
+  const autosave = useAutosave(changeLog, async (draft) => {
+    const saved = await saveFields(removeBlankMarkups(draft));
     savedJson.current = JSON.stringify(createDraft(saved));
   });
 
@@ -67,11 +74,11 @@ export function useDraftStore({
   const adoptExternalChange = useEffectEvent((cached: FieldList) => {
     const saved = createDraft(cached);
     const json = JSON.stringify(saved);
-    if (json === savedJson.current || queue.hasUnsavedValue()) return;
+    if (json === savedJson.current) return;
     savedJson.current = json;
-    const draft = normalizeDraft(saved);
+    const draft = normalizeDraft(changeLog.applyChanges(saved));
     replaceHistory(createHistory(draft));
-    if (JSON.stringify(draft) !== json) queue.enqueue(draft);
+    autosave.resumeEdits(saved, draft);
   });
 
   const canAdopt = hasDetectionEnded && !isAddingPages;
@@ -89,22 +96,23 @@ export function useDraftStore({
       return false;
     }
     replaceHistory(recordChange(newestHistory.current, draft, mergeKey));
-    queue.enqueue(draft);
+    autosave.saveEdit(draft);
     return true;
   }
 
   function undoEdit(): void {
     replaceHistory(undoChange(newestHistory.current));
-    queue.enqueue(newestHistory.current.present);
+    autosave.saveEdit(newestHistory.current.present);
   }
 
   return {
     draft: history.present,
     isLoaded: hasDetectionEnded && history !== UNLOADED_HISTORY,
     canUndo: history.past.length > 0,
-    saveState,
+    saveState: autosave.saveState,
     applyEdit,
     undoEdit,
-    flushEdits: () => queue.flush(),
+    flushEdits: autosave.flushEdits,
+    discardEdits: autosave.discardEdits,
   };
 }

@@ -4,6 +4,7 @@ import {
   type PageViewerState,
   usePageViewer,
 } from "@/hooks/page-viewer/usePageViewer";
+import type { FieldChangeLog } from "@/services/fields/changeLogFormat";
 import { type Box, listVisibleBoxes } from "@/services/fields/draft";
 import { listSigners, type Signer } from "@/services/fields/signers";
 import { type DraftStore, useDraftStore } from "./useDraftStore";
@@ -28,11 +29,13 @@ export type Editor = DraftStore & {
 export function useEditor(
   documentId: string,
   pages: PageImage[],
+  changeLog: FieldChangeLog,
   hasDetectionEnded: boolean,
 ): Editor {
   const [openSheet, setOpenSheet] = useState<SheetName | null>(null);
   const store = useDraftStore({
     documentId,
+    changeLog,
     hasDetectionEnded,
     isAddingPages: openSheet === "pages",
   });

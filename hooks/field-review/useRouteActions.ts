@@ -9,10 +9,10 @@ import type { Editor } from "./useEditor";
 
 type ScreenProps = RootScreenProps<"FieldReview">;
 
-/** Where a signer with no other field signs: near the foot of the last page. */
+/** Where a signer with no other field signs: near the bottom of the last page. */
 const DEFAULT_ANCHOR = { x: 0.1, y: 0.85, w: 0.01, h: 0.01 };
 
-/** Carries out, once, the fix that the Parties screen passed in the route. */
+/** Applies, once, the fix that the Parties screen passed in the route. */
 export function useRouteActions(
   { boxes, selection, viewer, isLoaded }: Editor,
   nearby: AddNearby,

@@ -3,7 +3,7 @@ import { type Box, isField, needsReview } from "@/services/fields/draft";
 
 /**
  * Why a box is open. A new box is "positioning" until it is first moved, and a
- * tap on the page then moves it. "reviewing" offers the next doubtful field.
+ * tap on the page then moves it. "reviewing" offers the next uncertain field.
  */
 type Intent = "editing" | "positioning" | "reviewing";
 

@@ -3,6 +3,8 @@ import { Keyboard } from "react-native";
 import type { Agent, Document, FieldList } from "@/api/generated/types.gen";
 import { type Sheet, useSheet } from "@/hooks/useSheet";
 import type { RootNavigation } from "@/navigation/routes";
+import type { FieldChangeLog } from "@/services/fields/changeLogFormat";
+import type { PartyChangeLog } from "@/services/parties/changeLogFormat";
 import type { PartyDraft } from "@/services/parties/partyForm";
 import { type Fix, isInputProblem } from "@/services/parties/sendRules";
 import { type PartyEditor, usePartyEditor } from "./usePartyEditor";
@@ -13,6 +15,8 @@ export type PartiesData = {
   agent: Agent;
   document: Document;
   fieldList: FieldList;
+  fieldLog: FieldChangeLog;
+  partyLog: PartyChangeLog;
 };
 
 /** Who receives the role that the agent chooses. */
@@ -34,11 +38,13 @@ export function usePartiesScreen({
   agent,
   document,
   fieldList,
+  fieldLog,
+  partyLog,
 }: PartiesData): PartiesScreenState {
   const navigation = useNavigation<RootNavigation>();
-  const editor = usePartyEditor(document, fieldList);
+  const editor = usePartyEditor(document, fieldList, partyLog);
   const [signBy, setSignBy] = useSignBy(document.id);
-  const sending = useSend(document, editor, signBy);
+  const sending = useSend(document, editor, signBy, fieldLog);
   const roleSheet = useSheet<RoleRecipient>();
   const signBySheet = useSheet();
   const profileSheet = useSheet();

@@ -11,6 +11,7 @@ import { createDraft } from "@/services/fields/draft";
 import { normalizeDraft } from "@/services/fields/edits";
 import { setSignerEnabled } from "@/services/fields/participation";
 import { isSameSigner, listSigners } from "@/services/fields/signers";
+import type { PartyChangeLog } from "@/services/parties/changeLogFormat";
 import {
   changePartyRole,
   type PartyDraft,
@@ -35,9 +36,10 @@ export type PartyEditor = SavedPartyForm & {
 export function usePartyEditor(
   document: Document,
   fieldList: FieldList,
+  changeLog: PartyChangeLog,
 ): PartyEditor {
   const { fields } = fieldList;
-  const savedForm = useSavedPartyForm(document, fields);
+  const savedForm = useSavedPartyForm(document, fields, changeLog);
   const focus = usePartyFocus(savedForm.form.parties);
   const saveFields = useSaveFields(document.id);
   const showToast = useToast();

@@ -1,11 +1,13 @@
-import { useRef, useState } from "react";
+import { useEffect, useEffectEvent, useRef, useState } from "react";
 import type { Document, Field } from "@/api/generated/types.gen";
+import { useAutosave } from "@/hooks/autosave/useAutosave";
 import { useSaveParties } from "@/hooks/queries/useParties";
-import { useSaveQueue } from "@/hooks/useSaveQueue";
-import type { SaveState } from "@/services/fields/saveQueue";
+import type { SaveState } from "@/services/autosave/saveQueue";
+import type { PartyChangeLog } from "@/services/parties/changeLogFormat";
 import {
   createPartiesUpdate,
   createPartyForm,
+  matchPartiesToFields,
   type PartyForm,
 } from "@/services/parties/partyForm";
 
@@ -15,31 +17,42 @@ export type SavedPartyForm = {
   updateForm: (update: (form: PartyForm) => PartyForm) => void;
   /** Resolves to whether the server has the current form. */
   saveForm: () => Promise<boolean>;
+  discardEdits: () => void;
 };
 
 /** The parties as typed. Every change is saved, one request at a time. */
 export function useSavedPartyForm(
   document: Document,
   fields: Field[],
+  changeLog: PartyChangeLog,
 ): SavedPartyForm {
   const saveParties = useSaveParties(document.id);
-  const [form, setForm] = useState(() => createPartyForm(document, fields));
+  const [savedForm] = useState(() => createPartyForm(document, fields));
+  const [form, setForm] = useState(() =>
+    matchPartiesToFields(changeLog.applyChanges(savedForm), fields),
+  );
   const latestForm = useRef(form);
-  const { queue, saveState } = useSaveQueue((value: PartyForm) =>
+  const autosave = useAutosave(changeLog, (value) =>
     saveParties(createPartiesUpdate(value)),
   );
 
+  const resumeEdits = useEffectEvent(() =>
+    autosave.resumeEdits(savedForm, latestForm.current),
+  );
+  useEffect(() => resumeEdits(), []);
+
   return {
     form,
-    saveState,
+    saveState: autosave.saveState,
     updateForm: (update) => {
       latestForm.current = update(latestForm.current);
       setForm(latestForm.current);
-      queue.enqueue(latestForm.current);
+      autosave.saveEdit(latestForm.current);
     },
     saveForm: () => {
-      queue.enqueue(latestForm.current);
-      return queue.flush();
+      autosave.saveEdit(latestForm.current);
+      return autosave.flushEdits();
     },
+    discardEdits: autosave.discardEdits,
   };
 }

@@ -1,9 +1,12 @@
+import { useNavigation } from "@react-navigation/native";
 import { useRef, useState } from "react";
 import { ApiError } from "@/api/errors";
 import type { Document } from "@/api/generated/types.gen";
 import { useSendDocument } from "@/hooks/queries/useDocumentActions";
 import { useDevice } from "@/hooks/useDevice";
 import { useToast } from "@/hooks/useToast";
+import type { RootNavigation } from "@/navigation/routes";
+import type { FieldChangeLog } from "@/services/fields/changeLogFormat";
 import { getFirstName, joinNames } from "@/services/names";
 import {
   convertServerProblem,
@@ -33,7 +36,9 @@ export function useSend(
   document: Document,
   editor: PartyEditor,
   signBy: Date | null,
+  fieldLog: FieldChangeLog,
 ): Sending {
+  const navigation = useNavigation<RootNavigation>();
   const { haptics } = useDevice();
   const showToast = useToast();
   const send = useSendDocument(document.id);
@@ -55,6 +60,17 @@ export function useSend(
   const serverProblems =
     sendError instanceof ApiError ? (sendError.body.problems ?? []) : [];
 
+  /** Field review saves its own edits, and shows why it cannot. */
+  function checkFieldsSaved(): boolean {
+    if (!fieldLog.hasChanges()) return true;
+    navigation.popTo("FieldReview", { documentId: document.id });
+    showToast({
+      tone: "error",
+      message: "Not sent yet. Your field changes need to save first.",
+    });
+    return false;
+  }
+
   async function sendDocument(): Promise<void> {
     if (isLocked.current) return;
     isLocked.current = true;
@@ -63,7 +79,7 @@ export function useSend(
       signBy: signBy?.toISOString(),
       timeZone: Intl.DateTimeFormat().resolvedOptions().timeZone,
     };
-    const isSaved = await editor.saveForm();
+    const isSaved = (await editor.saveForm()) && checkFieldsSaved();
     const sentDocument = isSaved
       ? await send.mutateAsync(request).catch(() => null)
       : null;

@@ -1,4 +1,5 @@
 import {
+  queryOptions,
   type UseMutationResult,
   type UseQueryResult,
   useMutation,
@@ -20,14 +21,17 @@ import type {
 import { queryKeys } from "@/constants/queryKeys";
 import { useRemoveAccountFromPhone } from "@/hooks/account/useRemoveAccountFromPhone";
 import { PERSISTED_QUERY_OPTIONS } from "@/lib/queryPersister";
+import { replaceQueryData } from "@/lib/replaceQueryData";
 import { useShareDownload } from "./useDownloads";
 
+export const ACCOUNT_QUERY_OPTIONS = queryOptions({
+  ...PERSISTED_QUERY_OPTIONS,
+  queryKey: queryKeys.account,
+  queryFn: ({ signal }) => getAccount(signal),
+});
+
 export function useAccount(): UseQueryResult<Agent> {
-  return useQuery({
-    ...PERSISTED_QUERY_OPTIONS,
-    queryKey: queryKeys.account,
-    queryFn: ({ signal }) => getAccount(signal),
-  });
+  return useQuery(ACCOUNT_QUERY_OPTIONS);
 }
 
 export function useUpdateAccount(): UseMutationResult<
@@ -70,10 +74,7 @@ function useAccountMutation<Variables>(
   const queryClient = useQueryClient();
   return useMutation({
     mutationFn,
-    onSuccess: async (agent) => {
-      // A fetch that began before the change would restore the old values.
-      await queryClient.cancelQueries({ queryKey: queryKeys.account });
-      queryClient.setQueryData(queryKeys.account, agent);
-    },
+    onSuccess: (agent) =>
+      replaceQueryData(queryClient, queryKeys.account, agent),
   });
 }

@@ -16,7 +16,8 @@ import {
 } from "@/api/endpoints/documentActions";
 import type { Document, SendRequest } from "@/api/generated/types.gen";
 import { queryKeys } from "@/constants/queryKeys";
-import { cacheDocument } from "./useDocuments";
+import { useDeleteChangeLogs } from "@/hooks/autosave/useDeleteChangeLogs";
+import { cacheDocument, replaceListRow } from "./useDocuments";
 
 export type DocumentMutation<Variables = void> = UseMutationResult<
   Document,
@@ -78,9 +79,12 @@ export function useContinueDocument(documentId: string): DocumentMutation {
 /** The variable is the id of the draft. */
 export function useDeleteDraft(): UseMutationResult<void, Error, string> {
   const queryClient = useQueryClient();
+  const deleteChangeLogs = useDeleteChangeLogs();
   return useMutation({
     mutationFn: deleteDraft,
     onSuccess: (_result, documentId) => {
+      void Promise.allSettled([deleteChangeLogs(documentId)]);
+      replaceListRow(queryClient, documentId, null);
       queryClient.removeQueries({ queryKey: queryKeys.document(documentId) });
       void queryClient.invalidateQueries({ queryKey: queryKeys.documentLists });
     },

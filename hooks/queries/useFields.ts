@@ -19,6 +19,7 @@ import type {
   SaveFieldsRequest,
 } from "@/api/generated/types.gen";
 import { queryKeys } from "@/constants/queryKeys";
+import { replaceQueryData } from "@/lib/replaceQueryData";
 
 export function getFieldsQueryOptions(
   documentId: string,
@@ -46,11 +47,8 @@ export function useSaveFields(
     mutationFn: (changes) => replaceFields(documentId, changes),
     // Every keystroke saves, and a retained mutation holds two copies of the fields.
     gcTime: 0,
-    onSuccess: async (fieldList) => {
-      // A read that began before the save would restore the old fields.
-      await queryClient.cancelQueries({ queryKey });
-      queryClient.setQueryData(queryKey, fieldList);
-    },
+    onSuccess: (fieldList) =>
+      replaceQueryData(queryClient, queryKey, fieldList),
   });
 }
 

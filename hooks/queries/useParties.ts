@@ -3,6 +3,7 @@ import { type PartiesUpdate, saveParties } from "@/api/endpoints/parties";
 import { isTransientError } from "@/api/errors";
 import type { Document } from "@/api/generated/types.gen";
 import { queryKeys } from "@/constants/queryKeys";
+import { replaceQueryData } from "@/lib/replaceQueryData";
 
 /** Not a mutation, because the caller's `SaveQueue` owns ordering, retries and state. */
 export function useSaveParties(
@@ -20,9 +21,8 @@ export function useSaveParties(
         throw error;
       },
     );
-    // A fetch that began before the save would restore the old parties.
-    await queryClient.cancelQueries({ queryKey });
-    queryClient.setQueryData<Document>(
+    await replaceQueryData<Document>(
+      queryClient,
       queryKey,
       (document) => document && { ...document, ...partyList },
     );

@@ -67,7 +67,7 @@ export function summarizeStatus({
   return findProblem(unsignedParties) ?? summarizeWaiting(unsignedParties);
 }
 
-/** The most serious reason why the agent must act before signing can go on. */
+/** The most serious reason why the agent must act before signing can continue. */
 function findProblem(unsignedParties: Party[]): StatusSummary | null {
   const declined = unsignedParties.find((party) => party.status === "declined");
   if (declined) {

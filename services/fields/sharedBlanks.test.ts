@@ -87,7 +87,7 @@ test("an unassigned shared blank is divided once it has a role", () => {
   expect(listParts(draft)).toMatchObject([BUYER_1, BUYER_2]);
 });
 
-test("a deleted part does not come back", () => {
+test("a deleted part is not recreated", () => {
   expect(listParts(deleteBoxes(buildSharedDraft(), ["shared"]))).toMatchObject([
     BUYER_2,
   ]);

@@ -1,5 +1,4 @@
-import type { PartiesUpdate } from "@/api/endpoints/parties";
-import type { Contact, Document } from "@/api/generated/types.gen";
+import type { Contact } from "@/api/generated/types.gen";
 import { parseMailbox } from "@/services/emailAddress";
 import type { DraftField } from "@/services/fields/draft";
 import { isSameSigner, listEnabledSigners } from "@/services/fields/signers";
@@ -76,7 +75,7 @@ export function removeParty(form: PartyForm, signer: SignerRole): PartyForm {
 }
 
 /** Gives every role that has fields a party, and drops the blank parties that have none. */
-function matchPartiesToFields(
+export function matchPartiesToFields(
   form: PartyForm,
   fields: DraftField[],
 ): PartyForm {
@@ -93,7 +92,7 @@ function matchPartiesToFields(
 }
 
 export function createPartyForm(
-  document: Pick<Document, "parties" | "copyRecipients">,
+  document: { parties: PartyDraft[]; copyRecipients: { email: string }[] },
   fields: DraftField[],
 ): PartyForm {
   const parties = document.parties.map((party) => ({
@@ -147,7 +146,7 @@ export function createPartiesUpdate({
   parties,
   copyRecipients,
   isOrdered,
-}: PartyForm): PartiesUpdate {
+}: PartyForm): Omit<PartyForm, "isOrdered"> {
   return {
     parties: parties.map((party) => ({
       ...party,

@@ -33,15 +33,19 @@ function CameraPreview({
   );
 }
 
-function toPermission({ granted }: { granted: boolean }): CameraPermission {
+function convertPermission({
+  granted,
+}: {
+  granted: boolean;
+}): CameraPermission {
   return granted ? "granted" : "denied";
 }
 
 export const expoCamera: Camera = {
   getPermission: () =>
-    ExpoCamera.getCameraPermissionsAsync().then(toPermission),
+    ExpoCamera.getCameraPermissionsAsync().then(convertPermission),
   requestPermission: () =>
-    ExpoCamera.requestCameraPermissionsAsync().then(toPermission),
+    ExpoCamera.requestCameraPermissionsAsync().then(convertPermission),
   Preview: CameraPreview,
   rotatePhoto,
 };

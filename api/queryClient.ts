@@ -4,8 +4,8 @@ import {
   QueryClient,
 } from "@tanstack/react-query";
 import { AppState } from "react-native";
-import { isTransientError } from "@/api/errors";
 import type { Network } from "@/services/device/network";
+import { isTransientError } from "./errors";
 
 const MAX_RETRY_COUNT = 1;
 const RETRY_DELAY_MS = 500;
