@@ -48,7 +48,9 @@ pub fn assign_left_captions(
         let phrase = &layout.phrases[index];
         let is_adjacent = phrase.ends_with_colon()
             || captioned.blank.bounds.left - phrase.bounds.right <= MAX_ADJACENT_GAP;
+        // A line number in the margin is no caption.
         if !claimed[index]
+            && phrase.meaning.kind.has_words()
             && (is_adjacent || reach == Reach::Distant && phrase.meaning.kind.is_known())
         {
             captioned.left = Some(create_left_caption(phrase));

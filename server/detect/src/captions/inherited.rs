@@ -2,12 +2,15 @@
 
 use super::{Caption, CaptionedBlank};
 use crate::blanks::BlankStyle;
+use crate::language::CaptionKind;
 use crate::layout::PageLayout;
 use crate::spatial::{Neighborhood, SpatialIndex};
 
 const MAX_LINE_DISTANCE: f64 = 48.0;
 /// Lines whose widths differ by less than this fraction are equal.
 const WIDTH_TOLERANCE: f64 = 0.1;
+/// A narrower line after a captioned one is a part of the same value, not a second signer's.
+const MIN_REPEATED_WIDTH: f64 = 100.0;
 
 /// `blanks` are in reading order, so a caption passes from each line to the next.
 pub fn inherit_captions(blanks: &mut [CaptionedBlank], layout: &PageLayout) {
@@ -43,8 +46,14 @@ pub fn inherit_captions(blanks: &mut [CaptionedBlank], layout: &PageLayout) {
             .last()
             .filter(|_| captioned.continues_run)
             .filter(is_equal);
-        let caption = upper
-            .and_then(|upper| upper.above.or(upper.left))
+        let row_caption = previous.and_then(|previous| previous.left).filter(|left| {
+            matches!(
+                left.meaning.kind,
+                CaptionKind::Signature | CaptionKind::Date
+            ) && edge.width() >= MIN_REPEATED_WIDTH
+        });
+        let caption = row_caption
+            .or_else(|| upper?.above.or(upper?.left))
             .or_else(|| previous?.above.filter(|heading| heading.has_colon));
         blanks[index].above = caption.filter(|caption: &Caption| caption.meaning.kind.is_field());
     }

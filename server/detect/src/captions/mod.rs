@@ -83,7 +83,8 @@ impl CaptionedBlank {
             Some(kind @ (Signature | Initials | Date)),
             ..,
         ]
-        | [Some(Name), Some(kind @ Signature), ..] = kinds
+        | [Some(Name), Some(kind @ Signature), ..]
+        | [Some(Time), Some(kind @ (Signature | Date)), ..] = kinds
             && self.below.is_some_and(|caption| !caption.has_colon)
         {
             return Some(kind);

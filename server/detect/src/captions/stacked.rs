@@ -185,6 +185,7 @@ impl Stack<'_> {
 
     fn is_caption_above(&self, phrase: &Phrase, blank: &Blank) -> bool {
         let is_caption = phrase.meaning.is_exact
+            && phrase.meaning.kind != CaptionKind::SignatureMark
             || phrase.ends_with_colon()
             || phrase.meaning.kind == CaptionKind::Signature;
         if !phrase.meaning.kind.is_known()

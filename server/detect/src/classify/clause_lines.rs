@@ -5,7 +5,7 @@ use itertools::Itertools;
 use super::signatures::MIN_SIGNATURE_WIDTH;
 use crate::blanks::BlankStyle;
 use crate::captions::CaptionedBlank;
-use crate::language::{CaptionKind, Token, mentions_initials};
+use crate::language::{CaptionKind, Term, Token, mentions_initials};
 use crate::layout::Phrase;
 use crate::page::Page;
 
@@ -71,7 +71,15 @@ fn starts_clause(run: &[CaptionedBlank], phrases: &[Phrase]) -> bool {
     first_text.is_some_and(|text| {
         text.bounds.left > run[0].blank.bounds.left
             && !(text.meaning.is_exact && text.meaning.kind.is_field())
+            && !starts_with_unit(text)
     })
+}
+
+/// The blank before "days" is for a number.
+fn starts_with_unit(text: &Phrase) -> bool {
+    text.tokens
+        .first()
+        .is_some_and(|token| token.term == Term::DatePart && token.is_plural)
 }
 
 fn ends_clause(run: &[CaptionedBlank], phrases: &[Phrase]) -> bool {

@@ -93,9 +93,14 @@ fn read_clause(
     };
     let instruction =
         instruction.filter(|instruction| is_aligned(instruction) || !instruction.is_interrupted);
-    if instruction.is_none() && !asks_for_own_initials(line, lines.get(index + 1)) {
+    let is_statement = is_statement_of_principal(lines, index);
+    let evidence = if instruction.is_some() || asks_for_own_initials(line, lines.get(index + 1)) {
+        Evidence::Explicit
+    } else if is_statement {
+        Evidence::Context
+    } else {
         return None;
-    }
+    };
 
     let mut signer = find_first_signer(&line.tokens);
     let mut is_required = !contains_term(&line.tokens, Term::Condition);
@@ -105,7 +110,10 @@ fn read_clause(
             .last()
             .is_some_and(|token| token.term == Term::Or);
     if let Some(instruction) = instruction {
-        signer = choose_signer(instruction.signer, signer);
+        let instructed = instruction
+            .signer
+            .filter(|signer| signer.party.is_principal() || !is_statement);
+        signer = choose_signer(instructed, signer);
         is_required &= !instruction.is_conditional;
         is_alternative_to_previous |= instruction.is_choice && is_aligned(instruction);
         instruction.indent.get_or_insert(left);
@@ -119,12 +127,7 @@ fn read_clause(
             .or(signer),
         is_inline: true,
         is_required,
-        ..Field::new(
-            line.page,
-            FieldType::Initials,
-            captioned,
-            Evidence::Explicit,
-        )
+        ..Field::new(line.page, FieldType::Initials, captioned, evidence)
     });
     Some(Clause {
         fields: fields.collect(),
@@ -143,6 +146,24 @@ fn asks_for_own_initials(line: &Line, next_line: Option<&Line>) -> bool {
             .into_iter()
             .chain(continuation)
             .any(|line| mentions_initials(&line.tokens))
+}
+
+/// "___/___ Buyer has ..." and "___ Buyer acknowledges ..." take initials without an instruction.
+fn is_statement_of_principal(lines: &[Line], index: usize) -> bool {
+    let line = &lines[index];
+    let mut terms = line
+        .tokens
+        .iter()
+        .map(|token| token.term)
+        .filter(|term| !matches!(term, Term::Number(_) | Term::Preposition));
+    let is_statement = matches!(
+        terms.next_tuple(),
+        Some((Term::Slash, Term::Principal(_)) | (Term::Principal(_), Term::Acknowledgement))
+    );
+    is_statement
+        && !lines[index.saturating_sub(INSTRUCTION_LINE_COUNT)..index]
+            .iter()
+            .any(|line| contains_term(&line.tokens, Term::Check))
 }
 
 /// The instruction names the signer, unless the clause is more specific about the same role.

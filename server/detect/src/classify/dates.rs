@@ -2,7 +2,7 @@
 
 use crate::FieldType;
 use crate::blanks::Blank;
-use crate::captions::CaptionedBlank;
+use crate::captions::{CaptionedBlank, get_kind};
 use crate::field::{Evidence, Field, SigningDate};
 use crate::language::{CaptionKind, Party};
 use crate::page::Page;
@@ -12,13 +12,15 @@ const MIN_DATE_WIDTH: f64 = 28.0;
 const SHARED_DATE_WIDTH: f64 = 70.0;
 const MAX_SHARED_DATE_RATIO: f64 = 0.45;
 /// The width of one part of "___ / ___ / _____".
-const MAX_DATE_PART_WIDTH: f64 = 50.0;
+const MAX_DATE_PART_WIDTH: f64 = 60.0;
 const MAX_DATE_PART_GAP: f64 = 14.0;
+/// The width of the "/ 20" before a year.
+const MAX_CENTURY_GAP: f64 = 24.0;
 /// Only a signature on the left of a date can be further from it than this.
 const MAX_ROW_GAP: f64 = 100.0;
 const MAX_QUALIFIER_GAP: f64 = 150.0;
-/// A name and a title can come between a signature and its date.
-const MAX_DISTANCE_BELOW: f64 = 105.0;
+/// A name, a title and contact details can come between a signature and its date.
+const MAX_DISTANCE_BELOW: f64 = 135.0;
 const MAX_DISTANCE_ABOVE: f64 = 45.0;
 /// A date outside the column of its signature can only be this far above or below it.
 const MAX_DIAGONAL_DISTANCE: f64 = 45.0;
@@ -83,7 +85,8 @@ fn is_unqualified(date: &CaptionedBlank, page: &Page) -> bool {
         .filter(|phrase| area.get_full_row().contains_center(phrase.bounds));
     let is_own_caption = date
         .left
-        .is_some_and(|caption| caption.has_colon && caption.meaning.kind == CaptionKind::Date);
+        .is_some_and(|caption| caption.has_colon && caption.meaning.kind == CaptionKind::Date)
+        || date.left.is_none() && date.below.is_some();
     let has_qualifier = texts
         .next_back()
         .is_some_and(|phrase| !phrase.meaning.is_exact && !page.is_in_blank(phrase.bounds));
@@ -105,7 +108,9 @@ fn list_date_blanks(page: &Page) -> impl Iterator<Item = CaptionedBlank> {
             parts
                 .iter()
                 .any(|part| part.get_kind() == Some(CaptionKind::Date))
+                || is_uncaptioned_date(parts, page)
         })
+        .filter(|parts| !is_date_in_sentence(&parts[0]))
         .map(|parts| {
             let mut date = parts[0].clone();
             date.blank.bounds.right = parts[parts.len() - 1].blank.bounds.right;
@@ -115,9 +120,32 @@ fn list_date_blanks(page: &Page) -> impl Iterator<Item = CaptionedBlank> {
         .filter(|date| date.blank.bounds.width() >= MIN_DATE_WIDTH)
 }
 
+/// "... presented on ______ (date)" is the date of an event.
+fn is_date_in_sentence(date: &CaptionedBlank) -> bool {
+    get_kind(date.right) == Some(CaptionKind::Date)
+        && date.left.is_some_and(|left| !left.meaning.is_exact)
+}
+
+/// Returns whether `parts` are "___/___/___" with no caption, or with only "on".
+fn is_uncaptioned_date(parts: &[CaptionedBlank], page: &Page) -> bool {
+    let [first, middle, _] = parts else {
+        return false;
+    };
+    let area = middle.blank.get_text_band().inflate(MAX_DATE_PART_GAP, 0.0);
+    first
+        .list_captions()
+        .all(|caption| caption.meaning.kind == CaptionKind::Label && caption.meaning.is_exact)
+        && page
+            .layout
+            .find_phrases_within(area)
+            .any(|phrase| phrase.text.starts_with('/'))
+}
+
 fn are_date_parts(part: &CaptionedBlank, next: &CaptionedBlank) -> bool {
-    next.continues_run
-        && next.blank.bounds.left - part.blank.bounds.right <= MAX_DATE_PART_GAP
+    let gap = next.blank.bounds.left - part.blank.bounds.right;
+    let has_century = get_kind(part.following) == Some(CaptionKind::Number);
+    (next.continues_run && gap <= MAX_DATE_PART_GAP
+        || has_century && (0.0..=MAX_CENTURY_GAP).contains(&gap))
         && [part, next].iter().all(|part| {
             part.blank.bounds.width() <= MAX_DATE_PART_WIDTH
                 && matches!(

@@ -10,6 +10,7 @@ use crate::field::{Evidence, Field};
 use crate::language::{CaptionKind, Term, contains_term, mentions_initials};
 use crate::layout::Phrase;
 use crate::page::Page;
+use crate::spatial::Neighborhood;
 
 const MAX_CAPTIONED_WIDTH: f64 = 170.0;
 /// Blanks whose widths differ by less than this fraction are equal.
@@ -113,7 +114,8 @@ fn assess_evidence(
             .is_some()
     };
     let is_choice_of_party = run[0].left.is_none_or(|left| !left.meaning.kind.is_field())
-        && run.iter().all(|member| member.below.is_none());
+        && run.iter().all(|member| member.below.is_none())
+        && !(page.is_in_footer(bounds) && has_repeated_party(captioned, page));
     if has_instruction(CAPTION_DISTANCE) {
         Some(Evidence::Convention)
     } else if is_choice_of_party || !has_several_parties(captioned, page) {
@@ -149,6 +151,16 @@ fn has_several_parties(captioned: &CaptionedBlank, page: &Page) -> bool {
     !row.filter_map(CaptionedBlank::get_signer)
         .map(|signer| signer.party)
         .all_equal()
+}
+
+/// "___ Buyer ___ Buyer ___ Seller" offers no choice between the parties.
+fn has_repeated_party(captioned: &CaptionedBlank, page: &Page) -> bool {
+    page.blanks
+        .find_items(captioned.blank.get_text_band().get_full_row())
+        .filter(|other| other.blank.is_in_row_with(&captioned.blank))
+        .filter_map(CaptionedBlank::get_signer)
+        .tuple_windows()
+        .any(|(signer, next)| signer.party == next.party)
 }
 
 fn is_conditional(captioned: &CaptionedBlank, page: &Page) -> bool {

@@ -1,5 +1,6 @@
 //! Stage 5: which blanks are signatures, initials and signing dates.
 
+mod bare_lines;
 mod certificates;
 mod clause_lines;
 mod clauses;
@@ -22,7 +23,9 @@ pub fn classify_blanks(pages: &[Page]) -> Vec<Field> {
     let mut fields = clauses::find_clause_initials(&form_pages);
     for page in &form_pages {
         fields.extend(initials::find_initials(page));
-        fields.extend(signatures::find_signatures(page));
+        let signatures: Vec<Field> = signatures::find_signatures(page).collect();
+        let bare_signatures = bare_lines::find_bare_signatures(&signatures, page);
+        fields.extend(signatures.into_iter().chain(bare_signatures));
     }
     repetition::apply_repetition(&mut fields, pages);
     fields.retain(|field| field.evidence > Evidence::Hint);

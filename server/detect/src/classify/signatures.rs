@@ -5,18 +5,34 @@ use crate::FieldType;
 use crate::blanks::BlankStyle;
 use crate::captions::{CaptionedBlank, get_kind};
 use crate::field::{Evidence, Field};
-use crate::language::{CaptionKind, Party};
+use crate::language::{CaptionKind, MANAGER_TITLE, Party};
 use crate::page::Page;
 
 const MIN_CAPTIONED_WIDTH: f64 = 45.0;
 pub const MIN_SIGNATURE_WIDTH: f64 = 80.0;
-const MIN_UNEXPLAINED_HEIGHT: f64 = 13.0;
+pub const MIN_UNEXPLAINED_HEIGHT: f64 = 13.0;
 
 pub fn find_signatures(page: &Page) -> impl Iterator<Item = Field> {
     page.blanks.iter().filter_map(|captioned| {
         let evidence = assess_evidence(captioned, &Surroundings::new(captioned, page))?;
-        Some(Field::new(page, FieldType::Signature, captioned, evidence))
+        Some(Field {
+            signer: captioned
+                .get_signer()
+                .filter(|_| !is_signed_by_officer(captioned)),
+            ..Field::new(page, FieldType::Signature, captioned, evidence)
+        })
     })
+}
+
+/// "By:" over "Robin Hale, Manager" is signed for the party that heads the block.
+fn is_signed_by_officer(captioned: &CaptionedBlank) -> bool {
+    get_kind(captioned.left) == Some(CaptionKind::SignatureMark)
+        && captioned
+            .below
+            .is_some_and(|below| !below.meaning.is_exact || below.has_colon)
+        && captioned
+            .get_signer()
+            .is_some_and(|signer| signer.party == Party::Agent(MANAGER_TITLE, None))
 }
 
 fn assess_evidence(captioned: &CaptionedBlank, surroundings: &Surroundings) -> Option<Evidence> {
@@ -51,7 +67,10 @@ fn assess_marked_blank(
     captioned: &CaptionedBlank,
     surroundings: &Surroundings,
 ) -> Option<Evidence> {
-    if captioned.is_in_sentence() && !surroundings.has_date_in_row() {
+    if captioned.is_in_sentence() && !surroundings.has_date_in_row()
+        || surroundings.continues_sentence()
+        || surroundings.is_detail_of_signature()
+    {
         None
     } else if captioned.has_exact_caption() {
         Some(Evidence::Convention)
@@ -67,7 +86,11 @@ fn assess_marked_blank(
 /// A blank with only a role for a caption is for a signature or for a name.
 fn assess_party_blank(captioned: &CaptionedBlank, surroundings: &Surroundings) -> Option<Evidence> {
     let party = captioned.get_signer()?.party;
-    let has_date = surroundings.has_date_in_row();
+    let has_date = if party.is_usual_signer() || has_role_below(captioned) {
+        surroundings.has_date_in_row()
+    } else {
+        surroundings.has_adjacent_date()
+    };
     let is_like_name = captioned.is_in_sentence()
         || surroundings.is_defined_term()
         || surroundings.is_in_preamble();
@@ -95,22 +118,28 @@ fn assess_undated_party_blank(
     let is_below = has_role_below(captioned);
     let usually_signs = party.is_usual_signer();
     let is_in_contact_row = surroundings.has_row_neighbor(CaptionKind::Detail);
-    if !is_exact && !is_below || surroundings.is_divider() {
+    if !is_exact && !is_below || surroundings.is_divider() || surroundings.is_header_cell() {
         return None;
     }
     if is_below && is_exact && usually_signs && !is_in_contact_row {
         return Some(Evidence::Convention);
     }
-    let has_attestation = surroundings.has_attestation();
+    let is_in_signing_block = party == Party::Witness
+        || surroundings.has_attestation()
+        || party.is_principal() && !is_in_contact_row && surroundings.follows_last_clause();
     let heads_contact_block = surroundings.has_blank_below(CaptionKind::Detail)
         && !surroundings.has_blank_below(CaptionKind::Name);
     let is_dated = surroundings.has_date_in_block() && !is_in_contact_row;
-    if is_dated && (usually_signs || has_attestation)
-        || usually_signs && has_attestation && (is_below || !heads_contact_block)
+    if is_dated && (usually_signs || is_in_signing_block)
+        || usually_signs && is_in_signing_block && (is_below || !heads_contact_block)
     {
         Some(Evidence::Context)
     } else {
-        (is_below && (is_exact && usually_signs || has_attestation && !is_in_contact_row))
+        // "Listing broker" and "Buyer's agent" head the contact details that follow the signatures.
+        let is_contact = is_in_contact_row
+            || matches!(party, Party::Agent(_, Some(_)) | Party::Third(_, Some(_)))
+                && !surroundings.is_isolated();
+        (is_below && (is_exact && usually_signs || is_in_signing_block && !is_contact))
             .then_some(Evidence::Position)
     }
 }

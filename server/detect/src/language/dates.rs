@@ -1,6 +1,6 @@
 //! Captions that ask for a date, and those among them that can mean the date of signing.
 
-use super::{Term, Token};
+use super::{Term, Token, contains_term};
 
 /// "Date of signature" and "Signature date" ask for a date; "Signature and date" does not.
 pub fn asks_for_date(tokens: &[Token]) -> bool {
@@ -26,7 +26,8 @@ pub fn asks_for_date(tokens: &[Token]) -> bool {
     }
 }
 
-/// Any word that is not known to be harmless can make a date a term of the contract.
+/// Any word that is not known to be harmless can make a date a term of the contract. The
+/// exception is the one word that names what is signed, as in "Date offer signed".
 pub fn is_signing_date(tokens: &[Token]) -> bool {
     use Term::*;
     let is_harmless = |token: &Token| -> bool {
@@ -34,6 +35,8 @@ pub fn is_signing_date(tokens: &[Token]) -> bool {
             Date | DateFormat | DatePart | Time | Number(_) | Preposition | By => true,
             Signature | Sign | Initials | Attestation | Acceptance | Acknowledgement => true,
             Principal(_) | Client | Agent(_) | Witness => true,
+            // "Date and place of signing".
+            Detail => contains_term(tokens, And) && contains_term(tokens, Attestation),
             Filler | Condition => token.is_parenthesized,
             term => term.is_connector(),
         }
@@ -42,5 +45,12 @@ pub fn is_signing_date(tokens: &[Token]) -> bool {
         .into_iter()
         .flatten()
         .any(|token| matches!(token.term, Preposition | By));
-    tokens.iter().all(is_harmless) && !is_part_of_sentence
+    let max_unknown_count =
+        usize::from(contains_term(tokens, Sign) || contains_term(tokens, Acceptance));
+    let unknown_count = tokens.iter().filter(|token| token.term == Unknown).count();
+    unknown_count <= max_unknown_count
+        && tokens
+            .iter()
+            .all(|token| token.term == Unknown || is_harmless(token))
+        && !is_part_of_sentence
 }

@@ -1,6 +1,7 @@
 //! What a caption asks for.
 
 use super::dates::{asks_for_date, is_signing_date};
+use super::party_captions::{is_assent, is_role_with_typed_name, names_cosigner_with_jurisdiction};
 use super::signer::find_signer;
 use super::{Signer, Term, Token, contains_term, find_first_signer};
 
@@ -77,7 +78,10 @@ pub fn interpret_tokens(tokens: &[Token]) -> Meaning {
         kind,
         signer,
         is_exact: match kind {
-            CaptionKind::Date => !contains_term(tokens, Term::Acceptance),
+            CaptionKind::Date => {
+                !contains_term(tokens, Term::Acceptance) && !contains_term(tokens, Term::Unknown)
+            }
+            CaptionKind::Party if is_assent(tokens) => true,
             _ => compute_foreign_weight(tokens) == 0,
         },
         mentions_date: contains_term(tokens, Term::Date),
@@ -155,6 +159,8 @@ fn classify_tokens(tokens: &[Token]) -> CaptionKind {
         CaptionKind::Date
     } else if !is_date && asks_for_signature(tokens, foreign_weight) {
         CaptionKind::Signature
+    } else if is_role_with_typed_name(tokens) {
+        CaptionKind::Party
     } else if foreign_weight >= MIN_PROSE_WEIGHT {
         CaptionKind::Prose
     } else if is_date {
@@ -163,6 +169,8 @@ fn classify_tokens(tokens: &[Token]) -> CaptionKind {
         CaptionKind::Name
     } else if is_caption && mentions_initials(tokens) {
         CaptionKind::Initials
+    } else if is_caption && names_cosigner_with_jurisdiction(tokens) {
+        CaptionKind::Party
     } else if has(Term::Detail) {
         CaptionKind::Detail
     } else if !is_caption || continues_sentence {
@@ -178,10 +186,7 @@ fn asks_for_signature(tokens: &[Token], foreign_weight: usize) -> bool {
         .iter()
         .position(|token| token.term == Term::Signature)
     else {
-        return foreign_weight == 0
-            && [Term::Name, Term::And, Term::Sign]
-                .into_iter()
-                .all(|term| contains_term(tokens, term));
+        return foreign_weight == 0 && asks_to_print_and_sign(tokens);
     };
     let is_preceded_by = |term: Term| -> bool { contains_term(&tokens[..index], term) };
     let is_object = is_preceded_by(Term::Preposition)
@@ -197,6 +202,17 @@ fn asks_for_signature(tokens: &[Token], foreign_weight: usize) -> bool {
         .last()
         .is_some_and(|last| !last.term.is_connector() && last.term != Term::Preposition);
     (is_short || is_signature_of && is_complete) && !is_object && !contains_term(tokens, Term::Verb)
+}
+
+/// "Print name and sign" does; "Name and title of signer" does not.
+fn asks_to_print_and_sign(tokens: &[Token]) -> bool {
+    contains_term(tokens, Term::Name)
+        && tokens.windows(2).any(|pair| {
+            matches!(
+                (pair[0].term, pair[1].term),
+                (Term::And, Term::Sign) | (Term::Sign, Term::And)
+            )
+        })
 }
 
 /// Classifies a short caption that does not name what its blank is for.

@@ -2,7 +2,7 @@
 
 use itertools::{Itertools, chain};
 
-use super::{Term, Token, contains_term};
+use super::{Term, Token, contains_term, introduces_principal};
 
 const MAX_SIGNER_NUMBER: u32 = 8;
 /// The longest mention of a signer, as in "buyer's and/or seller's designated agent".
@@ -50,6 +50,11 @@ pub struct Signer {
 
 /// Returns the signer that a whole caption names.
 pub fn find_signer(tokens: &[Token]) -> Option<Signer> {
+    let tokens = if introduces_principal(tokens) {
+        &tokens[..1]
+    } else {
+        tokens
+    };
     let index = tokens.iter().position(names_party)?;
     Some(Signer {
         party: identify_party(tokens, index),

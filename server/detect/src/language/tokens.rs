@@ -50,7 +50,7 @@ impl Tokenizer {
         if word.is_empty() {
             self.add_token(Term::Unknown, false);
         }
-        let lower_case_word = join_hyphenated_term(word.to_lowercase());
+        let lower_case_word = join_hyphenated_term(join_dotted_abbreviation(word.to_lowercase()));
         let mut remaining = lower_case_word.as_str();
         while let Some(first) = remaining.chars().next() {
             let length = if is_letter(first) {
@@ -137,6 +137,20 @@ fn is_split_word(start: &str, rest: &str) -> bool {
     !rest.is_empty()
         && find_term(&rest).is_none()
         && find_term(&(start.to_lowercase() + &rest)).is_some()
+}
+
+/// Returns "(ls)" for "(l.s.)".
+fn join_dotted_abbreviation(word: String) -> String {
+    let is_abbreviation = word.matches('.').count() >= 2
+        && !word.contains(char::is_numeric)
+        && word
+            .split('.')
+            .all(|part| part.matches(is_letter).count() <= 1);
+    if is_abbreviation {
+        word.replace('.', "")
+    } else {
+        word
+    }
 }
 
 /// Returns "cosigner" for "co-signer", but leaves "co-buyer", whose parts are the known words.

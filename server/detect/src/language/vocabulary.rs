@@ -10,7 +10,7 @@ pub enum Term {
     Signature,
     /// Asks for a signature unless the caption also asks for a name.
     Sign,
-    /// Stands beside a signature line, as "X" and "(Seal)" do.
+    /// Stands beside a signature line, as "X", "(Seal)" and the office of a company's signer do.
     SignatureMark,
     By,
     /// Occurs in the sentence that introduces a signature block.
@@ -79,16 +79,18 @@ impl Term {
 }
 
 pub const REJECTION_LABEL: &str = "Rejection";
+pub const MANAGER_TITLE: &str = "Manager";
 
 /// Words are lower case and singular; a plural in "s" is found too.
 #[rustfmt::skip]
 const VOCABULARY: &[(Term, &str)] = &[
     (Term::Signature, "signature sig firma"),
     (Term::Sign, "sign signed signatory signer bind"),
-    (Term::SignatureMark, "x seal ls"),
+    (Term::SignatureMark, "x seal ls director secretary president"),
     (Term::By, "by per"),
     (Term::Attestation, "signing executed execution undersigned whereof hereunto certify certifies \
-        certification declare declaration sincerely agreed approved received sworn"),
+        certification declare declaration sincerely agreed approved received reviewed \
+        offered sworn truly"),
     (Term::Initials, "initials initialed initialled initialing initialling init initiales iniciales"),
     (Term::Initial, "initial"),
     (Term::Date, "date dated fecha"),
@@ -98,29 +100,32 @@ const VOCABULARY: &[(Term, &str)] = &[
     (Term::Name, "name print printed type typed surname middle nom nombre"),
     (Term::Detail, "address street city state province zip postal postcode county phone telephone \
         tel cell mobile fax facsimile email mail contact title its capacity position relationship \
-        license licence lic number id code ssn abn acn amount fee place"),
+        license licence lic number id code ssn abn acn amount fee place mls nmls status occupation"),
 
     (Term::Principal(Buyer), "buyer purchaser tenant lessee renter resident grantee transferee \
-        vendee assignee subtenant sublessee borrower homebuyer occupant offeror optionee \
+        vendee assignee subtenant sublessee borrower homebuyer occupant offeror optionee mortgagor \
+        household \
         acheteur locataire comprador inquilino"),
     (Term::Principal(Seller), "seller vendor owner landlord lessor grantor transferor assignor \
         sublessor sublandlord homeowner landowner proprietor provider builder optionor \
         vendeur locateur vendedor propietario"),
     (Term::Client, "client consumer customer applicant"),
     (Term::Agent("Agent"), "agent licensee realtor salesperson associate representative rep \
-        professional registrant subagent"),
+        professional registrant subagent facilitator"),
     (Term::Agent("Broker"), "broker brokerage firm courtier"),
-    (Term::Agent("Manager"), "manager management"),
+    (Term::Agent(MANAGER_TITLE), "manager management"),
     (Term::AgentSide(Seller), "listing"),
     (Term::AgentSide(Buyer), "selling buying cooperating"),
     (Term::Witness, "witness witnesses witnessed attest témoin testigo"),
     (Term::Cosigner("Spouse"), "spouse"),
-    (Term::Cosigner("Notary"), "notary commissioner"),
+    (Term::Cosigner("Notary"), "notary commissioner justice"),
     (Term::ThirdParty("Lawyer"), "lawyer attorney solicitor conveyancer"),
     (Term::Cosigner("Guarantor"), "guarantor cosigner"),
-    (Term::ThirdParty("Escrow agent"), "escrow escrowee"),
+    (Term::ThirdParty("Escrow agent"), "escrow escrowee stakeholder depositholder"),
+    // The tokenizer joins "Title" and "Company" as it does the parts of a split word.
+    (Term::ThirdParty("Title company"), "titlecompany"),
     (Term::ThirdParty("Inspector"), "inspector"),
-    (Term::ThirdParty("Lender"), "lender"),
+    (Term::ThirdParty("Lender"), "lender mortgagee originator"),
     (Term::ThirdParty("Preparer"), "preparer"),
     (Term::ThirdParty("Interpreter"), "interpreter translator"),
     (Term::ThirdParty("Official"), "clerk assessor recorder auctioneer"),
@@ -148,7 +153,7 @@ const VOCABULARY: &[(Term, &str)] = &[
     (Term::Filler, "here below above please any all each other an no his her their my our authorized \
         authorised duly behalf required identification property real estate sales public \
         designated prospective proposed additional rental full legal electronic officer party \
-        residential managing supervising licensed affiliate individual"),
+        residential managing supervising licensed affiliate affiliated individual head leasing"),
     (Term::And, "and"),
     (Term::Or, "or"),
     (Term::Unknown, "we it us he so do up"),

@@ -19,6 +19,8 @@ const MAX_DEPTH_BELOW_RULE: f64 = 2.0;
 const OVERHEAD_RULE_DISTANCE: f64 = 8.0;
 /// The length of "Init.".
 const MAX_ABBREVIATION_LENGTH: usize = 5;
+/// The length of "Approx.".
+const MAX_CAPITALIZED_ABBREVIATION_LENGTH: usize = 7;
 /// No caption has more words, so longer text needs no interpretation to be split.
 const MAX_CAPTION_WORD_COUNT: usize = 10;
 
@@ -34,9 +36,13 @@ pub struct Phrase {
 }
 
 impl Phrase {
-    /// Returns whether a blank that holds only this phrase, such as "/" or "mm/dd/yy", is empty.
+    /// Returns whether a blank that holds only this phrase, such as "1." or "mm/dd/yy", is empty.
     pub fn is_placeholder(&self) -> bool {
-        contains_term(&self.tokens, Term::Placeholder)
+        let is_enumerator = matches!(self.text.as_bytes(), [b'1'..=b'9', b'.' | b')']);
+        let is_century = self.text.trim_start_matches(['/', ' ']) == "20";
+        is_enumerator
+            || is_century
+            || contains_term(&self.tokens, Term::Placeholder)
             || self
                 .tokens
                 .iter()
@@ -94,6 +100,20 @@ pub fn split_line(
     phrases
 }
 
+/// Returns whether one sentence ends and another starts within `words`.
+fn contains_sentence_break(words: &[Word]) -> bool {
+    words.iter().tuple_windows().any(|(word, next)| {
+        let max_abbreviation_length = if word.text.starts_with(char::is_lowercase) {
+            MAX_ABBREVIATION_LENGTH
+        } else {
+            MAX_CAPITALIZED_ABBREVIATION_LENGTH
+        };
+        word.text.len() > max_abbreviation_length
+            && word.text.ends_with('.')
+            && next.text.starts_with(char::is_uppercase)
+    })
+}
+
 struct LineSplitter<'a> {
     shapes: &'a PageShapes,
     is_ocr: bool,
@@ -103,6 +123,17 @@ impl LineSplitter<'_> {
     fn create_phrase(&self, words: &[Word], line_index: usize) -> Phrase {
         let tokens = self.tokenize_words(words);
         let middle_word = &words[words.len() / 2];
+        let mut meaning = interpret_tokens(&tokens);
+        let starts_as_caption = words[0].text.starts_with(char::is_uppercase)
+            && tokens.first().is_some_and(|token| {
+                matches!(
+                    token.term,
+                    Term::Signature | Term::Sign | Term::Initials | Term::Initial
+                )
+            });
+        if meaning.kind.is_field() && !starts_as_caption && contains_sentence_break(words) {
+            (meaning.kind, meaning.is_exact) = (CaptionKind::Prose, false);
+        }
         Phrase {
             text: words.iter().map(|word| &word.text).join(" "),
             bounds: Bounds {
@@ -113,7 +144,7 @@ impl LineSplitter<'_> {
             baseline: middle_word.baseline,
             font_size: middle_word.font_size,
             line_index,
-            meaning: interpret_tokens(&tokens),
+            meaning,
             tokens,
         }
     }

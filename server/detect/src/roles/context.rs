@@ -2,7 +2,9 @@
 
 use crate::FieldType;
 use crate::field::Field;
-use crate::language::{CaptionKind, Party, Side, Signer, Term};
+use crate::language::{
+    CaptionKind, MANAGER_TITLE, Party, Side, Signer, Term, introduces_principal,
+};
 use crate::layout::Phrase;
 use crate::page::Page;
 use crate::spatial::{Neighborhood, find_minimum};
@@ -50,13 +52,27 @@ fn find_nearest_signer(field: &Field, page: &Page) -> Option<Signer> {
     let candidates = page
         .layout
         .find_phrases_between(0.0, field.blank.bounds.bottom + NAME_DISTANCE)
-        .filter_map(|phrase| Some((phrase, compute_cost(phrase, field)?)));
+        .filter_map(|phrase| Some((phrase, compute_cost(phrase, field)?)))
+        .filter(|(phrase, _)| !starts_next_block(phrase, field, page));
     let (phrase, _) =
         find_minimum(candidates, |(_, cost)| *cost).filter(|(_, cost)| *cost < max_cost)?;
     Some(Signer {
         is_plural: false,
         ..find_paragraph_subject(phrase, page)?
     })
+}
+
+/// Returns whether `phrase` is below `field` and its signer has a signature beside or below it.
+fn starts_next_block(phrase: &Phrase, field: &Field, page: &Page) -> bool {
+    let area = phrase
+        .bounds
+        .union(phrase.bounds.get_area_below(NAME_DISTANCE))
+        .get_full_row();
+    phrase.bounds.center_y() > field.blank.bounds.bottom
+        && page.blanks.find_items(area).any(|other| {
+            other.get_kind() == Some(CaptionKind::Signature)
+                && other.get_signer() == phrase.meaning.signer
+        })
 }
 
 /// Returns the first signer in the paragraph that ends with `last_line`.
@@ -76,12 +92,15 @@ fn find_paragraph_subject(last_line: &Phrase, page: &Page) -> Option<Signer> {
         .last()
 }
 
-/// "In witness whereof" names nobody.
+/// "In witness whereof" names nobody, and neither does "Elm Management Inc., its manager".
 fn get_named_signer(phrase: &Phrase) -> Option<Signer> {
-    phrase
-        .meaning
-        .signer
-        .filter(|signer| signer.party != Party::Witness || phrase.meaning.is_exact)
+    phrase.meaning.signer.filter(|signer| {
+        phrase.meaning.is_exact
+            || !matches!(
+                signer.party,
+                Party::Witness | Party::Agent(MANAGER_TITLE, None)
+            )
+    })
 }
 
 /// Returns how unlikely it is that `phrase` names the signer of `field`.
@@ -103,6 +122,7 @@ fn compute_cost(phrase: &Phrase, field: &Field) -> Option<f64> {
     };
     let kind_cost = match kind {
         CaptionKind::Name => distance.min(MAX_NAME_ABOVE_COST),
+        CaptionKind::Label if introduces_principal(&phrase.tokens) => 0.0,
         _ if kind.is_known() => 0.0,
         _ => SENTENCE_COST,
     };

@@ -162,3 +162,21 @@ fn numbered_clause_initials() {
         ",
     );
 }
+
+#[test]
+fn acknowledgement_without_an_instruction() {
+    assert_fields(
+        "
+        _I:b1*_ Buyer acknowledges that the home is sold in its present condition.
+        ",
+    );
+}
+
+#[test]
+fn pair_of_blanks_without_an_instruction() {
+    assert_fields(
+        "
+        _I:b1_/_I:b2_ Buyer has received an estimate of the closing costs.
+        ",
+    );
+}

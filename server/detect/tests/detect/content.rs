@@ -18,7 +18,7 @@ fn create_page(entries: &str, content: &str) -> Vec<u8> {
     builder.build()
 }
 
-fn detect_in_content(content: &str) -> String {
+pub fn detect_in_content(content: &str) -> String {
     detect_in_pdf(create_page("", content))
         .iter()
         .map(format_code)

@@ -197,3 +197,39 @@ fn header_date_is_not_a_field() {
         ",
     );
 }
+
+#[test]
+fn slashes_without_a_caption() {
+    assert_fields(
+        "
+        Vendor's signature ________S:s1______________ on ___D:s1___ / ___ / ___
+        ",
+    );
+}
+
+#[test]
+fn date_that_names_what_is_signed() {
+    assert_fields(
+        "
+        Buyer's signature ______S:b1____________   Date contract signed ____D:b1______
+        ",
+    );
+}
+
+#[test]
+fn date_and_place_of_signing() {
+    assert_fields(
+        "
+        Buyer's signature ______S:b1__________   Date and place of signing ____D:b1______
+        ",
+    );
+}
+
+#[test]
+fn century_printed_before_the_year() {
+    assert_fields(
+        "
+        Vendor's signature ________S:s1______________   Date ___D:s1___ / 20___
+        ",
+    );
+}

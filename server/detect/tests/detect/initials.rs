@@ -279,3 +279,13 @@ fn blanks_after_the_sentence_in_a_footer() {
         ",
     );
 }
+
+#[test]
+fn footer_that_repeats_each_role() {
+    assert_fields(
+        "
+        FOOTER
+        _I:b1_ Buyer _I:b2_ Buyer _I:s1_ Seller _I:s2_ Seller have read this page
+        ",
+    );
+}

@@ -237,3 +237,16 @@ fn certificate_pages_of_a_signing_service() {
         ",
     );
 }
+
+#[test]
+fn party_name_among_the_questions_after_an_introduction() {
+    assert_fields(
+        "
+        TEXT
+
+        Owner: ______________________________
+
+        Year built: ______________
+        ",
+    );
+}

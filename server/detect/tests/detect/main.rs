@@ -1,14 +1,17 @@
 mod clause_initials;
+mod closing_blocks;
 mod content;
 mod dates;
 mod initials;
 mod lookalikes;
 mod roles;
+mod running_text;
 mod samples;
 mod second_round;
 mod signature_blocks;
 mod signature_rows;
 mod signatures;
+mod signer_details;
 mod sketch;
 mod tables;
 mod widgets;

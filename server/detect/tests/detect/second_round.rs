@@ -14,7 +14,7 @@ use crate::sketch::detect_in_pdf;
 
 fn create_mark(detection: &Detection) -> Mark {
     let image = InkImage::from_upload(&create_signature_png(3)).unwrap();
-    let caption = "Signed electronically by Maria Santos, March 4, 2027 at 9:41 PM EST";
+    let caption = "E-signed Jan 10, 2027, 3:22 PM EST";
     let content = match detection.field_type {
         FieldType::Signature => MarkContent::Ink {
             image,
@@ -65,18 +65,26 @@ fn create_certificate() -> Certificate {
     }
 }
 
-#[test]
-fn stamped_fields_and_the_certificate_are_skipped_and_other_fields_are_unchanged() {
+#[track_caller]
+fn assert_unsigned_fields_remain(is_signed: fn(&Detection) -> bool) {
     let pdf = join_pdfs(vec![create_purchase_offer(3)]);
     let (signed, expected): (Vec<_>, Vec<_>) =
-        detect_in_pdf(pdf.clone())
-            .into_iter()
-            .partition(|detection| {
-                (detection.role_guess, detection.role_index) == (Some(Role::Buyer), Some(1))
-            });
+        detect_in_pdf(pdf.clone()).into_iter().partition(is_signed);
     let marks = signed.iter().map(create_mark).collect_vec();
 
     let completed = export_record(&pdf, &marks, &create_certificate()).unwrap();
 
     assert_eq!(detect_in_pdf(join_pdfs(vec![completed])), expected);
+}
+
+#[test]
+fn stamped_fields_and_the_certificate_are_skipped_and_other_fields_are_unchanged() {
+    assert_unsigned_fields_remain(|detection| {
+        (detection.role_guess, detection.role_index) == (Some(Role::Buyer), Some(1))
+    });
+}
+
+#[test]
+fn every_witness_remains_after_both_buyers_have_signed() {
+    assert_unsigned_fields_remain(|detection| detection.role_guess == Some(Role::Buyer));
 }

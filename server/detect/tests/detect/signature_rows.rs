@@ -142,3 +142,26 @@ fn phone_beside_signature() {
         ",
     );
 }
+
+#[test]
+fn one_caption_before_two_lines() {
+    assert_fields(
+        "
+        Buyer signature:    ________S:b1______________    ________S:b2______________
+
+        Date:               ________D:b1______________    ________D:b2______________
+        ",
+    );
+}
+
+#[test]
+fn line_number_before_a_bare_line() {
+    assert_fields(
+        "
+        31  The undersigned have executed this lease.
+        32  Tenant: Maria Santos
+
+        33  ________S:b1______________________
+        ",
+    );
+}

@@ -1,5 +1,6 @@
 //! Blanks that are table cells.
 
+use crate::content::detect_in_content;
 use crate::sketch::assert_fields;
 
 #[test]
@@ -157,4 +158,24 @@ fn table_of_party_details_has_no_fields() {
         +------------------+---------------------------------+--------+----------------+
         ",
     );
+}
+
+#[test]
+fn cells_that_hold_only_an_enumerator() {
+    assert_fields(
+        "
+        +--------------------+------------+------------+
+        | Tenant initials    | 1.         | 2.         |
+        |                    |^^^I:b1^^^^ |^^^I:b2^^^^ |
+        +--------------------+------------+------------+
+        ",
+    );
+}
+
+#[test]
+fn role_in_a_column_header_above_a_name() {
+    let content = "72 400 260 14 re 72 372 260 28 re S BT /F1 8 Tf 75 430 Td \
+        (The undersigned declare the following.) Tj 0 -26 Td (Seller) Tj 0 -13 Td (Name) Tj ET";
+
+    assert_eq!(detect_in_content(content), "");
 }

@@ -1,17 +1,14 @@
 //! What the text and the blanks around a blank say about it.
 
+mod dividers;
+
 use curbsign_pdf::content::Bounds;
 
-use crate::blanks::BlankStyle;
-use crate::captions::{Caption, CaptionedBlank, get_kind};
+use crate::captions::{CaptionedBlank, get_kind};
 use crate::language::{CaptionKind, Party, Term};
 use crate::page::Page;
 use crate::spatial::Neighborhood;
 
-/// A rule that spans this fraction of the page is more often a divider than a blank.
-const DIVIDER_WIDTH_RATIO: f64 = 0.7;
-const MAX_HEADING_GAP_ABOVE: f64 = 18.0;
-const MIN_HEADING_GAP_BELOW: f64 = 9.0;
 /// A form names its parties in this fraction of its first page.
 const PREAMBLE_END: f64 = 0.3;
 /// Later pages, which can start another form, name the parties in this fraction.
@@ -24,6 +21,9 @@ const BLOCK_LINE_DISTANCE: f64 = 48.0;
 const BLOCK_HEADING_DISTANCE: f64 = 75.0;
 /// How far below a line the role can be, after a typed name.
 const SECOND_LINE_DISTANCE: f64 = 32.0;
+const MAX_WORD_GAP: f64 = 9.0;
+/// Fewer lines only introduce a list of names.
+const MIN_CLAUSE_LINE_COUNT: usize = 3;
 
 pub struct Surroundings<'a> {
     captioned: &'a CaptionedBlank,
@@ -40,70 +40,43 @@ impl<'a> Surroundings<'a> {
         }
     }
 
-    pub fn is_divider(&self) -> bool {
-        self.captioned.get_column().width() >= DIVIDER_WIDTH_RATIO * self.page.layout.size.width
-            && (self.captioned.left.is_none() || self.captioned.blank.style == BlankStyle::Enclosed)
-    }
-
-    /// Returns whether this is the rule or the bar of a heading such as "Signatures".
-    pub fn is_heading_rule(&self) -> bool {
-        let is_plural = self.captioned.left.is_none()
-            && self
-                .captioned
-                .list_captions()
-                .any(|caption| caption.meaning.is_plural);
-        let is_heading = is_plural && self.captioned.get_signer().is_none()
-            || self.is_divider()
-                && (is_plural
-                    || self.is_spaced_like_divider()
-                    || self.has_narrow_signature_below());
-        is_heading && !self.has_date_in_row()
-    }
-
-    /// A heading is close above its rule or well below it, and a caption is the other way round.
-    fn is_spaced_like_divider(&self) -> bool {
-        let is_close_above = |caption: Caption| -> bool {
-            !caption.has_colon && self.bounds.height() < MAX_HEADING_GAP_ABOVE
-        };
-        let is_far_below = |caption: Caption| -> bool {
-            caption.bounds.top - self.bounds.bottom > MIN_HEADING_GAP_BELOW
-        };
-        self.captioned.blank.style == BlankStyle::Line
-            && (self.captioned.above.is_some_and(is_close_above)
-                || self.captioned.below.is_some_and(is_far_below))
-    }
-
-    fn has_narrow_signature_below(&self) -> bool {
-        let area = self
-            .bounds
-            .get_area_below(ATTESTATION_DISTANCE)
-            .get_full_row();
-        self.page.blanks.find_items(area).any(|other| {
-            can_be_signature(other)
-                && !other.blank.is_in_row_with(&self.captioned.blank)
-                && other.get_column().width() < DIVIDER_WIDTH_RATIO * self.page.layout.size.width
-        })
-    }
-
-    /// Returns whether this is the dot leader between a heading and its page number.
-    pub fn is_table_of_contents(&self) -> bool {
-        self.captioned
-            .left
-            .is_some_and(|caption| !caption.has_colon)
-            && self.captioned.below.is_none()
-            && get_kind(self.captioned.following) == Some(CaptionKind::Number)
-            && self
-                .page
-                .find_row_neighbors(self.captioned)
-                .next()
-                .is_none()
-    }
-
     /// Returns whether the role follows the blank within a sentence: "____ (Tenant) agrees".
     pub fn is_defined_term(&self) -> bool {
         let band = self.captioned.blank.get_text_band();
+        let mut row_texts = self.page.layout.find_phrases_between(band.top, band.bottom);
         self.captioned.right.is_some()
-            && self.page.layout.count_prose_lines(band.top, band.bottom) > 0
+            && row_texts.any(|text| {
+                matches!(text.meaning.kind, CaptionKind::Prose | CaptionKind::Label)
+                    && !self.page.is_in_blank(text.bounds)
+            })
+    }
+
+    /// Returns whether the caption is a word of a sentence with several blanks: "on ____ by ____".
+    pub fn continues_sentence(&self) -> bool {
+        let is_word = self.captioned.left.is_some_and(|left| !left.has_colon)
+            && !get_kind(self.captioned.below).is_some_and(CaptionKind::is_field);
+        let column = self.captioned.get_column();
+        is_word
+            && self.page.find_row_neighbors(self.captioned).any(|other| {
+                (0.0..=MAX_WORD_GAP).contains(&(column.left - other.blank.bounds.right))
+                    && get_kind(other.left) == Some(CaptionKind::Prose)
+            })
+    }
+
+    /// Returns whether the caption below asks for a name or a detail of the signature above.
+    pub fn is_detail_of_signature(&self) -> bool {
+        let is_detail = self.captioned.below.is_some_and(|below| {
+            !below.has_colon
+                && matches!(below.meaning.kind, CaptionKind::Name | CaptionKind::Detail)
+        });
+        let area = self.bounds.get_area_above(BLOCK_HEADING_DISTANCE);
+        is_detail
+            && !self.has_date_in_row()
+            && self
+                .page
+                .blanks
+                .find_items(area)
+                .any(|other| other.get_kind() == Some(CaptionKind::Signature))
     }
 
     pub fn is_in_preamble(&self) -> bool {
@@ -121,6 +94,21 @@ impl<'a> Surroundings<'a> {
         lines_above < lines_below && (self.page.index == 0 || is_header)
     }
 
+    /// Returns whether the page has sentences above this blank and only a signature block below.
+    pub fn follows_last_clause(&self) -> bool {
+        let layout = &self.page.layout;
+        let band = self.captioned.blank.get_text_band().get_full_row();
+        let remaining_blanks = self.page.blanks.find_items(Bounds {
+            bottom: layout.size.height,
+            ..band
+        });
+        layout.count_prose_lines(self.bounds.bottom, self.page.get_footer_top()) == 0
+            && layout.count_prose_lines(0.0, self.bounds.top) >= MIN_CLAUSE_LINE_COUNT
+            && remaining_blanks
+                .filter_map(CaptionedBlank::get_kind)
+                .all(|kind| kind.is_field() || kind == CaptionKind::Name)
+    }
+
     /// Returns whether a nearby blank asks for the signature of `party`, so this one is for the name.
     pub fn has_explicit_sibling(&self, party: Party) -> bool {
         let get_party = |other: &CaptionedBlank| -> Option<Party> {
@@ -133,7 +121,8 @@ impl<'a> Surroundings<'a> {
         let mut following = next_in_row
             .into_iter()
             .chain(self.find_blanks_below())
-            .filter(|other| asks_for_signature(other) && !self.has_separate_date_from(other));
+            .filter(|other| asks_for_signature(other) && !self.has_separate_date_from(other))
+            .filter(|other| !self.repeats_caption_of(other));
         let area_above = self
             .captioned
             .get_column()
@@ -143,9 +132,12 @@ impl<'a> Surroundings<'a> {
             .page
             .blanks
             .find_items(area_above)
-            .filter(|other| other.get_kind() == Some(CaptionKind::Signature));
-        following.any(|other| {
-            get_party(other).map_or(party != Party::Witness, |other_party| other_party == party)
+            .filter(|other| other.get_kind() == Some(CaptionKind::Signature))
+            .filter(|other| !self.repeats_caption_of(other));
+        following.any(|other| match (party, get_party(other)) {
+            (_, None) => party != Party::Witness,
+            (Party::Agent(..), Some(Party::Agent(_, None))) => true,
+            (_, Some(other_party)) => other_party == party,
         }) || !self.has_date_in_row() && preceding.any(|other| get_party(other) == Some(party))
     }
 
@@ -157,7 +149,7 @@ impl<'a> Surroundings<'a> {
             .union(line.get_area_below(SECOND_LINE_DISTANCE));
         let mut roles = self.page.layout.find_phrases_within(area).filter(|phrase| {
             phrase.meaning.kind == CaptionKind::Party
-                && (phrase.meaning.is_exact || phrase.text.contains(": "))
+                && (phrase.meaning.is_exact || phrase.text.contains(':'))
         });
         self.captioned.left.is_none()
             && roles.any(|role| {
@@ -173,14 +165,44 @@ impl<'a> Surroundings<'a> {
             })
     }
 
+    /// Two lines with a role below each are for two signers, even if only one says "Signed".
+    fn repeats_caption_of(&self, other: &CaptionedBlank) -> bool {
+        [self.captioned, other]
+            .iter()
+            .all(|captioned| get_kind(captioned.below) == Some(CaptionKind::Party))
+            && get_kind(other.left) == Some(CaptionKind::Signature)
+    }
+
     fn has_separate_date_from(&self, other: &CaptionedBlank) -> bool {
         !other.blank.is_in_row_with(&self.captioned.blank)
             && self.has_date_in_row()
             && Surroundings::new(other, self.page).has_date_in_row()
     }
 
+    /// Returns whether no other blank is beside or below this one.
+    pub fn is_isolated(&self) -> bool {
+        self.page
+            .find_row_neighbors(self.captioned)
+            .chain(self.find_blanks_below())
+            .next()
+            .is_none()
+    }
+
     pub fn has_date_in_row(&self) -> bool {
         self.has_row_neighbor(CaptionKind::Date)
+    }
+
+    /// Returns whether the row has a date with no other signer's blank between it and this one.
+    pub fn has_adjacent_date(&self) -> bool {
+        let (before, after): (Vec<_>, Vec<_>) = self
+            .page
+            .find_row_neighbors(self.captioned)
+            .filter(|other| other.get_kind().is_some_and(CaptionKind::is_field))
+            .partition(|other| other.blank.bounds.left < self.bounds.left);
+        [before.last(), after.first()]
+            .into_iter()
+            .flatten()
+            .any(|other| other.get_kind() == Some(CaptionKind::Date))
     }
 
     /// Returns whether the line above or below is a date that has no signature in its own row.
@@ -225,16 +247,17 @@ impl<'a> Surroundings<'a> {
     }
 
     pub fn has_attestation(&self) -> bool {
+        use Term::*;
+        self.has_term_above(&[Signature, Sign, Attestation, Acknowledgement, Acceptance])
+    }
+
+    /// Returns whether the text that can introduce this blank's block has one of `terms`.
+    pub fn has_term_above(&self, terms: &[Term]) -> bool {
         self.page
             .layout
             .find_phrases_between(self.bounds.top - ATTESTATION_DISTANCE, self.bounds.bottom)
             .flat_map(|phrase| &phrase.tokens)
-            .any(|token| {
-                matches!(
-                    token.term,
-                    Term::Signature | Term::Sign | Term::Attestation | Term::Acknowledgement
-                )
-            })
+            .any(|token| terms.contains(&token.term))
     }
 
     pub fn has_signature_below(&self) -> bool {
