@@ -1,6 +1,6 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { queryPersister } from "@/lib/queryPersister";
-import { buildAgent, buildDocument, buildParty } from "@/tests/builders";
+import { buildAgent, buildParty } from "@/tests/builders";
 import { createDeviceDouble, type DeviceDouble } from "@/tests/doubles/device";
 import { BUYER_1, SELLER_1 } from "@/tests/draftBuilders";
 import { NETWORK_FAILURE } from "@/tests/fakeApi";
@@ -58,8 +58,8 @@ describe("a field edit that was unsaved when the app was killed", () => {
   });
 
   test("is saved with the fields added since, then removed from the phone", async () => {
-    api.saveFields({ body: { fields: [BUYER_1, SELLER_1, { page: 3 }] } });
-    api.on(SAVE_FIELDS, api.saveFields);
+    // A new server, because a retry from before the kill may still reach the old one.
+    api = await startDraftApi({ fields: [BUYER_1, SELLER_1, { page: 3 }] });
     await renderViewerScreen(api, "FieldReview", {}, device);
     await api.expectSaved({
       fields: [{ enabled: true }, { enabled: false }, { page: 3 }],
@@ -83,11 +83,13 @@ describe("a field edit that was unsaved when the app was killed", () => {
   });
 
   test("is not saved to a document that has been sent", async () => {
-    api.on(`GET ${DOCUMENT_PATH}`, buildDocument({ status: "sent" }));
-    api.on(SAVE_FIELDS, api.saveFields);
+    api = await startDraftApi({
+      fields: [BUYER_1, SELLER_1],
+      document: { status: "sent" },
+    });
     await openScreen("FieldReview");
     await screen.findByText("Already sent");
-    await api.expectSaved({ fields: [{ enabled: true }, { enabled: true }] });
+    expect(api.getRequests(SAVE_FIELDS)).toEqual([]);
   });
 
   test("blocks Send", async () => {
