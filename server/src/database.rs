@@ -11,7 +11,7 @@ use tokio::sync::watch;
 use crate::storage::write_file_durably;
 
 pub const DATABASE_FILE_NAME: &str = "curbsign.db";
-const MAX_READER_COUNT: u32 = 8;
+const MAX_READER_COUNT: u32 = 4;
 
 pub struct Database {
     writer: SqlitePool,

@@ -19,7 +19,7 @@ use super::protocol::{
 /// Every thread can hold a decoded page, and they share one memory limit.
 const MAX_THREAD_COUNT: usize = 4;
 /// Lets the server answer requests at once while its children use every core.
-const NICENESS_INCREMENT: i32 = 10;
+const NICENESS_INCREMENT: i32 = 15;
 
 /// The body of the `pdf-worker` subcommand. Call it before any runtime or thread starts.
 pub fn run_child() -> ExitCode {
