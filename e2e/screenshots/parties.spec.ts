@@ -69,22 +69,32 @@ test("Parties with a problem", async ({ app, agent, openApp }) => {
   await app.saveBothSizes("parties-blocked", "have no signer");
 });
 
-test("Parties before the account has loaded", async ({
+test("Parties while its stored edits cannot be read", async ({
   app,
   page,
   agent,
   openApp,
 }) => {
   await agent.createDraft();
-  await page.route("**/account", (route) => route.abort());
   await openApp();
-  await app.openParties();
-  await app.saveScreenshot("parties-load-error", "Couldn’t load the parties");
+  await app.openDocument("Drafts");
+  await app.tapButton("Continue draft");
+  await app.getButton("Add parties").waitFor();
+  // The file stand-in opens IndexedDB for each read. This request never succeeds.
+  const openRequest = await page.evaluateHandle(() => {
+    const request = { error: new Error("open failed"), onerror: () => {} };
+    Object.assign(indexedDB, { open: () => request });
+    return request;
+  });
 
-  await page.route("**/account", () => {});
-  await app.tapButton("Try again");
+  await app.tapButton("Add parties");
   await page.getByLabel("Loading the parties").waitFor();
   await app.saveScreenshot("parties-loading", "Parties");
+
+  await openRequest.evaluate((request) =>
+    setInterval(() => request.onerror(), 50),
+  );
+  await app.saveScreenshot("parties-load-error", "Couldn’t load the parties");
 });
 
 test.describe("without an agent name", () => {

@@ -1,10 +1,11 @@
 //! A builder for one agent's document, from draft to seal.
 
-use curbsign_dev::{CaughtEmail, build_submission};
+use curbsign_dev::CaughtEmail;
 use curbsign_samples::create_purchase_offer;
 use reqwest::multipart::Form;
 use serde_json::{Value, json};
 
+use super::signing_link::Link;
 use crate::support::{TestApp, TestClient, TestResponse, create_file_part};
 
 pub const AGENT: &str = "dana@example.com";
@@ -12,7 +13,7 @@ pub const MARIA: &str = "maria@example.com";
 pub const SAM: &str = "sam@example.com";
 pub const TITLE: &str = "Offer, 48 Alder Lane";
 
-pub fn merge(mut base: Value, overrides: Value) -> Value {
+pub fn merge_json(mut base: Value, overrides: Value) -> Value {
     for (key, value) in overrides.as_object().unwrap() {
         base[key] = value.clone();
     }
@@ -97,7 +98,7 @@ impl Deal {
     /// Sends a document that Maria signs before Sam.
     pub async fn create_sent_in_order() -> Self {
         let deal = Self::create_draft().await;
-        deal.save_second_party(merge(
+        deal.save_second_party(merge_json(
             build_party("Sam Santos", SAM, 2),
             json!({ "order": 2 }),
         ))
@@ -267,49 +268,5 @@ impl Deal {
         let mut transaction = self.app.context.database.begin_write().await?;
         sqlx::raw_sql(sql).execute(&mut *transaction).await?;
         transaction.commit().await
-    }
-}
-
-pub struct Link {
-    pub client: TestClient,
-    pub path: String,
-}
-
-impl Link {
-    pub async fn get(&self, suffix: &str) -> TestResponse {
-        self.client.get(&format!("{}{suffix}", self.path)).await
-    }
-
-    pub async fn post(&self, suffix: &str, body: Value) -> TestResponse {
-        self.client
-            .post(&format!("{}{suffix}", self.path), body)
-            .await
-    }
-
-    pub async fn view(&self) -> TestResponse {
-        self.post(
-            "/view",
-            json!({ "timeZone": "America/Toronto", "locale": "en-US" }),
-        )
-        .await
-    }
-
-    /// Opens the link and builds a submission that fills every field.
-    pub async fn build_submission(&self) -> Value {
-        let session = self.view().await.expect_json();
-        build_submission(
-            session["signer"]["name"].as_str().unwrap(),
-            session["fields"].as_array().unwrap(),
-        )
-        .unwrap()
-    }
-
-    pub async fn sign(&self) -> TestResponse {
-        self.sign_with(json!({})).await
-    }
-
-    pub async fn sign_with(&self, overrides: Value) -> TestResponse {
-        self.post("/submit", merge(self.build_submission().await, overrides))
-            .await
     }
 }

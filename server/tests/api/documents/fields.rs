@@ -1,12 +1,12 @@
 use serde_json::{Value, json};
 
-use super::deal::{Deal, MARIA, SAM, build_field, get_column, merge};
+use super::deal::{Deal, MARIA, SAM, build_field, get_column, merge_json};
 use crate::support::TestResponse;
 
 async fn save_one_field(deal: &Deal, overrides: Value) -> TestResponse {
     deal.put(
         "/fields",
-        json!({ "fields": [merge(build_field("a", "signature", 1), overrides)] }),
+        json!({ "fields": [merge_json(build_field("a", "signature", 1), overrides)] }),
     )
     .await
 }

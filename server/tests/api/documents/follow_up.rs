@@ -1,13 +1,13 @@
 use serde_json::{Value, json};
 
-use super::deal::{AGENT, Deal, MARIA, SAM, merge};
+use super::deal::{AGENT, Deal, MARIA, SAM, merge_json};
 
 const NEW_ADDRESS: &str = "samuel@example.com";
 
 async fn resend_to_sam(deal: &Deal, corrections: Value) {
     deal.run_action(
         "/resend",
-        merge(deal.build_party_request(SAM).await, corrections),
+        merge_json(deal.build_party_request(SAM).await, corrections),
     )
     .await;
 }
@@ -61,7 +61,7 @@ async fn correction_records_both_addresses() {
 #[tokio::test]
 async fn correction_to_another_partys_address_is_refused() {
     let deal = Deal::create_sent().await;
-    let request = merge(
+    let request = merge_json(
         deal.build_party_request(SAM).await,
         json!({ "email": "MARIA@example.com" }),
     );

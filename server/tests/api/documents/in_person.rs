@@ -1,7 +1,8 @@
 use chrono::TimeDelta;
 
-use super::deal::{AGENT, Deal, Link, MARIA, SAM, build_party};
+use super::deal::{AGENT, Deal, MARIA, SAM, build_party};
 use super::sealing::extract_text;
+use super::signing_link::Link;
 
 async fn start_session(deal: &Deal, address: &str) -> Link {
     let session = deal

@@ -1,7 +1,7 @@
 use reqwest::Method;
 use serde_json::json;
 
-use super::deal::{Deal, MARIA, SAM, build_field, get_column, merge};
+use super::deal::{Deal, MARIA, SAM, build_field, get_column, merge_json};
 use crate::support::read_logs;
 
 #[tokio::test]
@@ -56,11 +56,11 @@ async fn unknown_link_names_no_document_or_agent() {
 async fn signer_gets_only_their_own_fields_in_reading_order() {
     let deal = Deal::create_draft().await;
     deal.save_extra_fields(&[
-        merge(
+        merge_json(
             build_field("next-page", "initials", 1),
             json!({ "page": 2, "y": 0.01 }),
         ),
-        merge(
+        merge_json(
             build_field("same-row", "date", 1),
             json!({ "x": 0.5, "y": 0.095 }),
         ),

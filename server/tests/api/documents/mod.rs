@@ -14,6 +14,7 @@ mod new_drafts;
 mod packets;
 mod sealing;
 mod send;
+mod signing_link;
 mod submit;
 mod upload;
 mod verification;

@@ -2,7 +2,7 @@ use curbsign_samples::{create_amendment, create_purchase_offer};
 use reqwest::multipart::Form;
 use serde_json::json;
 
-use super::deal::{Deal, build_field, build_upload, count_pdfs, get_column, merge};
+use super::deal::{Deal, build_field, build_upload, count_pdfs, get_column, merge_json};
 use crate::support::{TestApp, TestResponse, create_file_part};
 
 fn build_addendum() -> Form {
@@ -49,7 +49,7 @@ async fn adding_a_file_keeps_the_fields_and_detects_only_its_pages() {
 #[tokio::test]
 async fn signer_who_was_turned_off_stays_off_on_added_pages() {
     let deal = Deal::create_draft().await;
-    let seller = merge(
+    let seller = merge_json(
         build_field("seller", "signature", 1),
         json!({ "role": "seller", "enabled": false }),
     );

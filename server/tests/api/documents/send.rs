@@ -2,7 +2,7 @@ use curbsign_samples::create_amendment;
 use serde_json::{Value, json};
 
 use super::deal::{
-    AGENT, Deal, MARIA, SAM, TITLE, build_field, build_party, build_upload, get_column, merge,
+    AGENT, Deal, MARIA, SAM, TITLE, build_field, build_party, build_upload, get_column, merge_json,
 };
 use crate::support::TestApp;
 
@@ -18,7 +18,7 @@ async fn expect_problem(deal: &Deal, code: &str) -> Value {
 }
 
 fn build_disabled_field() -> Value {
-    merge(
+    merge_json(
         build_field("witness", "signature", 1),
         json!({ "role": "other", "enabled": false }),
     )
@@ -27,7 +27,7 @@ fn build_disabled_field() -> Value {
 #[tokio::test]
 async fn acceptance_05_field_without_a_party_blocks_send_by_name() {
     let deal = Deal::create_draft().await;
-    deal.save_extra_fields(&[merge(
+    deal.save_extra_fields(&[merge_json(
         build_field("loose", "initials", 1),
         json!({ "page": 3, "role": null }),
     )])
@@ -118,7 +118,7 @@ async fn plus_address_is_another_address() {
 #[tokio::test]
 async fn choice_with_one_option_is_blocked() {
     let deal = Deal::create_draft().await;
-    deal.save_extra_fields(&[merge(
+    deal.save_extra_fields(&[merge_json(
         build_field("a", "checkbox", 1),
         json!({ "choiceGroup": "g" }),
     )])
@@ -216,7 +216,7 @@ async fn first_signature_becomes_required_for_a_party_without_a_required_one() {
         ("d", 2, 2, true),
     ]
     .map(|(id, role_index, page, required)| {
-        merge(
+        merge_json(
             build_field(id, "signature", role_index),
             json!({ "page": page, "required": required }),
         )

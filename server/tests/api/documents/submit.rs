@@ -3,7 +3,7 @@ use chrono::{NaiveTime, TimeDelta};
 use image::{ImageFormat, RgbaImage};
 use serde_json::{Value, json};
 
-use super::deal::{Deal, MARIA, SAM, build_field, get_column, merge};
+use super::deal::{Deal, MARIA, SAM, build_field, get_column, merge_json};
 use crate::support::TestResponse;
 
 async fn send_with_fields(extra_fields: &[Value]) -> Deal {
@@ -56,7 +56,7 @@ async fn acceptance_07_finish_needs_every_required_field() {
 
 #[tokio::test]
 async fn optional_field_can_stay_empty() {
-    let deal = send_with_fields(&[merge(
+    let deal = send_with_fields(&[merge_json(
         build_field("a", "initials", 1),
         json!({ "required": false }),
     )])
@@ -79,7 +79,7 @@ async fn required_text_must_have_1_to_500_characters() {
 #[tokio::test]
 async fn choice_needs_exactly_one_option() {
     let build_option = |id, field_type| {
-        merge(
+        merge_json(
             build_field(id, field_type, 1),
             json!({ "choiceGroup": "g" }),
         )
@@ -158,7 +158,7 @@ async fn date_is_the_signers_own_at_finish_whatever_the_client_says() {
     let deal = send_with_fields(&[build_field("date", "date", 1)]).await;
     let link = deal.get_link(MARIA);
     let fields = json!({ "fields": [{ "id": "maria" }, { "id": "date", "text": "Jan 1, 1999" }] });
-    let submission = merge(link.build_submission().await, fields);
+    let submission = merge_json(link.build_submission().await, fields);
     let toronto_date = deal.app.context.now().date_naive() + TimeDelta::days(2);
     let utc_time =
         (toronto_date + TimeDelta::days(1)).and_time(NaiveTime::from_hms_opt(2, 30, 0).unwrap());
@@ -230,7 +230,7 @@ async fn finish_needs_a_signature_even_if_none_is_required() {
 #[tokio::test]
 async fn text_that_fits_only_below_four_points_must_be_shortened() {
     let size = json!({ "w": 0.15, "h": 0.018 });
-    let deal = send_with_fields(&[merge(build_field("note", "text", 1), size)]).await;
+    let deal = send_with_fields(&[merge_json(build_field("note", "text", 1), size)]).await;
     submit_note(&deal, &"Closing date ".repeat(38))
         .await
         .expect_error(422, "text_does_not_fit");
@@ -242,7 +242,7 @@ async fn text_that_fits_only_below_four_points_must_be_shortened() {
 #[tokio::test]
 async fn field_too_low_for_four_point_text_accepts_one_line() {
     let size = json!({ "h": 0.005 });
-    let deal = send_with_fields(&[merge(build_field("note", "text", 1), size)]).await;
+    let deal = send_with_fields(&[merge_json(build_field("note", "text", 1), size)]).await;
     submit_note(&deal, "Closing date to be agreed")
         .await
         .expect_json();
