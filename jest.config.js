@@ -1,3 +1,5 @@
+const { availableParallelism } = require("node:os");
+
 const ESM_PACKAGES = [
   "@expo",
   "@react-native",
@@ -14,6 +16,8 @@ const ESM_PACKAGES = [
 module.exports = {
   // The first test of a file includes the time to compile the app's modules.
   testTimeout: 120_000,
+  // Jest's default, one less than the core count, runs in band on two cores.
+  maxWorkers: Math.max(2, availableParallelism() - 1),
   globalSetup: "./tests/setup/globalSetup.js",
   projects: ["ios", "android"].map((platform) => ({
     preset: `jest-expo/${platform}`,

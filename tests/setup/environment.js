@@ -14,6 +14,9 @@ const css = readFileSync(process.env.NATIVEWIND_TEST_CSS_PATH, "utf8");
 
 configure({ asyncUtilTimeout: 15_000 });
 
+// React captures a stack trace for each element, which is slow at Jest's limit of 100 frames.
+Error.stackTraceLimit = 10;
+
 // These tests use real timers and sockets, whose updates cannot be wrapped in `act`.
 const logError = console.error;
 console.error = (message, ...details) => {
@@ -21,16 +24,25 @@ console.error = (message, ...details) => {
     logError(message, ...details);
 };
 
-// Cache garbage collection timers last minutes and must not keep Jest running.
-function unrefTimer(timer) {
-  timer.unref?.();
+// Cache garbage collection timers last minutes. Even when unreferenced, each would retain
+// the test file's modules and rendered trees in the worker.
+const queryTimers = new Set();
+let hasFileEnded = false;
+function trackTimer(timer) {
+  if (hasFileEnded) clearTimeout(timer);
+  else queryTimers.add(timer);
   return timer;
 }
 timeoutManager.setTimeoutProvider({
-  setTimeout: (callback, delay) => unrefTimer(setTimeout(callback, delay)),
+  setTimeout: (callback, delay) => trackTimer(setTimeout(callback, delay)),
   clearTimeout: (timer) => clearTimeout(timer),
   setInterval: (callback, delay) => setInterval(callback, delay),
   clearInterval: (timer) => clearInterval(timer),
+});
+afterAll(() => {
+  hasFileEnded = true;
+  for (const timer of queryTimers) clearTimeout(timer);
+  queryTimers.clear();
 });
 
 beforeEach(async () => {
