@@ -11,5 +11,6 @@ export const queryKeys = {
   signBy: (documentId: string) => ["signBy", documentId] as const,
   changeLog: (documentId: string, name: string) =>
     ["changeLog", documentId, name] as const,
+  unsavedDraftCount: ["unsavedDraftCount"] as const,
   contacts: (search: string) => ["contacts", search] as const,
 };

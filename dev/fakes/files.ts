@@ -17,6 +17,10 @@ async function writeBlob(path: string, blob: Blob): Promise<void> {
   await queryBlobStore((store) => store.put(blob, path));
 }
 
+function getDirectoryRange(path: string): IDBKeyRange {
+  return IDBKeyRange.bound(`${path}/`, `${path}/\uffff`);
+}
+
 function encodeBase64(blob: Blob): Promise<string> {
   return new Promise((resolve, reject) => {
     const reader = new FileReader();
@@ -69,6 +73,13 @@ export const browserFiles: Files = {
   writeText: (path, text) => writeBlob(path, new Blob([text])),
   readBase64: async (uri) => encodeBase64(await fetchBlob(uri)),
 
+  async listFiles(path) {
+    const keys = await queryBlobStore((store) =>
+      store.getAllKeys(getDirectoryRange(path)),
+    );
+    return keys.map((key) => String(key).slice(`${path}/`.length));
+  },
+
   async deleteFile(uri) {
     const path = pathsByUri.get(uri);
     if (path) await queryBlobStore((store) => store.delete(path));
@@ -76,9 +87,7 @@ export const browserFiles: Files = {
   },
 
   deleteDirectory: (path) =>
-    queryBlobStore((store) =>
-      store.delete(IDBKeyRange.bound(`${path}/`, `${path}/\uffff`)),
-    ),
+    queryBlobStore((store) => store.delete(getDirectoryRange(path))),
 
   async deleteTemporaryFiles() {
     for (const uri of downloadNamesByUri.keys()) URL.revokeObjectURL(uri);

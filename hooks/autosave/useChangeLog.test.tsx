@@ -12,11 +12,13 @@ import {
   renderViewerScreen,
   startDraftApi,
 } from "@/tests/fieldReview";
+import { waitUntilPersisted } from "@/tests/queryCache";
 import { openTab, pressButton, renderApp, typeText } from "@/tests/renderApp";
 import { waitForRoute } from "@/tests/waitForRoute";
 
 const SAVE_FIELDS = `PUT ${DOCUMENT_PATH}/fields`;
 const SAVE_PARTIES = `PUT ${DOCUMENT_PATH}/parties`;
+const SIGN_OUT_WARNING = /^Unsaved changes in 1 draft will be deleted/;
 const PARTIES = [
   buildParty(),
   buildParty({ id: "party-2", ...SELLER_1, email: "seller@example.com" }),
@@ -37,6 +39,12 @@ function openScreen(name: "FieldReview" | "Parties" | "DocumentDetail") {
 
 function expectNoStoredFiles() {
   return waitFor(() => expect(listStoredFiles()).toEqual([]));
+}
+
+async function openSignOutSheet() {
+  await openTab("Account");
+  await pressButton("Sign out");
+  await screen.findByText("Sign out?");
 }
 
 async function killApp() {
@@ -118,11 +126,17 @@ describe("a field edit that was unsaved when the app was killed", () => {
     await expectNoStoredFiles();
   });
 
+  test("causes a warning before an offline sign-out", async () => {
+    await renderApp({ api, device });
+    await waitUntilPersisted(buildAgent().email);
+    device.network.setOnline(false);
+    await openSignOutSheet();
+    expect(await screen.findByText(SIGN_OUT_WARNING)).toBeOnTheScreen();
+  });
+
   test("is deleted on sign-out", async () => {
     await renderApp({ api, device });
-    await openTab("Account");
-    await pressButton("Sign out");
-    await screen.findByText("Sign out?");
+    await openSignOutSheet();
     await pressButton("Sign out");
     await expectNoStoredFiles();
   });
@@ -138,21 +152,42 @@ describe("a field edit that was unsaved when the app was killed", () => {
   });
 });
 
-test("a name that was unsaved when the app was killed is restored and saved", async () => {
-  api = await startDraftApi({ fields: [BUYER_1] });
-  api.on(SAVE_PARTIES, NETWORK_FAILURE);
-  device = createDeviceDouble();
-  await openScreen("Parties");
-  await typeText("Buyer 1 full name", "Maria Okafor");
-  await screen.findByText(/^Not saved yet/);
-  await killApp();
+describe("a name that was unsaved when the app was killed", () => {
+  beforeEach(async () => {
+    api = await startDraftApi({ fields: [BUYER_1] });
+    api.on(SAVE_PARTIES, NETWORK_FAILURE);
+    device = createDeviceDouble();
+    await openScreen("Parties");
+    await typeText("Buyer 1 full name", "Maria Okafor");
+    await screen.findByText(/^Not saved yet/);
+    await killApp();
+  });
 
-  api.on(SAVE_PARTIES, { parties: [buildParty()], copyRecipients: [] });
-  await openScreen("Parties");
+  test("is restored and saved", async () => {
+    api.on(SAVE_PARTIES, { parties: [buildParty()], copyRecipients: [] });
+    await openScreen("Parties");
 
-  expect(await screen.findByDisplayValue("Maria Okafor")).toBeOnTheScreen();
-  await expectNoStoredFiles();
-  expect(api.getRequests(SAVE_PARTIES).at(-1).body.parties).toMatchObject([
-    { name: "Maria Okafor" },
-  ]);
+    expect(await screen.findByDisplayValue("Maria Okafor")).toBeOnTheScreen();
+    await expectNoStoredFiles();
+    expect(api.getRequests(SAVE_PARTIES).at(-1).body.parties).toMatchObject([
+      { name: "Maria Okafor" },
+    ]);
+  });
+
+  test("causes a warning before sign-out only while its log exists", async () => {
+    await renderApp({ api, device });
+    await openSignOutSheet();
+    await screen.findByText(SIGN_OUT_WARNING);
+    await pressButton("Cancel");
+    await waitFor(() =>
+      expect(screen.queryAllByText("Sign out?").length).toBe(0),
+    );
+
+    device.files.contents.clear();
+    await openSignOutSheet();
+
+    await waitFor(() =>
+      expect(screen.queryAllByText(/^Unsaved changes/).length).toBe(0),
+    );
+  });
 });

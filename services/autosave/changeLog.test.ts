@@ -3,7 +3,7 @@ import { createDraft } from "@/services/fields/draft";
 import { PARTY_LOG_FORMAT } from "@/services/parties/changeLogFormat";
 import { createFilesDouble, type FilesDouble } from "@/tests/doubles/files";
 import { BUYER_1, buildDraft, buildMarkup } from "@/tests/draftBuilders";
-import { ChangeLog } from "./changeLog";
+import { ChangeLog, countUnsavedDrafts } from "./changeLog";
 
 let files: FilesDouble;
 
@@ -87,4 +87,16 @@ test("saving an earlier edit keeps a later one", async () => {
 test("a malformed file loads as an empty log", async () => {
   await files.writeText("document/fields/log.json", "[[");
   expect((await loadLog(FIELD_LOG_FORMAT)).hasChanges()).toBe(false);
+});
+
+test("counts each of the agent's unsaved drafts once", async () => {
+  for (const directory of [
+    "agent-1/document-1/fields",
+    "agent-1/document-1/parties",
+    "agent-1/document-2/parties",
+    "agent-2/document-3/fields",
+  ]) {
+    await files.writeText(`changes/${directory}/log.json`, "");
+  }
+  expect(await countUnsavedDrafts(files, "agent-1")).toBe(2);
 });

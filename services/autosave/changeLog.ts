@@ -27,6 +27,16 @@ export function getChangeLogDirectory(
   return documentId ? `changes/${agentId}/${documentId}` : `changes/${agentId}`;
 }
 
+/** Counts the agent's documents that have a log, including logs from an earlier process. */
+export async function countUnsavedDrafts(
+  files: Files,
+  agentId: string,
+): Promise<number> {
+  const logPaths = await files.listFiles(getChangeLogDirectory(agentId));
+  const documentIds = logPaths.map((path) => path.split("/")[0]);
+  return new Set(documentIds).size;
+}
+
 /** Ignores what the server may normalize: key order, precision, case and invisible characters. */
 function getFingerprint(item: object | null | undefined): string {
   return Object.entries(item ?? {})

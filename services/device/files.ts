@@ -27,6 +27,8 @@ export type Files = {
   readText(path: string): Promise<string | null>;
   writeText(path: string, text: string): Promise<void>;
   readBase64(uri: string): Promise<string>;
+  /** Lists files recursively, relative to `path`. Resolves to [] if `path` does not exist. */
+  listFiles(path: string): Promise<string[]>;
   deleteFile(uri: string): Promise<void>;
   deleteDirectory(path: string): Promise<void>;
   /** Deletes picked, shared and downloaded files. */

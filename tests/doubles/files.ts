@@ -46,6 +46,12 @@ export function createFilesDouble() {
       contents.set(STORAGE_PREFIX + path, text);
     },
     readBase64: async (uri) => btoa(readContent(uri)),
+    async listFiles(path) {
+      const prefix = `${STORAGE_PREFIX}${path}/`;
+      return [...contents.keys()]
+        .filter((uri) => uri.startsWith(prefix))
+        .map((uri) => uri.slice(prefix.length));
+    },
     async deleteFile(uri) {
       contents.delete(uri);
     },

@@ -20,6 +20,17 @@ function deleteIfPresent(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
+function listRelativePaths(directory: Directory): string[] {
+  if (!directory.exists) return [];
+  return directory
+    .list()
+    .flatMap((entry) =>
+      entry instanceof Directory
+        ? listRelativePaths(entry).map((path) => `${entry.name}/${path}`)
+        : entry.name,
+    );
+}
+
 export const expoFiles: Files = {
   async storeFile(uri, path) {
     await new File(uri).move(prepareStoredFile(path), { overwrite: true });
@@ -40,6 +51,8 @@ export const expoFiles: Files = {
   },
 
   readBase64: (uri) => new File(uri).base64(),
+  listFiles: async (path) =>
+    listRelativePaths(new Directory(getStorageDirectory(), path)),
   deleteFile: async (uri) => deleteIfPresent(new File(uri)),
   deleteDirectory: async (path) =>
     deleteIfPresent(new Directory(getStorageDirectory(), path)),
