@@ -19,6 +19,7 @@ pub mod error;
 pub mod extract;
 pub mod jobs;
 pub mod logging;
+pub mod low_priority;
 pub mod mail;
 pub mod middleware;
 pub mod pdf_worker;

@@ -5,7 +5,6 @@ use std::io::{Seek, Write};
 
 use serde::Serialize;
 use tokio::sync::Semaphore;
-use tokio::task::spawn_blocking;
 
 use super::certificate::build_certificate;
 use super::detail::{Document, load_detail};
@@ -15,6 +14,7 @@ use super::record::{DocumentRecord, get_document};
 use super::status::DocumentStatus;
 use crate::context::AppContext;
 use crate::error::ApiResult;
+use crate::low_priority::spawn_low_priority;
 use crate::text::sanitize_file_name;
 
 const AUDIT_TRAIL_FORMAT_VERSION: u32 = 1;
@@ -157,7 +157,7 @@ async fn build_unsealed_pdf(
         _ => None,
     };
     let mut file = context.storage.create_temporary_file()?;
-    spawn_blocking(move || {
+    spawn_low_priority(move || {
         // The task outlives a cancelled request, so it owns the permit.
         let _permit = permit;
         let pdf = match certificate {

@@ -7,11 +7,11 @@ use async_trait::async_trait;
 use lettre::message::Mailbox;
 use lettre::transport::smtp::{Error as SmtpError, PoolConfig};
 use lettre::{AsyncSmtpTransport, AsyncTransport, Tokio1Executor};
-use tokio::task::spawn_blocking;
 use tokio::time::timeout;
 
 use super::message::build_message;
 use super::{MailError, Mailer, OutgoingEmail};
+use crate::low_priority::spawn_low_priority;
 
 const BASE_SEND_TIMEOUT: Duration = Duration::from_secs(30);
 const SEND_TIMEOUT_PER_MEBIBYTE: Duration = Duration::from_secs(10);
@@ -50,7 +50,7 @@ impl Mailer for SmtpMailer {
         let mebibytes = count_attachment_mebibytes(&email);
         let recipient = email.to.email.clone();
         let sender = self.sender.clone();
-        let message = spawn_blocking(move || build_message(&sender, email))
+        let message = spawn_low_priority(move || build_message(&sender, email))
             .await
             .map_err(|_| MailError::Temporary)??;
 

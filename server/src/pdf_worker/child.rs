@@ -15,11 +15,10 @@ use super::count_cores;
 use super::protocol::{
     ERROR_EXIT_CODE, NormalizeRequest, Operation, PdfWorkerError, Request, WorkerLimits,
 };
+use crate::low_priority::NICENESS_INCREMENT;
 
 /// Every thread can hold a decoded page, and they share one memory limit.
 const MAX_THREAD_COUNT: usize = 4;
-/// Lets the server answer requests at once while its children use every core.
-const NICENESS_INCREMENT: i32 = 15;
 
 /// The body of the `pdf-worker` subcommand. Call it before any runtime or thread starts.
 pub fn run_child() -> ExitCode {

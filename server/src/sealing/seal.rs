@@ -1,6 +1,5 @@
 use curbsign_pdf::{Attachment, SealInput, seal_pdf};
 use sha2::{Digest, Sha256};
-use tokio::task::spawn_blocking;
 
 use super::completion_email::schedule_completion_emails;
 use crate::context::AppContext;
@@ -10,6 +9,7 @@ use crate::documents::marks::load_marks;
 use crate::documents::record::DocumentRecord;
 use crate::documents::schedule::schedule_push;
 use crate::error::ApiResult;
+use crate::low_priority::spawn_low_priority;
 
 /// A fixed name, so that a retry overwrites the file of an attempt that did not commit.
 const SEALED_KEY: &str = "sealed.pdf";
@@ -60,7 +60,7 @@ async fn build_sealed_pdf(
         sealed_at: context.now(),
     };
     let seal_key = context.seal_key.clone();
-    spawn_blocking(move || {
+    spawn_low_priority(move || {
         let pdf = seal_pdf(&input, &seal_key)?;
         let seal_hash = hex::encode(Sha256::digest(&pdf));
         Ok((pdf, seal_hash))

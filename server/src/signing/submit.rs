@@ -2,7 +2,6 @@ use chrono::{DateTime, Utc};
 use sqlx::SqliteConnection;
 use sqlx::types::Json;
 use tokio::sync::Semaphore;
-use tokio::task::spawn_blocking;
 
 use super::access::SignerAccess;
 use super::date::SignerLocale;
@@ -20,6 +19,7 @@ use crate::documents::schedule::{schedule_push, schedule_task};
 use crate::documents::status::{Transition, apply_transition};
 use crate::error::ApiResult;
 use crate::jobs::{DocumentTask, Notice};
+use crate::low_priority::spawn_low_priority;
 use crate::request_metadata::RequestMetadata;
 use crate::web::DISCLOSURE_VERSION;
 
@@ -110,7 +110,7 @@ async fn parse_submission(
         .acquire()
         .await
         .map_err(anyhow::Error::from)?;
-    spawn_blocking(move || Submission::parse(&entries, &fields, &pages))
+    spawn_low_priority(move || Submission::parse(&entries, &fields, &pages))
         .await
         .map_err(anyhow::Error::from)?
 }
