@@ -60,12 +60,12 @@ button[aria-disabled="true"] {
 
 @media (hover: hover) {
   :is(a, button, .option):not([aria-disabled="true"]):hover {
-    opacity: 0.9;
+    filter: brightness(0.96);
   }
 }
 
 :is(a, button, .option):not([aria-disabled="true"]):active {
-  opacity: 0.7;
+  filter: brightness(0.88);
 }
 
 .input-label {
