@@ -34,10 +34,11 @@ async function openParties({
   const document = buildDocument({ status: "ready", parties });
   api.on("GET /account", buildAgent(agent));
   api.on(`GET ${PATH}`, document);
-  api.on(`GET ${PATH}/fields`, { fields, markups: [] });
+  api.on(`GET ${PATH}/fields`, { fields, markups: [], rotations: [] });
   api.on(SAVE_FIELDS, ({ body }) => ({
     fields: body.fields.map(buildField),
     markups: [],
+    rotations: [],
   }));
   api.on(SAVE_PARTIES, ({ body }) =>
     Object.assign(document, {

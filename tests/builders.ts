@@ -82,6 +82,7 @@ export function buildPageImage(overrides: Partial<PageImage> = {}): PageImage {
     page,
     width: 612,
     height: 792,
+    rotation: 0,
     revision: 0,
     imageUrl: `https://curbsign.test/files/pages/${page}`,
     zoomImageUrl: `https://curbsign.test/files/pages/${page}?zoom`,

@@ -1,4 +1,9 @@
-import type { Field, Markup, PageImage } from "@/api/generated/types.gen";
+import type {
+  Field,
+  Markup,
+  PageImage,
+  PageRotation,
+} from "@/api/generated/types.gen";
 import { buildField, buildPageImage } from "./builders";
 
 export const BUYER_1 = {
@@ -34,6 +39,7 @@ export function buildDraft(...fields: Partial<Field>[]) {
       buildField({ id: `field-${index + 1}`, ...overrides }),
     ),
     markups: [] as Markup[],
+    rotations: [] as PageRotation[],
   };
 }
 

@@ -45,6 +45,7 @@ export async function startDraftApi({
     saved = {
       ...buildDraft(...body.fields),
       markups: body.markups ?? saved.markups,
+      rotations: body.rotations ?? saved.rotations,
     };
     return saved;
   }

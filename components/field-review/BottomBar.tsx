@@ -7,6 +7,7 @@ import PageStatus from "./PageStatus";
 import FieldPanel from "./panels/FieldPanel";
 import MarkupPanel from "./panels/MarkupPanel";
 import MultiSelectPanel from "./panels/MultiSelectPanel";
+import RotatePanel from "./panels/RotatePanel";
 import Toolbar from "./Toolbar";
 
 const BAR_CLASS = "gap-2 border-t border-border bg-screen px-4 pb-3 pt-2";
@@ -29,6 +30,7 @@ export default function BottomBar({
     return <MultiSelectPanel editor={editor} boxes={multipleBoxes} />;
   if (box && isField(box)) return <FieldPanel editor={editor} field={box} />;
   if (box) return <MarkupPanel editor={editor} markup={box} nearby={nearby} />;
+  if (editor.openSheet === "rotation") return <RotatePanel editor={editor} />;
   return (
     <View className={BAR_CLASS}>
       <PageStatus editor={editor} />

@@ -1,6 +1,7 @@
 import Check from "lucide-react-native/icons/check";
 import FilePlus from "lucide-react-native/icons/file-plus";
 import ListChecks from "lucide-react-native/icons/list-checks";
+import RotateCw from "lucide-react-native/icons/rotate-cw";
 import Strikethrough from "lucide-react-native/icons/strikethrough";
 import Type from "lucide-react-native/icons/type";
 import UserPlus from "lucide-react-native/icons/user-plus";
@@ -45,6 +46,12 @@ export default function EditorSheets({
       label: "Add pages",
       description: "Another PDF or more photos",
       onSelect: addPages.runAction,
+    },
+    {
+      icon: RotateCw,
+      label: "Rotate pages",
+      description: "Turn a sideways or upside-down page",
+      onSelect: () => setOpenSheet("rotation"),
     },
     {
       icon: UserPlus,

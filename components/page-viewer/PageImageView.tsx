@@ -1,17 +1,17 @@
 import ImageOff from "lucide-react-native/icons/image-off";
 import type { ReactElement } from "react";
 import { PixelRatio, StyleSheet, View } from "react-native";
-import type { PageImage } from "@/api/generated/types.gen";
 import Button from "@/components/common/Button";
 import EmptyState from "@/components/common/EmptyState";
 import { usePageImage } from "@/hooks/page-viewer/usePageImage";
 import { useDevice } from "@/hooks/useDevice";
 import type { Size } from "@/services/fields/geometry";
 import { getPageRasterScale } from "@/services/page-viewer/raster";
+import { isSideways, type ViewerPage } from "@/services/page-viewer/rotation";
 import PageSkeleton from "./PageSkeleton";
 
 export type PageImageViewProps = {
-  image: PageImage;
+  image: ViewerPage;
   size: Size;
   onRenewUrls: () => void;
 };
@@ -24,6 +24,7 @@ export default function PageImageView({
   const { WebView } = useDevice();
   const {
     source,
+    turnDegrees,
     attempt,
     isVisible,
     hasFailed,
@@ -31,7 +32,9 @@ export default function PageImageView({
     handleError,
     retryLoad,
   } = usePageImage(image);
-  const scale = getPageRasterScale(size, PixelRatio.get());
+  const imageSize = isSideways(turnDegrees) ? { w: size.h, h: size.w } : size;
+  const scale = getPageRasterScale(imageSize, PixelRatio.get());
+  const [width, height] = [imageSize.w * scale, imageSize.h * scale];
   const label = `Page ${image.page}`;
 
   function handleRetry(): void {
@@ -49,9 +52,11 @@ export default function PageImageView({
         style={[
           styles.raster,
           {
-            width: size.w * scale,
-            height: size.h * scale,
-            transform: [{ scale: 1 / scale }],
+            left: (size.w - width) / 2,
+            top: (size.h - height) / 2,
+            width,
+            height,
+            transform: [{ scale: 1 / scale }, { rotate: `${turnDegrees}deg` }],
           },
         ]}
       >
@@ -91,7 +96,6 @@ export default function PageImageView({
 const styles = StyleSheet.create({
   raster: {
     position: "absolute",
-    transformOrigin: "left top",
     pointerEvents: "none",
   },
 });

@@ -32,6 +32,19 @@ test("Field review", async ({ app, agent, openApp }) => {
   await app.saveBothSizes("field-review-new-field", "Delete field");
 });
 
+test("Field review while pages are rotated", async ({
+  app,
+  agent,
+  openApp,
+}) => {
+  await agent.createDraft();
+  await openApp();
+  await app.openDraft();
+  await app.openRotatePanel();
+  await app.tapButton("Turn right");
+  await app.saveBothSizes("field-review-rotate", "Turn every page");
+});
+
 test("Field review with uncertain fields and a long title", async ({
   app,
   agent,

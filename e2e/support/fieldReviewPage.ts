@@ -45,6 +45,11 @@ export class FieldReviewPage extends AppPage {
     await expect(hint).toBeHidden();
   }
 
+  async openRotatePanel(): Promise<void> {
+    await this.tapButton("More");
+    await this.tapButton(/^Rotate pages.+/);
+  }
+
   async strikeOfferPrice(): Promise<void> {
     await this.tapButton("Mark up");
     await this.tapButton(/^Strike-through/);

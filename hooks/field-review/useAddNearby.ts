@@ -13,6 +13,7 @@ import {
 } from "@/services/fields/newBoxes";
 import { setSignerEnabled } from "@/services/fields/participation";
 import type { Assignment } from "@/services/fields/signers";
+import { getRotation } from "@/services/page-viewer/rotation";
 import type { Editor } from "./useEditor";
 
 type FreeSpaceQuery = { anchor: PageRect; size: Size; count: number };
@@ -35,6 +36,7 @@ export type AddNearby = {
 /** Adds boxes near an anchor, where the server finds no print. */
 export function useAddNearby({
   documentId,
+  draft: { rotations },
   boxes,
   selection,
   applyEdit,
@@ -49,8 +51,9 @@ export function useAddNearby({
   ): void {
     const { page } = anchor;
     const occupied = boxes.filter((box) => box.page === page).map(pickRect);
+    const rotation = getRotation(rotations, page);
     freeSpace.mutate(
-      { ...size, page, anchor: pickRect(anchor), count, occupied },
+      { ...size, page, rotation, anchor: pickRect(anchor), count, occupied },
       {
         onSuccess: (response) =>
           onFound(response.boxes.map((rect) => ({ ...rect, page }))),

@@ -20,7 +20,11 @@ import {
   undoChange,
 } from "@/services/fields/history";
 
-const UNLOADED_HISTORY = createHistory<Draft>({ fields: [], markups: [] });
+const UNLOADED_HISTORY = createHistory<Draft>({
+  fields: [],
+  markups: [],
+  rotations: [],
+});
 const LIMIT_MESSAGE = `A document can have up to ${MAX_BOX_COUNT} fields and markups.`;
 
 export type DraftStore = {

@@ -7,11 +7,15 @@ import {
 import type { FieldChangeLog } from "@/services/fields/changeLogFormat";
 import { type Box, listVisibleBoxes } from "@/services/fields/draft";
 import { listSigners, type Signer } from "@/services/fields/signers";
+import {
+  applyRotations,
+  type ViewerPage,
+} from "@/services/page-viewer/rotation";
 import { type DraftStore, useDraftStore } from "./useDraftStore";
 import { type Selection, useSelection } from "./useSelection";
 import { useSelectionCamera } from "./useSelectionCamera";
 
-type SheetName = "more" | "signer" | "markup" | "pages";
+type SheetName = "more" | "signer" | "markup" | "pages" | "rotation";
 
 /** The state that the parts of Field review share. */
 export type Editor = DraftStore & {
@@ -23,12 +27,12 @@ export type Editor = DraftStore & {
   viewer: PageViewerState;
   openSheet: SheetName | null;
   setOpenSheet: (sheet: SheetName | null) => void;
-  getPage: (page: number) => PageImage;
+  getPage: (page: number) => ViewerPage;
 };
 
 export function useEditor(
   documentId: string,
-  pages: PageImage[],
+  pageImages: PageImage[],
   changeLog: FieldChangeLog,
   hasDetectionEnded: boolean,
 ): Editor {
@@ -39,7 +43,11 @@ export function useEditor(
     hasDetectionEnded,
     isAddingPages: openSheet === "pages",
   });
-  const { draft } = store;
+  const { draft, isLoaded } = store;
+  const pages = useMemo(
+    () => (isLoaded ? applyRotations(pageImages, draft.rotations) : pageImages),
+    [isLoaded, pageImages, draft.rotations],
+  );
   // After pages are added, their fields can arrive before the new page list.
   const boxes = useMemo(
     () => listVisibleBoxes(draft).filter((box) => box.page <= pages.length),
@@ -50,7 +58,7 @@ export function useEditor(
   const viewer = usePageViewer(pages);
   useSelectionCamera(viewer, selection);
 
-  function getPage(page: number): PageImage {
+  function getPage(page: number): ViewerPage {
     const image = pages[page - 1];
     if (!image)
       throw new RangeError(`page ${page} is outside 1..${pages.length}`);

@@ -2,6 +2,7 @@ import { useMemo, useState } from "react";
 import type { PageImage } from "@/api/generated/types.gen";
 import type { WebViewSource } from "@/services/device/webView";
 import { buildPageHtml, PAGE_MESSAGES } from "@/services/page-viewer/pageHtml";
+import type { ViewerPage } from "@/services/page-viewer/rotation";
 
 type LoadState = {
   image: PageImage;
@@ -13,6 +14,8 @@ type LoadState = {
 
 type PageImageState = Omit<LoadState, "image"> & {
   source: WebViewSource;
+  /** The clockwise degrees by which the loaded image must be turned. */
+  turnDegrees: number;
   handleMessage: (message: string) => void;
   handleError: () => void;
   retryLoad: () => void;
@@ -23,7 +26,7 @@ function createLoadState(image: PageImage, attempt: number): LoadState {
 }
 
 /** Ignores renewed URLs, which would make the page flash, unless the old ones have failed. */
-export function usePageImage(latest: PageImage): PageImageState {
+export function usePageImage(latest: ViewerPage): PageImageState {
   const [{ image, ...state }, setState] = useState(() =>
     createLoadState(latest, 0),
   );
@@ -44,6 +47,7 @@ export function usePageImage(latest: PageImage): PageImageState {
   return {
     ...state,
     source,
+    turnDegrees: (latest.displayedRotation ?? latest.rotation) - image.rotation,
     handleMessage: (message) =>
       updateState(
         message === PAGE_MESSAGES.failed

@@ -9,7 +9,7 @@ import {
   withTiming,
 } from "react-native-reanimated";
 import { scheduleOnRN } from "react-native-worklets";
-import type { PageImage, Rect } from "@/api/generated/types.gen";
+import type { Rect } from "@/api/generated/types.gen";
 import {
   type Camera,
   constrainCamera,
@@ -20,13 +20,14 @@ import {
   type Scene,
 } from "@/services/page-viewer/camera";
 import { layOutPages } from "@/services/page-viewer/layout";
+import type { ViewerPage } from "@/services/page-viewer/rotation";
 import { type CameraValues, readCamera } from "./cameraValues";
 
 const CAMERA_TIMING = { duration: 300, easing: Easing.out(Easing.cubic) };
 const CAMERA_AXES = ["x", "y", "zoom"] as const;
 
 export type PageViewerState = {
-  pages: PageImage[];
+  pages: ViewerPage[];
   scene: Scene;
   cameraValues: CameraValues;
   /** Follows gestures and animations on the UI thread. */
@@ -65,7 +66,7 @@ function useVisiblePages(
   return range;
 }
 
-export function usePageViewer(pages: PageImage[]): PageViewerState {
+export function usePageViewer(pages: ViewerPage[]): PageViewerState {
   const { width, height } = useWindowDimensions();
   const [viewport, setViewport] = useState<Rect>({
     x: 0,

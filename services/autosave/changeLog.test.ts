@@ -44,6 +44,14 @@ test("restores changed, deleted and added boxes", async () => {
   expect(log.applyChanges(saved)).toEqual(edited);
 });
 
+test("restores a page rotation", async () => {
+  const saved = buildFields({});
+  const edited = { ...saved, rotations: [{ page: 1, degrees: 180 }] };
+  await recordEdits(FIELD_LOG_FORMAT, saved, edited);
+  const log = await loadLog(FIELD_LOG_FORMAT);
+  expect(log.applyChanges(saved)).toEqual(edited);
+});
+
 test("a field that changed on the server keeps the server's version", async () => {
   await recordEdits(
     FIELD_LOG_FORMAT,

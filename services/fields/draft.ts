@@ -1,4 +1,9 @@
-import type { Field, FieldList, Markup } from "@/api/generated/types.gen";
+import type {
+  Field,
+  FieldList,
+  Markup,
+  PageRotation,
+} from "@/api/generated/types.gen";
 import { compareReadingOrder } from "./geometry";
 
 /** A field without the properties that the server derives. */
@@ -7,17 +12,23 @@ export type DraftField = Omit<Field, "partyId" | "value">;
 /** Anything that the agent can position on a page. */
 export type Box = DraftField | Markup;
 
-export type Draft = { fields: DraftField[]; markups: Markup[] };
+/** Positions are on the rotated pages, so the three lists are saved together. */
+export type Draft = {
+  fields: DraftField[];
+  markups: Markup[];
+  rotations: PageRotation[];
+};
 
 export const MAX_BOX_COUNT = 2000;
 const MIN_CONFIDENCE = 0.5;
 
-export function createDraft({ fields, markups }: FieldList): Draft {
+export function createDraft({ fields, markups, rotations }: FieldList): Draft {
   return {
     fields: fields.map(
       ({ partyId: _partyId, value: _value, ...field }) => field,
     ),
     markups,
+    rotations,
   };
 }
 

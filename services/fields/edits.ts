@@ -71,6 +71,7 @@ export function updateMarkup(
 
 export function addBoxes(draft: Draft, boxes: Box[]): Draft {
   return {
+    ...draft,
     fields: [...draft.fields, ...boxes.filter(isField)],
     markups: [
       ...draft.markups,
@@ -82,6 +83,7 @@ export function addBoxes(draft: Draft, boxes: Box[]): Draft {
 export function deleteBoxes(draft: Draft, ids: string[]): Draft {
   const targetIds = new Set(ids);
   return {
+    ...draft,
     fields: dissolveSharedBlanks(draft.fields, targetIds).filter(
       (field) => !targetIds.has(field.id),
     ),

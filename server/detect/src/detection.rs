@@ -1,4 +1,4 @@
-use curbsign_pdf::Rect;
+use curbsign_pdf::{PageRotations, Rect};
 use serde::{Deserialize, Serialize};
 
 #[derive(Clone, Copy, Debug, PartialEq, Eq, Hash, Serialize, Deserialize)]
@@ -16,6 +16,14 @@ pub enum Role {
     Buyer,
     Seller,
     Other,
+}
+
+#[derive(Clone, Debug, Default, PartialEq, Serialize, Deserialize)]
+pub struct DetectionReport {
+    /// In reading order, and in the coordinates of the pages as uploaded.
+    pub detections: Vec<Detection>,
+    /// What turns each sideways or upside-down page upright.
+    pub rotations: PageRotations,
 }
 
 /// A blank that someone signs, initials or dates.

@@ -15,21 +15,22 @@ mod roles;
 mod source;
 mod spatial;
 
-use curbsign_pdf::{ParsedPdf, Widget};
+use curbsign_pdf::{PageRotations, ParsedPdf, Rotation, Widget};
 use itertools::Itertools;
 use rayon::prelude::*;
 
-pub use detection::{Detection, FieldType, Role};
+pub use detection::{Detection, DetectionReport, FieldType, Role};
 pub use error::DetectError;
 use page::Page;
 pub use page_text::extract_page_text;
+use source::PageSource;
 
-/// Returns the empty fields from the 1-based `first_page` on, in reading order.
+/// Finds the empty fields from the 1-based `first_page` on.
 pub fn detect_fields(
     pdf: &ParsedPdf,
     widgets: &[Widget],
     first_page: u32,
-) -> Result<Vec<Detection>, DetectError> {
+) -> Result<DetectionReport, DetectError> {
     let sources = source::read_pages(pdf, first_page)?;
     let widgets_by_page = widgets.iter().into_group_map_by(|widget| widget.page);
     let pages: Vec<Page> = sources
@@ -42,11 +43,28 @@ pub fn detect_fields(
         .collect();
     let mut fields = classify::classify_blanks(&pages);
     let identities = roles::assign_roles(&mut fields, &pages);
-    Ok(output::create_detections(
-        &fields,
-        &identities,
-        &pages,
-        &sources,
-        first_page,
-    ))
+    let detections = output::create_detections(&fields, &identities, &pages, &sources, first_page);
+    Ok(DetectionReport {
+        rotations: list_rotations(&sources, &detections, first_page),
+        detections,
+    })
+}
+
+/// A page is rotated only on evidence: legible text, or a field whose caption was read.
+fn list_rotations(
+    sources: &[PageSource],
+    detections: &[Detection],
+    first_page: u32,
+) -> PageRotations {
+    let has_field = |page: u32| detections.iter().any(|detection| detection.page == page);
+    (first_page..)
+        .zip(sources)
+        .filter_map(|(page, source)| match source {
+            PageSource::Scanned(scanned) if scanned.is_upright || has_field(page) => {
+                Some((page, scanned.rotation))
+            }
+            _ => None,
+        })
+        .filter(|&(_, rotation)| rotation != Rotation::NONE)
+        .collect()
 }

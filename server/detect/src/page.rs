@@ -24,7 +24,11 @@ impl Page {
             source.get_content(),
             matches!(source, PageSource::Scanned(_)),
         );
-        let blanks = assign_captions(find_blanks(&layout, widgets), &layout);
+        let widgets: Vec<Widget> = widgets
+            .iter()
+            .map(|widget| source.map_widget(widget))
+            .collect();
+        let blanks = assign_captions(find_blanks(&layout, &widgets), &layout);
         Self {
             index,
             layout,

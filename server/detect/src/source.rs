@@ -1,7 +1,7 @@
 //! Stage 1: the words and shapes of each page, from the PDF or, where it has no text, from OCR.
 
 use curbsign_pdf::content::{Bounds, ContentExtractor, PageContent};
-use curbsign_pdf::{ParsedPdf, PdfError, Rect};
+use curbsign_pdf::{ParsedPdf, PdfError, Rect, Widget};
 use curbsign_scan::{ScannedPage, read_scanned_pages};
 use rayon::prelude::*;
 
@@ -34,6 +34,15 @@ impl PageSource {
             }
             Self::Scanned(page) => page.map_to_page(bounds),
         }
+    }
+
+    /// Maps `widget` from the page as uploaded to the content.
+    pub fn map_widget(&self, widget: &Widget) -> Widget {
+        let rect = match self {
+            Self::Extracted(_) => widget.rect,
+            Self::Scanned(page) => page.map_from_page(widget.rect),
+        };
+        Widget { rect, ..*widget }
     }
 }
 

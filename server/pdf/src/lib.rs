@@ -1,7 +1,7 @@
 //! PDF normalization, rendering, extraction, stamping and sealing.
 //!
 //! `normalize_pdfs` and `ParsedPdf` interpret uploaded content, so the server runs them in a child
-//! process. Stamping and sealing only append to a normalized PDF.
+//! process. Rotating, stamping and sealing only append to a normalized PDF.
 
 mod certificate;
 pub mod content;
@@ -15,6 +15,7 @@ mod normalize;
 mod objects;
 mod page_image;
 mod parsed;
+mod rotation;
 mod seal;
 mod stamp;
 mod structure;
@@ -32,8 +33,10 @@ pub use ink::{InkError, InkImage};
 pub use marks::{Mark, MarkContent, is_field_text_too_long};
 pub use normalize::{
     NormalizeError, NormalizedFile, NormalizedPdf, Refusal, flatten_pdfs, normalize_pdfs,
+    rotate_pages,
 };
 pub use parsed::ParsedPdf;
+pub use rotation::{InvalidRotation, PageRotations, Rotation};
 pub use seal::{
     Attachment, SealInput, SealKey, SealKeyError, SealKeyPem, export_record,
     find_sealed_document_ids, generate_seal_key_pem, seal_pdf,

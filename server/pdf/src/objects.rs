@@ -5,6 +5,7 @@ use std::io::{self, Write};
 
 use flate2::Compression;
 use flate2::write::ZlibEncoder;
+use hayro::hayro_syntax::object::{self as parsed, MaybeRef};
 use hayro::kurbo::{Affine, Rect};
 use itertools::Itertools;
 use lopdf::{Dictionary, Document, Object, ObjectId, Stream};
@@ -47,6 +48,34 @@ pub(crate) fn format_xobject_call(name: &str, transform: Affine) -> String {
     let coefficients = transform.as_coeffs();
     let matrix = coefficients.iter().format(" ");
     format!("q {matrix:.6} cm /{name} Do Q\n")
+}
+
+/// Copies a dictionary that hayro parsed, without following its references.
+pub(crate) fn convert_dictionary(dictionary: &parsed::Dict<'_>) -> Dictionary {
+    let entries = dictionary.entries();
+    entries
+        .map(|(key, value)| (key.to_vec(), convert_object(value)))
+        .collect()
+}
+
+fn convert_object(object: MaybeRef<parsed::Object<'_>>) -> Object {
+    let object = match object {
+        MaybeRef::Ref(reference) => return Object::Reference((reference.obj_number, 0)),
+        MaybeRef::NotRef(object) => object,
+    };
+    match object {
+        parsed::Object::Boolean(value) => value.into(),
+        parsed::Object::Number(number) if number.as_f64().fract() == 0.0 => number.as_i64().into(),
+        parsed::Object::Number(number) => number.as_f32().into(),
+        parsed::Object::String(string) => Object::string_literal(string.as_bytes()),
+        parsed::Object::Name(name) => Object::Name(name.to_vec()),
+        parsed::Object::Dict(dictionary) => convert_dictionary(&dictionary).into(),
+        parsed::Object::Array(array) => {
+            Object::Array(array.raw_iter().map(convert_object).collect())
+        }
+        // A stream is always behind a reference.
+        parsed::Object::Null(_) | parsed::Object::Stream(_) => Object::Null,
+    }
 }
 
 /// Moves objects, with everything that they reference, from one document to another under new ids.

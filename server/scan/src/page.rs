@@ -1,7 +1,7 @@
 //! The pipeline for one page.
 
 use curbsign_pdf::content::{Bounds, PageContent, group_into_lines};
-use curbsign_pdf::{PageSize, ParsedPdf, Rect};
+use curbsign_pdf::{PageSize, ParsedPdf, Rect, Rotation};
 use image::GrayImage;
 
 use crate::ScanError;
@@ -22,6 +22,10 @@ const MIN_UPRIGHT_CONFIDENCE: f32 = 65.0;
 pub struct ScannedPage {
     /// The upright, rectified page, in points. A word with empty text is print that was not read.
     pub content: PageContent,
+    /// Turns the uploaded page the way up that `content` is.
+    pub rotation: Rotation,
+    /// False if the page has too little legible text to show that `content` is upright.
+    pub is_upright: bool,
     /// `None` if the page has no print, and was therefore not rectified.
     mapping: Option<PageMapping>,
 }
@@ -39,6 +43,13 @@ impl ScannedPage {
                 h: bounds.height() / size.height,
             },
         }
+    }
+
+    /// Maps `rect` from fractions of the page as uploaded to fractions of `content`.
+    pub fn map_from_page(&self, rect: Rect) -> Rect {
+        self.mapping
+            .as_ref()
+            .map_or(rect, |mapping| mapping.unmap_rect(rect))
     }
 }
 
@@ -62,24 +73,28 @@ pub fn read_page(
         };
         return Ok(ScannedPage {
             content,
+            rotation: Rotation::NONE,
+            is_upright: false,
             mapping: None,
         });
     };
     invert_banners(&mut page.image);
-    let content = read_upright(&mut page, scope, tesseract)?;
+    let (content, is_upright) = read_upright(&mut page, scope, tesseract)?;
     Ok(ScannedPage {
         content,
+        rotation: page.rotation,
+        is_upright,
         mapping: Some(page.mapping),
     })
 }
 
 /// Turns `page` upright by the shape of its text or, where that is inconclusive, by reading it
-/// both ways.
+/// both ways. Returns the content, and whether either test was conclusive.
 fn read_upright(
     page: &mut RectifiedPage,
     scope: TextScope,
     tesseract: &mut Tesseract,
-) -> Result<PageContent, ScanError> {
+) -> Result<(PageContent, bool), ScanError> {
     let mut layout = analyze_layout(&page.image);
     let uprightness = measure_uprightness(&layout.phrases, &layout.text_darkness);
     if uprightness < 0.0 {
@@ -88,16 +103,19 @@ fn read_upright(
     }
     let (content, confidence) = read_layout(layout, scope, tesseract)?;
     if confidence >= MIN_UPRIGHT_CONFIDENCE || uprightness.abs() >= MIN_CERTAIN_UPRIGHTNESS {
-        return Ok(content);
+        return Ok((content, true));
     }
     page.rotate_half_turn();
     let (rotated_content, rotated_confidence) =
         read_layout(analyze_layout(&page.image), scope, tesseract)?;
     if rotated_confidence > confidence {
-        return Ok(rotated_content);
+        return Ok((
+            rotated_content,
+            rotated_confidence >= MIN_UPRIGHT_CONFIDENCE,
+        ));
     }
     page.rotate_half_turn();
-    Ok(content)
+    Ok((content, false))
 }
 
 /// Returns the content and Tesseract's confidence in it.

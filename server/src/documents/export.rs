@@ -11,6 +11,7 @@ use super::detail::{Document, load_detail};
 use super::file::{get_file_path, list_files, sign_file_url};
 use super::marks::load_marks;
 use super::record::{DocumentRecord, get_document};
+use super::rotation::load_rotated_pdf;
 use super::status::DocumentStatus;
 use crate::context::AppContext;
 use crate::error::ApiResult;
@@ -147,8 +148,7 @@ async fn build_unsealed_pdf(
     document: &DocumentRecord,
 ) -> anyhow::Result<File> {
     let permit = BUILD_PERMITS.acquire().await?;
-    let source =
-        tokio::fs::read(get_file_path(context, &document.id, &document.source_key)).await?;
+    let source = load_rotated_pdf(context, document).await?;
     let marks = load_marks(context, document).await?;
     let certificate = match document.status {
         DocumentStatus::Voided | DocumentStatus::Expired => {

@@ -8,6 +8,7 @@ use sqlx::SqliteExecutor;
 
 use super::field::{Field, FieldType, list_fields};
 use super::markup::{Markup, MarkupType, list_markups};
+use super::page::PageRecord;
 use super::party::{PartyRecord, list_parties};
 use super::record::DocumentRecord;
 use crate::context::AppContext;
@@ -33,6 +34,19 @@ pub async fn load_marks(context: &AppContext, document: &DocumentRecord) -> ApiR
             marks.extend(convert_field(field, party, &ink_images)?);
         }
     }
+    Ok(marks)
+}
+
+pub async fn load_page_marks(
+    context: &AppContext,
+    document: &DocumentRecord,
+    page: &PageRecord,
+) -> ApiResult<Vec<Mark>> {
+    if page.revision == 0 {
+        return Ok(Vec::new());
+    }
+    let mut marks = load_marks(context, document).await?;
+    marks.retain(|mark| mark.page == page.page);
     Ok(marks)
 }
 

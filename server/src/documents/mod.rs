@@ -23,6 +23,7 @@ pub mod page_image;
 pub mod party;
 pub mod record;
 pub mod role;
+pub mod rotation;
 pub mod schedule;
 pub mod search_index;
 pub mod status;

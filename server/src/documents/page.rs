@@ -1,8 +1,10 @@
+use curbsign_pdf::{PageSize, Rotation};
 use serde::{Deserialize, Serialize};
 use sqlx::SqliteExecutor;
 use utoipa::ToSchema;
 
 use super::record::DocumentRecord;
+use super::rotation::decode_rotation;
 use crate::error::{ApiError, ApiResult};
 
 #[derive(Clone, Copy, Debug, Deserialize, ToSchema)]
@@ -23,9 +25,10 @@ impl ImageSize {
 
 pub struct PageRecord {
     pub page: u32,
-    pub width: f64,
-    pub height: f64,
-    /// The number of marks on the page. Marks are only ever added, so it identifies the image.
+    /// As displayed, after `rotation`.
+    pub size: PageSize,
+    pub rotation: Rotation,
+    /// The number of marks on the page. Marks are only ever added, so it identifies them.
     pub revision: u32,
 }
 
@@ -36,7 +39,9 @@ pub struct PageImage {
     pub page: u32,
     pub width: f64,
     pub height: f64,
-    /// Changes when the image does.
+    /// The clockwise degrees by which the images are rotated from the page as uploaded.
+    pub rotation: u32,
+    /// Changes when a mark is added to the images.
     pub revision: u32,
     /// 800 pixels wide.
     pub image_url: String,
@@ -49,17 +54,20 @@ impl PageImage {
     pub fn new(record: &PageRecord, build_url: impl Fn(&str) -> String) -> Self {
         let &PageRecord {
             page,
-            width,
-            height,
+            size,
+            rotation,
             revision,
         } = record;
+        let rotation = rotation.to_degrees();
+        let query = format!("revision={revision}&rotation={rotation}");
         Self {
             page,
-            width,
-            height,
+            width: size.width,
+            height: size.height,
+            rotation,
             revision,
-            image_url: build_url(&format!("pages/{page}/standard?revision={revision}")),
-            zoom_image_url: build_url(&format!("pages/{page}/zoom?revision={revision}")),
+            image_url: build_url(&format!("pages/{page}/standard?{query}")),
+            zoom_image_url: build_url(&format!("pages/{page}/zoom?{query}")),
         }
     }
 }
@@ -94,14 +102,13 @@ async fn list_page_range(
     last_page: u32,
 ) -> sqlx::Result<Vec<PageRecord>> {
     let is_draft = document.status.is_draft();
-    sqlx::query_as!(
-        PageRecord,
-        r#"SELECT page AS "page: _", width, height,
+    let rows = sqlx::query!(
+        r#"SELECT page AS "page: u32", width, height, rotation AS "rotation: u32",
                   CASE WHEN ?2 THEN 0 ELSE
                       (SELECT count(*) FROM markups WHERE document_id = ?1 AND page = pages.page)
                       + (SELECT count(*) FROM fields
                          WHERE document_id = ?1 AND page = pages.page AND value IS NOT NULL)
-                  END AS "revision!: _"
+                  END AS "revision!: u32"
            FROM pages WHERE document_id = ?1 AND page BETWEEN ?3 AND ?4 ORDER BY page"#,
         document.id,
         is_draft,
@@ -109,5 +116,20 @@ async fn list_page_range(
         last_page,
     )
     .fetch_all(executor)
-    .await
+    .await?;
+    rows.into_iter()
+        .map(|row| {
+            let rotation = decode_rotation(row.rotation)?;
+            let size = PageSize {
+                width: row.width,
+                height: row.height,
+            };
+            Ok(PageRecord {
+                page: row.page,
+                size: rotation.rotate_size(size),
+                rotation,
+                revision: row.revision,
+            })
+        })
+        .collect()
 }

@@ -63,7 +63,11 @@ pub async fn add_files(context: &AppContext, document_id: &str, upload: Upload) 
     }
     record_upload(&mut transaction, &document, &normalized, context.now()).await?;
     files.commit_with(transaction).await?;
-    Ok(tokio::fs::remove_file(get_file_path(context, document_id, &base.source_key)).await?)
+    let previous_path = get_file_path(context, document_id, &base.source_key);
+    if let Err(error) = tokio::fs::remove_file(previous_path).await {
+        tracing::warn!(document_id, %error, "cannot remove the previous normalized PDF");
+    }
+    Ok(())
 }
 
 /// Returns the id of the document that already received an upload with the same `upload_id`.

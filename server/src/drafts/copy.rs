@@ -83,8 +83,8 @@ async fn copy_pages(
     .execute(&mut *connection)
     .await?;
     sqlx::query!(
-        "INSERT INTO pages (document_id, page, width, height)
-         SELECT ?, page, width, height FROM pages WHERE document_id = ?",
+        "INSERT INTO pages (document_id, page, width, height, rotation)
+         SELECT ?, page, width, height, rotation FROM pages WHERE document_id = ?",
         target_id,
         source.id,
     )

@@ -28,6 +28,10 @@ pub async fn create_draft(
     request: &RequestMetadata,
 ) -> ApiResult<String> {
     let title = parse_title(upload.form.title.as_deref().unwrap_or_default())?;
+    let reader = context.database.reader();
+    if let Some(existing_id) = find_repeated_upload(reader, agent_id, &upload).await? {
+        return Ok(existing_id);
+    }
     let normalized = normalize_upload(context, upload, None).await?;
     let id = generate_id();
     let mut files = UncommittedFiles::default();
@@ -39,6 +43,7 @@ pub async fn create_draft(
         .await?;
 
     let mut transaction = context.database.begin_write().await?;
+    // A concurrent retry can have committed during normalization.
     if let Some(existing_id) =
         find_repeated_upload(&mut *transaction, agent_id, &normalized.upload).await?
     {

@@ -1,5 +1,6 @@
 use std::time::Duration;
 
+use curbsign_detect::DetectionReport;
 use curbsign_pdf::Widget;
 use sqlx::types::Json;
 use sqlx::{SqliteConnection, SqliteExecutor};
@@ -12,13 +13,15 @@ use crate::documents::file::get_file_path;
 use crate::documents::limits::MAX_FIELD_COUNT;
 use crate::documents::markup::list_markups;
 use crate::documents::record::{DocumentRecord, get_document};
+use crate::documents::rotation::{list_rotations, replace_rotations};
 use crate::documents::status::{DocumentStatus, Transition, apply_transition};
 use crate::documents::wait::wait_for_document;
 use crate::error::ApiResult;
 
 const DETECTION_TIMEOUT: Duration = Duration::from_secs(60);
 
-/// Detects fields on the pages up to `page_count` that have not been covered, and saves them.
+/// Detects fields on the pages up to `page_count` that have not been covered, turns those pages
+/// upright, and saves both.
 ///
 /// Skipping, saving fields or adding pages cancels the run, so it never overwrites an edit.
 pub async fn run_detection(
@@ -33,20 +36,20 @@ pub async fn run_detection(
         cancellation = wait_for_document(context, &document.id, is_cancelled) => return cancellation.map(drop),
         outcome = detect_new_pages(context, document) => outcome,
     };
-    let results = outcome.unwrap_or_else(|error| {
+    let report = outcome.unwrap_or_else(|error| {
         tracing::warn!(
             document_id = document.id,
             error = format!("{error:#}"),
             "detection failed"
         );
-        Vec::new()
+        DetectionReport::default()
     });
 
     let mut transaction = context.database.begin_write().await?;
     if is_cancelled(&get_document(&mut *transaction, &document.id).await?) {
         return Ok(());
     }
-    save_results(&mut transaction, &document.id, results).await?;
+    save_report(&mut transaction, document, report).await?;
     end_detection(&mut transaction, &document.id).await?;
     Ok(transaction.commit().await?)
 }
@@ -63,7 +66,12 @@ pub async fn wait_for_detection(
         Ok(result) => drop(result?),
         Err(_elapsed) => skip_detection(context, document_id).await?,
     }
-    Ok(list_results(context.database.reader(), document_id).await?)
+    let rotations = list_rotations(context.database.reader(), document_id).await?;
+    let results = list_results(context.database.reader(), document_id).await?;
+    Ok(results
+        .iter()
+        .map(|result| result.apply_rotation(&rotations))
+        .collect())
 }
 
 pub async fn skip_detection(context: &AppContext, document_id: &str) -> ApiResult<()> {
@@ -89,7 +97,7 @@ pub async fn end_detection(connection: &mut SqliteConnection, document_id: &str)
 async fn detect_new_pages(
     context: &AppContext,
     document: &DocumentRecord,
-) -> anyhow::Result<Vec<DetectionResult>> {
+) -> anyhow::Result<DetectionReport> {
     let widgets_by_file = sqlx::query_scalar!(
         r#"SELECT widgets AS "widgets: Json<Vec<Widget>>" FROM document_files WHERE document_id = ?"#,
         document.id,
@@ -104,23 +112,29 @@ async fn detect_new_pages(
     let detection = context
         .pdf_worker
         .detect(path, widgets, document.detected_page_count + 1);
-    Ok(convert_detections(
-        &timeout(DETECTION_TIMEOUT, detection).await??,
-    )?)
+    Ok(timeout(DETECTION_TIMEOUT, detection).await??)
 }
 
-async fn save_results(
+async fn save_report(
     connection: &mut SqliteConnection,
-    document_id: &str,
-    mut new_results: Vec<DetectionResult>,
-) -> sqlx::Result<()> {
+    document: &DocumentRecord,
+    DetectionReport {
+        detections,
+        rotations,
+    }: DetectionReport,
+) -> anyhow::Result<()> {
+    let document_id = &document.id;
+    let first_page = document.detected_page_count + 1;
+    replace_rotations(connection, document_id, first_page, &rotations).await?;
+
+    let mut new_results = convert_detections(&detections)?;
     let existing_fields = list_fields(&mut *connection, document_id).await?;
     let markup_count = list_markups(&mut *connection, document_id).await?.len();
     new_results.truncate(MAX_FIELD_COUNT.saturating_sub(existing_fields.len() + markup_count));
     insert_fields(
         connection,
         document_id,
-        &create_fields(&new_results, &existing_fields),
+        &create_fields(&new_results, &rotations, &existing_fields),
     )
     .await?;
 
@@ -136,6 +150,7 @@ async fn save_results(
     Ok(())
 }
 
+/// The stored results are in the coordinates of the pages as uploaded.
 async fn list_results(
     executor: impl SqliteExecutor<'_>,
     document_id: &str,

@@ -1,4 +1,5 @@
 use curbsign_detect::Detection;
+use curbsign_pdf::{PageRotations, Rect};
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
@@ -9,7 +10,7 @@ use crate::token::generate_id;
 const USUAL_SIGNERS_PER_ROLE: u32 = 2;
 
 /// A field that detection found. `x`, `y`, `w` and `h` are fractions of the displayed page.
-#[derive(Serialize, Deserialize, ToSchema)]
+#[derive(Clone, Serialize, Deserialize, ToSchema)]
 #[serde(rename_all = "camelCase")]
 pub struct DetectionResult {
     page: u32,
@@ -35,16 +36,37 @@ pub struct DetectionResult {
     choice_group: Option<String>,
 }
 
+impl DetectionResult {
+    /// Maps a result from the page as uploaded to the displayed page.
+    pub fn apply_rotation(&self, rotations: &PageRotations) -> Self {
+        let &Self { x, y, w, h, .. } = self;
+        let rotation = rotations.get(&self.page).copied().unwrap_or_default();
+        let Rect { x, y, w, h } = rotation.rotate_rect(Rect { x, y, w, h });
+        Self {
+            x,
+            y,
+            w,
+            h,
+            ..self.clone()
+        }
+    }
+}
+
 /// Converts through JSON, so the API and `curbsign detect` cannot differ in format.
 pub fn convert_detections(detections: &[Detection]) -> serde_json::Result<Vec<DetectionResult>> {
     serde_json::from_value(serde_json::to_value(detections)?)
 }
 
 /// Builds the fields for `results`, whose groups and `other` indexes avoid those of `existing`.
-pub fn create_fields(results: &[DetectionResult], existing: &[Field]) -> Vec<Field> {
+pub fn create_fields(
+    results: &[DetectionResult],
+    rotations: &PageRotations,
+    existing: &[Field],
+) -> Vec<Field> {
     let group_prefix = generate_id();
     results
         .iter()
+        .map(|result| result.apply_rotation(rotations))
         .map(|result| Field {
             id: generate_id(),
             party_id: None,
@@ -58,9 +80,9 @@ pub fn create_fields(results: &[DetectionResult], existing: &[Field]) -> Vec<Fie
             source: FieldSource::Detected,
             value: None,
             role: result.role_guess,
-            role_index: resolve_role_index(result, existing),
+            role_index: resolve_role_index(&result, existing),
             role_label: result.role_label.clone(),
-            enabled: is_enabled_by_default(result),
+            enabled: is_enabled_by_default(&result),
             confidence: Some(result.confidence),
             section: result.section.clone(),
             shared_group: result.is_shared.then(generate_id),

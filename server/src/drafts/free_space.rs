@@ -2,10 +2,11 @@ use curbsign_pdf::FreeSpaceQuery;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
-use super::geometry::check_position;
+use super::geometry::{check_position, parse_rotation};
 use crate::context::AppContext;
 use crate::documents::file::get_file_path;
 use crate::documents::limits::{MAX_FIELD_COUNT, MAX_PARTY_COUNT, check_count};
+use crate::documents::page::get_page;
 use crate::documents::record::DocumentRecord;
 use crate::error::ApiResult;
 
@@ -28,6 +29,8 @@ impl From<Rect> for curbsign_pdf::Rect {
 #[derive(Deserialize, ToSchema)]
 pub struct FreeSpaceRequest {
     page: u32,
+    /// The page's rotation in degrees, for a client that has not saved it yet.
+    rotation: Option<u32>,
     anchor: Rect,
     w: f64,
     h: f64,
@@ -47,6 +50,7 @@ pub async fn find_free_space(
 ) -> ApiResult<FreeSpaceResponse> {
     let FreeSpaceRequest {
         page,
+        rotation,
         anchor,
         w,
         h,
@@ -67,6 +71,8 @@ pub async fn find_free_space(
         check_position("A box", page, (*rect).into(), document.page_count)?;
     }
 
+    let record = get_page(context.database.reader(), document, page).await?;
+    let rotation = rotation.map_or(Ok(record.rotation), parse_rotation)?;
     let occupied = occupied.into_iter().map(Into::into).collect();
     let query = FreeSpaceQuery {
         page,
@@ -77,7 +83,10 @@ pub async fn find_free_space(
         occupied,
     };
     let path = get_file_path(context, &document.id, &document.source_key);
-    let boxes = context.pdf_worker.find_free_space(path, query).await?;
+    let boxes = context
+        .pdf_worker
+        .find_free_space(path, rotation, query)
+        .await?;
     Ok(FreeSpaceResponse {
         boxes: boxes
             .into_iter()

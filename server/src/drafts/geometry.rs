@@ -1,4 +1,4 @@
-use curbsign_pdf::Rect;
+use curbsign_pdf::{Rect, Rotation};
 
 use crate::documents::field::Field;
 use crate::documents::limits::MAX_PARTY_COUNT;
@@ -19,14 +19,28 @@ pub fn check_position(subject: &str, page: u32, rect: Rect, page_count: u32) -> 
             && length >= EDGE_TOLERANCE
             && start + length <= 1.0 + EDGE_TOLERANCE
     };
-    let message = if !(1..=page_count).contains(&page) {
-        format!("{subject} is on page {page}, which this document doesn't have.")
-    } else if !fits(rect.x, rect.w) || !fits(rect.y, rect.h) {
-        format!("{subject} on page {page} doesn't fit on the page. Move or resize it.")
-    } else {
-        return Ok(());
-    };
-    Err(ApiError::invalid("invalid_position", message))
+    check_page(subject, page, page_count)?;
+    if !fits(rect.x, rect.w) || !fits(rect.y, rect.h) {
+        let message =
+            format!("{subject} on page {page} doesn't fit on the page. Move or resize it.");
+        return Err(ApiError::invalid("invalid_position", message));
+    }
+    Ok(())
+}
+
+pub fn check_page(subject: &str, page: u32, page_count: u32) -> ApiResult<()> {
+    if !(1..=page_count).contains(&page) {
+        let message = format!("{subject} is on page {page}, which this document doesn't have.");
+        return Err(ApiError::invalid("invalid_position", message));
+    }
+    Ok(())
+}
+
+pub fn parse_rotation(degrees: u32) -> ApiResult<Rotation> {
+    Rotation::try_from(degrees).map_err(|_| {
+        let message = format!("A page can be turned by 90, 180 or 270 degrees, not {degrees}.");
+        ApiError::invalid("invalid_rotation", message)
+    })
 }
 
 /// Refuses a field on `page` that is too small to show a value.
@@ -34,8 +48,8 @@ pub fn check_field_size(field: &Field, page: &PageRecord) -> ApiResult<()> {
     let compute_min_fraction =
         |page_side: f64| (MIN_FIELD_SIDE_POINTS / page_side).min(MIN_FIELD_SIDE_FRACTION);
     // The app divides the width of a shared blank among the parties.
-    let min_width = compute_min_fraction(page.width) / MAX_PARTY_COUNT as f64;
-    if field.w < min_width || field.h < compute_min_fraction(page.height) {
+    let min_width = compute_min_fraction(page.size.width) / MAX_PARTY_COUNT as f64;
+    if field.w < min_width || field.h < compute_min_fraction(page.size.height) {
         let message = format!(
             "A field on page {} is too small to fill in. Make it larger.",
             field.page

@@ -121,7 +121,7 @@ async fn skip_detection(
     Ok(StatusCode::NO_CONTENT)
 }
 
-/// Returns the fields and markups.
+/// Returns the fields, markups and page rotations.
 #[utoipa::path(
     get, path = "/documents/{id}/fields", tag = "drafts", params(DocumentPath),
     responses((status = OK, body = FieldList))
@@ -133,7 +133,7 @@ async fn list_fields(
     load_field_list(&context, &document.id).await.map(Json)
 }
 
-/// Replaces a draft's fields and markups, and cancels a detection in progress.
+/// Replaces a draft's fields, markups and page rotations, and cancels a detection in progress.
 #[utoipa::path(
     put, path = "/documents/{id}/fields", tag = "drafts", params(DocumentPath),
     request_body = SaveFieldsRequest,

@@ -1,9 +1,10 @@
+use curbsign_pdf::PageRotations;
 use itertools::Itertools;
 use serde::{Deserialize, Serialize};
 use utoipa::ToSchema;
 
 use super::detection::end_detection;
-use super::geometry::{check_field_size, check_position};
+use super::geometry::{check_field_size, check_page, check_position, parse_rotation};
 use crate::context::AppContext;
 use crate::documents::field::{Field, FieldSource, FieldType, insert_fields, list_fields};
 use crate::documents::limits::{
@@ -14,6 +15,7 @@ use crate::documents::markup::{Markup, MarkupType, insert_markups, list_markups}
 use crate::documents::page::{list_pages, select_page};
 use crate::documents::record::{DocumentRecord, get_document};
 use crate::documents::role::Role;
+use crate::documents::rotation::{PageRotation, list_rotations, replace_rotations};
 use crate::error::{ApiError, ApiResult};
 use crate::text::normalize_line;
 use crate::token::generate_id;
@@ -25,6 +27,8 @@ pub struct SaveFieldsRequest {
     fields: Vec<FieldInput>,
     /// The saved markups are kept when this is absent.
     markups: Option<Vec<MarkupInput>>,
+    /// The saved rotations are kept when this is absent. Positions are on the rotated pages.
+    rotations: Option<Vec<PageRotation>>,
 }
 
 /// See `Field`. The client may choose `id`, so that it is stable across saves.
@@ -68,17 +72,28 @@ struct MarkupInput {
 pub struct FieldList {
     fields: Vec<Field>,
     markups: Vec<Markup>,
+    /// Of the pages that are not displayed as uploaded.
+    rotations: Vec<PageRotation>,
 }
 
 pub async fn load_field_list(context: &AppContext, document_id: &str) -> ApiResult<FieldList> {
-    let reader = context.database.reader();
+    // One snapshot: positions are meaningless with the rotations of another save.
+    let mut snapshot = context.database.reader().begin().await?;
+    let rotations = list_rotations(&mut *snapshot, document_id).await?;
     Ok(FieldList {
-        fields: list_fields(reader, document_id).await?,
-        markups: list_markups(reader, document_id).await?,
+        fields: list_fields(&mut *snapshot, document_id).await?,
+        markups: list_markups(&mut *snapshot, document_id).await?,
+        rotations: rotations
+            .into_iter()
+            .map(|(page, rotation)| PageRotation {
+                page,
+                degrees: rotation.to_degrees(),
+            })
+            .collect(),
     })
 }
 
-/// Replaces a draft's fields and markups, and cancels a detection in progress.
+/// Replaces a draft's fields, markups and rotations, and cancels a detection in progress.
 pub async fn save_fields(
     context: &AppContext,
     document: &DocumentRecord,
@@ -101,10 +116,10 @@ pub async fn save_fields(
         .into_iter()
         .map(|input| parse_field(input, document.page_count))
         .try_collect()?;
-    let pages = list_pages(context.database.reader(), document).await?;
-    for field in &fields {
-        check_field_size(field, select_page(&pages, field.page)?)?;
-    }
+    let rotations = request
+        .rotations
+        .map(|inputs| parse_rotations(inputs, document.page_count))
+        .transpose()?;
     check_ids(fields.iter().map(|field| field.id.as_str()))?;
     check_ids(markups.iter().map(|markup| markup.id.as_str()))?;
 
@@ -113,6 +128,13 @@ pub async fn save_fields(
         .await?
         .require_draft()?;
     end_detection(&mut transaction, &document.id).await?;
+    if let Some(rotations) = &rotations {
+        replace_rotations(&mut transaction, &document.id, 1, rotations).await?;
+    }
+    let pages = list_pages(&mut *transaction, document).await?;
+    for field in &fields {
+        check_field_size(field, select_page(&pages, field.page)?)?;
+    }
     sqlx::query!("DELETE FROM fields WHERE document_id = ?", document.id)
         .execute(&mut *transaction)
         .await?;
@@ -122,6 +144,16 @@ pub async fn save_fields(
     insert_fields(&mut transaction, &document.id, &fields).await?;
     insert_markups(&mut transaction, &document.id, &markups).await?;
     Ok(transaction.commit().await?)
+}
+
+fn parse_rotations(inputs: Vec<PageRotation>, page_count: u32) -> ApiResult<PageRotations> {
+    inputs
+        .into_iter()
+        .map(|PageRotation { page, degrees }| {
+            check_page("A rotation", page, page_count)?;
+            Ok((page, parse_rotation(degrees)?))
+        })
+        .collect()
 }
 
 fn parse_field(input: FieldInput, page_count: u32) -> ApiResult<Field> {

@@ -7,7 +7,8 @@ use std::process::ExitCode;
 
 use curbsign_detect::{Detection, detect_fields, extract_page_text};
 use curbsign_pdf::{
-    NormalizeError, NormalizedFile, ParsedPdf, Widget, flatten_pdfs, normalize_pdfs,
+    NormalizeError, NormalizedFile, ParsedPdf, Rotation, Widget, flatten_pdfs, normalize_pdfs,
+    rotate_pages,
 };
 use rustix::process::{Resource, Rlimit, Signal, getpid, kill_process_group, nice, setrlimit};
 
@@ -96,15 +97,25 @@ fn run_operation(operation: Operation) -> anyhow::Result<Vec<u8>> {
         Operation::RenderPage {
             path,
             page,
+            rotation,
             width_px,
             marks,
-        } => open_pdf(&path)?.render_webp(page, width_px, &marks.into_marks())?,
+        } => open_rotated_pdf(&path, page, rotation)?.render_webp(
+            page,
+            width_px,
+            &marks.into_marks(),
+        )?,
         Operation::ExtractText { path, page } => {
             let pdf = open_pdf(&path)?;
             serde_json::to_vec(&extract_page_text(&pdf, page)?)?
         }
-        Operation::FindFreeSpace { path, query } => {
-            serde_json::to_vec(&open_pdf(&path)?.find_free_space(&query)?)?
+        Operation::FindFreeSpace {
+            path,
+            rotation,
+            query,
+        } => {
+            let pdf = open_rotated_pdf(&path, query.page, rotation)?;
+            serde_json::to_vec(&pdf.find_free_space(&query)?)?
         }
     })
 }
@@ -128,15 +139,17 @@ fn detect_upload(path: &Path, max_page_count: u32) -> anyhow::Result<Vec<Detecti
         .into_iter()
         .flat_map(|file| file.widgets)
         .collect();
-    Ok(detect_fields(
-        &ParsedPdf::open(flattened.bytes)?,
-        &widgets,
-        1,
-    )?)
+    let pdf = ParsedPdf::open(flattened.bytes)?;
+    Ok(detect_fields(&pdf, &widgets, 1)?.detections)
 }
 
 fn open_pdf(path: &Path) -> anyhow::Result<ParsedPdf> {
     Ok(ParsedPdf::open(fs::read(path)?)?)
+}
+
+fn open_rotated_pdf(path: &Path, page: u32, rotation: Rotation) -> anyhow::Result<ParsedPdf> {
+    let pdf = rotate_pages(fs::read(path)?, &[(page, rotation)].into())?;
+    Ok(ParsedPdf::open(pdf)?)
 }
 
 fn classify_error(error: &anyhow::Error) -> PdfWorkerError {

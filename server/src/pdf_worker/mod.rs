@@ -8,8 +8,8 @@ mod protocol;
 use std::num::NonZeroUsize;
 use std::path::PathBuf;
 
-use curbsign_detect::Detection;
-use curbsign_pdf::{FreeSpaceQuery, Mark, NormalizedFile, Rect, Widget};
+use curbsign_detect::{Detection, DetectionReport};
+use curbsign_pdf::{FreeSpaceQuery, Mark, NormalizedFile, Rect, Rotation, Widget};
 use serde::de::DeserializeOwned;
 use tokio::sync::Semaphore;
 
@@ -62,7 +62,7 @@ impl PdfWorker {
         path: PathBuf,
         widgets: Vec<Widget>,
         first_page: u32,
-    ) -> Result<Vec<Detection>, PdfWorkerError> {
+    ) -> Result<DetectionReport, PdfWorkerError> {
         let operation = Operation::Detect {
             path,
             widgets,
@@ -84,20 +84,21 @@ impl PdfWorker {
         self.request_json(&self.detection_permits, operation).await
     }
 
-    /// Returns a WebP image of `page`, with those of `marks` that are on it.
+    /// Returns a WebP image of `page`, with `marks`.
     pub async fn render_page(
         &self,
         path: PathBuf,
         page: u32,
+        rotation: Rotation,
         width_px: u32,
         marks: Vec<Mark>,
     ) -> Result<Vec<u8>, PdfWorkerError> {
-        let marks = SerializedMarks::new(marks.into_iter().filter(|mark| mark.page == page));
         let operation = Operation::RenderPage {
             path,
             page,
+            rotation,
             width_px,
-            marks,
+            marks: SerializedMarks::new(marks),
         };
         self.request_bytes(&self.rendering_permits, operation).await
     }
@@ -113,11 +114,16 @@ impl PdfWorker {
     pub async fn find_free_space(
         &self,
         path: PathBuf,
+        rotation: Rotation,
         query: FreeSpaceQuery,
     ) -> Result<Vec<Rect>, PdfWorkerError> {
         self.request_json(
             &self.rendering_permits,
-            Operation::FindFreeSpace { path, query },
+            Operation::FindFreeSpace {
+                path,
+                rotation,
+                query,
+            },
         )
         .await
     }

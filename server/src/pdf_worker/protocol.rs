@@ -7,7 +7,7 @@ use std::fmt::Display;
 use std::path::PathBuf;
 use std::time::Duration;
 
-use curbsign_pdf::{FreeSpaceQuery, InkImage, Mark, Refusal, Widget};
+use curbsign_pdf::{FreeSpaceQuery, InkImage, Mark, Refusal, Rotation, Widget};
 use serde::{Deserialize, Serialize};
 
 pub(super) const ERROR_EXIT_CODE: u8 = 3;
@@ -89,6 +89,7 @@ pub(super) enum Operation {
     RenderPage {
         path: PathBuf,
         page: u32,
+        rotation: Rotation,
         width_px: u32,
         marks: SerializedMarks,
     },
@@ -98,6 +99,7 @@ pub(super) enum Operation {
     },
     FindFreeSpace {
         path: PathBuf,
+        rotation: Rotation,
         query: FreeSpaceQuery,
     },
 }
@@ -110,7 +112,7 @@ pub(super) struct SerializedMarks {
 }
 
 impl SerializedMarks {
-    pub(super) fn new(marks: impl Iterator<Item = Mark>) -> Self {
+    pub(super) fn new(marks: Vec<Mark>) -> Self {
         let mut pngs: Vec<Vec<u8>> = Vec::new();
         let mut intern_image = |image: InkImage| -> usize {
             pngs.iter()
@@ -121,6 +123,7 @@ impl SerializedMarks {
                 })
         };
         let marks = marks
+            .into_iter()
             .map(|mark| mark.map_image(&mut intern_image))
             .collect();
         Self { pngs, marks }

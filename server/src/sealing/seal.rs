@@ -7,6 +7,7 @@ use crate::documents::certificate::build_certificate;
 use crate::documents::file::{get_file_path, list_files, store_file};
 use crate::documents::marks::load_marks;
 use crate::documents::record::DocumentRecord;
+use crate::documents::rotation::load_rotated_pdf;
 use crate::documents::schedule::schedule_push;
 use crate::error::ApiResult;
 use crate::low_priority::spawn_low_priority;
@@ -53,7 +54,7 @@ async fn build_sealed_pdf(
     document: &DocumentRecord,
 ) -> anyhow::Result<(Vec<u8>, String)> {
     let input = SealInput {
-        pdf: tokio::fs::read(get_file_path(context, &document.id, &document.source_key)).await?,
+        pdf: load_rotated_pdf(context, document).await?,
         marks: load_marks(context, document).await?,
         certificate: build_certificate(context, document).await?,
         attachments: load_signed_uploads(context, &document.id).await?,

@@ -7,7 +7,7 @@ use utoipa::ToSchema;
 
 use crate::context::AppContext;
 use crate::documents::file::get_file_path;
-use crate::documents::marks::load_marks;
+use crate::documents::marks::load_page_marks;
 use crate::documents::page::get_page;
 use crate::documents::page_cache::load_cached;
 use crate::documents::record::DocumentRecord;
@@ -24,7 +24,7 @@ pub async fn load_page_text(
     document: &DocumentRecord,
     page: u32,
 ) -> ApiResult<PageText> {
-    get_page(context.database.reader(), document, page).await?;
+    let record = get_page(context.database.reader(), document, page).await?;
     let printed_text = load_cached(context, &document.id, &format!("page-{page}.txt"), async {
         let path = get_file_path(context, &document.id, &document.source_key);
         Ok(context
@@ -35,11 +35,8 @@ pub async fn load_page_text(
     })
     .await?;
 
-    let marks = load_marks(context, document).await?;
-    let mark_lines = marks
-        .iter()
-        .filter(|mark| mark.page == page)
-        .map(describe_mark);
+    let marks = load_page_marks(context, document, &record).await?;
+    let mark_lines = marks.iter().map(describe_mark);
     let text = [String::from_utf8_lossy(&printed_text).into_owned()]
         .into_iter()
         .chain(mark_lines)

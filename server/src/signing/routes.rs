@@ -126,7 +126,7 @@ async fn get_signer_page_image(
     access: SignerAccess,
     ApiPath((_token, page, size)): ApiPath<(String, u32, ImageSize)>,
 ) -> ApiResult<WebpImage> {
-    load_page_image(&context, &access.document, page, size).await
+    load_page_image(&context, &access.document, page, size, None).await
 }
 
 /// Returns a page's text for screen readers.

@@ -4,7 +4,7 @@ use std::collections::hash_map::Entry;
 use std::collections::{BTreeMap, HashMap};
 
 use base64::prelude::{BASE64_STANDARD, Engine};
-use curbsign_pdf::{InkError, InkImage, PageSize, is_field_text_too_long};
+use curbsign_pdf::{InkError, InkImage, is_field_text_too_long};
 use itertools::Itertools;
 use serde::Deserialize;
 use serde_json::json;
@@ -197,8 +197,8 @@ fn parse_text(
     let Some(text) = parse_line(&subject, text, MAX_TEXT_CHARACTERS)? else {
         return Ok(None);
     };
-    let &PageRecord { width, height, .. } = select_page(pages, field.page)?;
-    if is_field_text_too_long(&text, field.get_rect(), PageSize { width, height }) {
+    let page_size = select_page(pages, field.page)?.size;
+    if is_field_text_too_long(&text, field.get_rect(), page_size) {
         let message = format!(
             "The text on page {} that starts “{text:.20}” is too long to read in its box. \
              Shorten it, then tap Finish again.",

@@ -1,6 +1,7 @@
 use axum::Json;
 use axum::extract::State;
 use chrono::{DateTime, Utc};
+use curbsign_pdf::Rotation;
 use serde::{Deserialize, Serialize};
 use utoipa::{IntoParams, ToSchema};
 use utoipa_axum::router::OpenApiRouter;
@@ -34,6 +35,11 @@ pub fn create_router() -> OpenApiRouter<AppContext> {
 struct PageList {
     pages: Vec<PageImage>,
     urls_expire_at: DateTime<Utc>,
+}
+
+#[derive(Deserialize)]
+struct PageImageQuery {
+    rotation: Option<Rotation>,
 }
 
 #[derive(Deserialize, IntoParams)]
@@ -108,9 +114,10 @@ async fn get_page_image(
     State(context): State<AppContext>,
     _: ValidSignature,
     ApiPath((document_id, page, size)): ApiPath<(String, u32, ImageSize)>,
+    ApiQuery(query): ApiQuery<PageImageQuery>,
 ) -> ApiResult<WebpImage> {
     let document = record::get_document(context.database.reader(), &document_id).await?;
-    load_page_image(&context, &document, page, size).await
+    load_page_image(&context, &document, page, size, query.rotation).await
 }
 
 /// Suggests people that the agent has sent to before.

@@ -137,7 +137,7 @@ pub struct PageBlanks {
     pub invisible: Vec<Blank>,
 }
 
-pub fn find_blanks(layout: &PageLayout, page_widgets: &[&Widget]) -> PageBlanks {
+pub fn find_blanks(layout: &PageLayout, page_widgets: &[Widget]) -> PageBlanks {
     let grid = cells::find_cells(layout);
     let cell_blanks = grid
         .cells

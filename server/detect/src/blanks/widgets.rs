@@ -13,7 +13,7 @@ const MIN_OVERLAP_RATIO: f64 = 0.3;
 /// Marks the blanks that have a signature widget, and adds the widgets that have no printed blank.
 pub fn apply_widgets(
     printed_blanks: SpatialIndex<Blank>,
-    widgets: &[&Widget],
+    widgets: &[Widget],
     layout: &PageLayout,
 ) -> PageBlanks {
     let mut blanks = PageBlanks {

@@ -4,6 +4,7 @@ mod content;
 mod dates;
 mod initials;
 mod lookalikes;
+mod orientation;
 mod roles;
 mod running_text;
 mod samples;

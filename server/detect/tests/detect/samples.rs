@@ -131,7 +131,7 @@ fn added_pages_get_choice_groups_of_their_own() {
     let earlier = detect_in_pdf(create_disclosure());
     let pdf = ParsedPdf::open(join_pdfs(vec![create_disclosure(); 2])).unwrap();
 
-    let added = detect_fields(&pdf, &[], 2).unwrap();
+    let added = detect_fields(&pdf, &[], 2).unwrap().detections;
 
     assert_eq!(format_page(&added, 1), "");
     assert_eq!(format_page(&added, 2), format_page(&earlier, 1));

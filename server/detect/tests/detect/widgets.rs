@@ -23,6 +23,7 @@ fn detect_with_widget(sketch: &str, kind: WidgetKind, is_filled: bool) -> String
     let pdf = ParsedPdf::open(create_pdf(sketch)).unwrap();
     detect_fields(&pdf, &[widget], 1)
         .unwrap()
+        .detections
         .iter()
         .map(format_code)
         .join(" ")

@@ -14,6 +14,7 @@ mod load;
 mod node;
 mod packet;
 mod page;
+mod rotate;
 mod source;
 mod style;
 
@@ -21,6 +22,7 @@ use serde::{Deserialize, Serialize};
 
 use crate::{PageSize, PdfError, Widget};
 use packet::Packet;
+pub use rotate::rotate_pages;
 use source::read_source;
 
 /// Why an upload cannot be used.

@@ -88,7 +88,7 @@ impl PageWriter<'_> {
             }
             xobjects.set(name, self.add_appearance(annotation.source));
         }
-        calls += &format_xobject_call(OVERLAY_NAME, page.frame.get_display_transform().inverse());
+        calls += &format_overlay_call(page.frame);
 
         let states = dictionary! { MULTIPLY_STATE_NAME => dictionary! { "BM" => "Multiply" } };
         let contents = create_stream(Dictionary::new(), calls.as_bytes())?;
@@ -128,6 +128,11 @@ impl PageWriter<'_> {
         }
         Ok(())
     }
+}
+
+/// Returns the line of operators that draws the overlay in the displayed coordinates of `frame`.
+pub(super) fn format_overlay_call(frame: PageFrame) -> String {
+    format_xobject_call(OVERLAY_NAME, frame.get_display_transform().inverse())
 }
 
 fn create_empty_overlay(frame: PageFrame) -> Stream {

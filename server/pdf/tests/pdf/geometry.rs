@@ -1,4 +1,4 @@
-use curbsign_pdf::{InkImage, Mark, MarkContent, PageSize, Rect};
+use curbsign_pdf::{InkImage, Mark, MarkContent, PageSize, Rect, Rotation};
 use curbsign_samples::fixtures::{
     PdfBuilder, create_ink_png, create_mixed_geometry_pages, create_rotated_pages,
 };
@@ -27,16 +27,24 @@ fn create_oriented_ink() -> MarkContent {
 }
 
 fn assert_ink_is_upright_in_box(upload: Vec<u8>, rect: Rect) {
+    assert_ink_is_upright_after_rotation(upload, rect, Rotation::NONE);
+}
+
+fn assert_ink_is_upright_after_rotation(upload: Vec<u8>, rect: Rect, rotation: Rotation) {
     let sizes = normalize_upload(upload.clone()).files.remove(0).pages;
+    let rotations = (1..=sizes.len() as u32)
+        .map(|page| (page, rotation))
+        .collect();
     let content = create_oriented_ink();
     let marks = (1..=sizes.len() as u32).map(|page| Mark {
         page,
         rect,
         content: content.clone(),
     });
-    let document = SealedDocument::with_marks(upload, marks.collect());
+    let document = SealedDocument::with_rotations(upload, &rotations, marks.collect());
 
     for (page, size) in (1..).zip(sizes) {
+        let size = rotation.rotate_size(size);
         let field = convert_to_area(rect, (size.width, size.height));
         for render in document.render_both(page) {
             let ink = find_area(&render, is_drawn).expect("the page shows no ink");
@@ -70,6 +78,12 @@ fn ink_is_upright_on_rotated_pages() {
 #[test]
 fn ink_is_upright_on_cropped_shifted_and_mixed_size_pages() {
     assert_ink_is_upright_in_box(create_mixed_geometry_pages(), FIELD_RECT);
+}
+
+#[test]
+fn ink_is_upright_on_pages_that_were_rotated_after_upload() {
+    let rotation = Rotation::from_quarter_turns(3);
+    assert_ink_is_upright_after_rotation(create_mixed_geometry_pages(), FIELD_RECT, rotation);
 }
 
 #[test]

@@ -13,6 +13,7 @@ mod packets;
 mod page_images;
 mod readers;
 mod refusals;
+mod rotation;
 mod seal;
 mod seal_key;
 mod support;

@@ -1,6 +1,9 @@
 //! Shortcuts through the crate, and measurements of renders.
 
-use curbsign_pdf::{Mark, MarkContent, NormalizedPdf, ParsedPdf, Rect, normalize_pdfs, seal_pdf};
+use curbsign_pdf::{
+    Mark, MarkContent, NormalizedPdf, PageRotations, ParsedPdf, Rect, normalize_pdfs, rotate_pages,
+    seal_pdf,
+};
 use curbsign_samples::fixtures::PdfBuilder;
 pub use hayro::kurbo::Rect as Area;
 use image::RgbImage;
@@ -28,7 +31,12 @@ impl SealedDocument {
     }
 
     pub fn with_marks(upload: Vec<u8>, marks: Vec<Mark>) -> Self {
+        Self::with_rotations(upload, &PageRotations::new(), marks)
+    }
+
+    pub fn with_rotations(upload: Vec<u8>, rotations: &PageRotations, marks: Vec<Mark>) -> Self {
         let mut input = create_bare_input(upload);
+        input.pdf = rotate_pages(input.pdf, rotations).unwrap();
         input.marks = marks;
         let bytes = seal_pdf(&input, &create_seal_key()).unwrap();
         assert_valid_seal(&bytes);

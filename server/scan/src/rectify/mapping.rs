@@ -65,26 +65,16 @@ impl PageMapping {
         self.is_upside_down = !self.is_upside_down;
     }
 
-    /// Maps the midpoints of the sides of `bounds`. Mapping its corners would make a wide box on a
-    /// skewed page tall enough to cover its neighbours.
+    /// Maps `bounds`, in points of the rectified page, to fractions of the uploaded page.
     pub fn map_bounds(&self, bounds: Bounds) -> Rect {
-        let Bounds {
-            left,
-            top,
-            right,
-            bottom,
-        } = bounds;
-        let (center_x, center_y) = (left.midpoint(right), top.midpoint(bottom));
-        let points = [
-            (left, center_y),
-            (center_x, top),
-            (right, center_y),
-            (center_x, bottom),
-        ]
-        .map(|point| self.map_to_fractions(point));
-        let (x, w) = measure_extent(points.map(|point| point.0));
-        let (y, h) = measure_extent(points.map(|point| point.1));
-        Rect { x, y, w, h }
+        map_midpoints(bounds, |point| self.map_to_fractions(point))
+    }
+
+    /// Maps `rect` from fractions of the uploaded page to fractions of the rectified page.
+    pub fn unmap_rect(&self, Rect { x, y, w, h }: Rect) -> Rect {
+        map_midpoints(Bounds::new(x, y, x + w, y + h), |point| {
+            self.map_from_fractions(point)
+        })
     }
 
     /// `sample_photo` returns the brightness at a position in the photo.
@@ -117,19 +107,50 @@ impl PageMapping {
         )
     }
 
-    fn map_to_photo(&self, (x, y): Point) -> Point {
-        let (x, y) = if self.is_upside_down {
+    fn map_from_fractions(&self, (x, y): (f64, f64)) -> (f64, f64) {
+        let (x, y) = self.projection.invert()
+            * (
+                ((x - self.frame.x) / self.frame.w) as f32 * self.photo_size.0 as f32,
+                ((y - self.frame.y) / self.frame.h) as f32 * self.photo_size.1 as f32,
+            );
+        let (x, y) = self.flip_if_upside_down((x, y - self.measure_curl((x, y))));
+        (f64::from(x / self.width), f64::from(y / self.height))
+    }
+
+    fn map_to_photo(&self, point: Point) -> Point {
+        let (x, y) = self.flip_if_upside_down(point);
+        self.projection * (x, y + self.measure_curl((x, y)))
+    }
+
+    fn flip_if_upside_down(&self, (x, y): Point) -> Point {
+        if self.is_upside_down {
             (self.width - x, self.height - y)
         } else {
             (x, y)
-        };
-        let position = normalize_position((x, y), (self.width, self.height));
-        self.projection
-            * (
-                x,
-                y + self.curl.get_displacement(position) * self.width / 2.0,
-            )
+        }
     }
+
+    /// Returns the vertical displacement in pixels.
+    fn measure_curl(&self, point: Point) -> f32 {
+        let position = normalize_position(point, (self.width, self.height));
+        self.curl.get_displacement(position) * self.width / 2.0
+    }
+}
+
+/// Maps the midpoints of the sides of `bounds`. Mapping its corners would make a wide box on a
+/// skewed page tall enough to cover its neighbours.
+fn map_midpoints(bounds: Bounds, map_point: impl Fn((f64, f64)) -> (f64, f64)) -> Rect {
+    let (center_x, center_y) = (bounds.center_x(), bounds.center_y());
+    let points = [
+        (bounds.left, center_y),
+        (center_x, bounds.top),
+        (bounds.right, center_y),
+        (center_x, bounds.bottom),
+    ]
+    .map(map_point);
+    let (x, w) = measure_extent(points.map(|point| point.0));
+    let (y, h) = measure_extent(points.map(|point| point.1));
+    Rect { x, y, w, h }
 }
 
 fn compute_page_size(corners: [Point; 4]) -> Option<(f32, f32)> {

@@ -7,6 +7,7 @@ mod paper;
 mod photo;
 mod print_map;
 
+use curbsign_pdf::Rotation;
 use image::GrayImage;
 
 use crate::lighting::{estimate_background, measure_darkness};
@@ -26,12 +27,15 @@ type Point = (f32, f32);
 pub struct RectifiedPage {
     pub image: GrayImage,
     pub mapping: PageMapping,
+    /// Turns the uploaded page the way up that `image` is.
+    pub rotation: Rotation,
 }
 
 impl RectifiedPage {
     pub fn rotate_half_turn(&mut self) {
         self.image.reverse();
         self.mapping.rotate_half_turn();
+        self.rotation = self.rotation + Rotation::from_quarter_turns(2);
     }
 }
 
@@ -42,9 +46,8 @@ pub fn rectify_page(photo: &Photo) -> Option<RectifiedPage> {
     let print_map = PrintMap::new(&darkness, &background);
     let direction = direction::measure_text_direction(&print_map)?;
     let mut corners = paper::find_paper_corners(&background, &print_map, direction.get_skew());
-    if direction.is_sideways() {
-        corners.rotate_left(1);
-    }
+    let quarter_turns = if direction.is_sideways() { 3 } else { 0 };
+    corners.rotate_right(quarter_turns as usize);
     let mapping = PageMapping::new(photo, corners, &direction.samples)?;
     let nearby_darkness = dilate(&darkness, INTERPOLATION_RADIUS_PX);
     let image = mapping.warp_photo(|x, y| {
@@ -54,5 +57,9 @@ pub fn rectify_page(photo: &Photo) -> Option<RectifiedPage> {
         // The background continues the photo beyond its border without an edge or a streak of ink.
         sample_bicubic(&photo.image, x, y).unwrap_or_else(|| sample_clamped(&background, x, y))
     });
-    Some(RectifiedPage { image, mapping })
+    Some(RectifiedPage {
+        image,
+        mapping,
+        rotation: Rotation::from_quarter_turns(quarter_turns),
+    })
 }

@@ -12,6 +12,7 @@ mod links;
 mod list;
 mod new_drafts;
 mod packets;
+mod rotation;
 mod sealing;
 mod send;
 mod signing_link;

@@ -7,7 +7,7 @@ use std::process::Stdio;
 use std::time::Duration;
 
 use curbsign::pdf_worker::{NormalizeRequest, PdfWorker, PdfWorkerError, WorkerLimits};
-use curbsign_pdf::{InkImage, Mark, MarkContent, ParsedPdf, Rect, Refusal};
+use curbsign_pdf::{InkImage, Mark, MarkContent, ParsedPdf, Rect, Refusal, Rotation};
 use curbsign_samples::fixtures::{
     create_exponential_forms_pdf, create_signature_png, create_text_pages, create_truncated_pdf,
 };
@@ -87,7 +87,7 @@ async fn marks_reach_the_child_unchanged() {
     });
 
     let image = create_worker(|_| {})
-        .render_page(path, 1, 200, marks.to_vec())
+        .render_page(path, 1, Rotation::NONE, 200, marks.to_vec())
         .await;
 
     let pdf = ParsedPdf::open(create_text_pages(1)).unwrap();
@@ -110,7 +110,9 @@ async fn child_that_spins_is_stopped_by_the_cpu_limit() {
     let path = write_file(&directory, "nested.pdf", create_exponential_forms_pdf());
     let worker = create_worker(|limits| limits.max_cpu_seconds = 1);
 
-    let result = worker.render_page(path, 1, 200, Vec::new()).await;
+    let result = worker
+        .render_page(path, 1, Rotation::NONE, 200, Vec::new())
+        .await;
 
     assert_eq!(result, Err(PdfWorkerError::ResourceLimit));
 }
@@ -125,8 +127,8 @@ async fn child_that_exhausts_memory_fails_only_its_own_request() {
     let worker = create_worker(|limits| limits.max_memory_bytes = 96 * 1024 * 1024);
 
     let (bomb_result, page_result) = tokio::join!(
-        worker.render_page(bomb_path, 1, 200, Vec::new()),
-        worker.render_page(page_path, 1, 200, Vec::new()),
+        worker.render_page(bomb_path, 1, Rotation::NONE, 200, Vec::new()),
+        worker.render_page(page_path, 1, Rotation::NONE, 200, Vec::new()),
     );
 
     assert_eq!(bomb_result, Err(PdfWorkerError::ResourceLimit));
@@ -144,7 +146,7 @@ async fn hung_detections_do_not_delay_page_images() {
     tokio::select! {
         biased;
         results = detections => panic!("the detections ended first: {results:?}"),
-        image = worker.render_page(page_path, 1, 200, Vec::new()) => assert!(image.is_ok()),
+        image = worker.render_page(page_path, 1, Rotation::NONE, 200, Vec::new()) => assert!(image.is_ok()),
     }
 }
 

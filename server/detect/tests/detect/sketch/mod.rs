@@ -27,7 +27,9 @@ const STYLE_COUNT: u64 = 24;
 const MIN_HORIZONTAL_IOU: f64 = 0.5;
 
 pub fn detect_in_pdf(bytes: Vec<u8>) -> Vec<Detection> {
-    detect_fields(&ParsedPdf::open(bytes).unwrap(), &[], 1).unwrap()
+    detect_fields(&ParsedPdf::open(bytes).unwrap(), &[], 1)
+        .unwrap()
+        .detections
 }
 
 pub fn create_pdf(sketch: &str) -> Vec<u8> {

@@ -1,0 +1,94 @@
+//! Pages that were uploaded sideways or upside down.
+
+use curbsign_detect::{DetectionReport, detect_fields};
+use curbsign_pdf::{
+    PageRotations, ParsedPdf, Rect, Rotation, Widget, WidgetKind, normalize_pdfs, rotate_pages,
+};
+use curbsign_samples::fixtures::create_grainy_scan;
+use curbsign_samples::photos::{Camera, photograph_form};
+use curbsign_samples::{create_amendment, create_document_without_fields};
+
+use crate::sketch::create_pdf;
+
+const RIGHT_TURN: Rotation = Rotation::from_quarter_turns(1);
+
+fn create_report(pdf: Vec<u8>, widgets: &[Widget]) -> DetectionReport {
+    detect_fields(&ParsedPdf::open(pdf).unwrap(), widgets, 1).unwrap()
+}
+
+fn photograph_turned(form: &[u8], quarter_turns: u32) -> Vec<u8> {
+    photograph_form(
+        form,
+        &Camera {
+            quarter_turns,
+            ..Camera::HANDHELD
+        },
+    )
+}
+
+fn turn_right(upload: Vec<u8>) -> Vec<u8> {
+    let pdf = normalize_pdfs(None, vec![upload], 1).unwrap().bytes;
+    rotate_pages(pdf, &[(1, RIGHT_TURN)].into()).unwrap()
+}
+
+#[test]
+fn turned_photo_gets_the_rotation_that_reverses_the_turn() {
+    for quarter_turns in 1..4 {
+        let report = create_report(photograph_turned(&create_amendment(), quarter_turns), &[]);
+
+        let expected = Rotation::from_quarter_turns(4 - quarter_turns);
+        assert_eq!(report.rotations, [(1, expected)].into());
+    }
+}
+
+#[test]
+fn upright_photo_is_not_rotated() {
+    let report = create_report(photograph_turned(&create_amendment(), 0), &[]);
+
+    assert_eq!(report.rotations, PageRotations::new());
+}
+
+#[test]
+fn upside_down_page_without_fields_is_rotated() {
+    let report = create_report(photograph_turned(&create_document_without_fields(), 2), &[]);
+
+    assert_eq!(report.rotations[&1], Rotation::from_quarter_turns(2));
+}
+
+#[test]
+fn sideways_picture_without_legible_text_is_not_rotated() {
+    let report = create_report(turn_right(create_grainy_scan()), &[]);
+
+    assert_eq!(report.rotations, PageRotations::new());
+}
+
+#[test]
+fn boxes_are_in_the_coordinates_of_the_page_as_uploaded() {
+    let upright = create_report(create_amendment(), &[]).detections[0].rect;
+
+    let actual = create_report(turn_right(create_amendment()), &[]).detections[0].rect;
+
+    let expected = RIGHT_TURN.rotate_rect(upright);
+    assert!((actual.x - expected.x).hypot(actual.y - expected.y) < 0.01);
+}
+
+#[test]
+fn widget_on_a_sideways_page_keeps_its_position() {
+    let rect = Rect {
+        x: 0.1,
+        y: 0.2,
+        w: 0.04,
+        h: 0.3,
+    };
+    let widget = Widget {
+        page: 1,
+        rect,
+        kind: WidgetKind::Signature,
+        is_filled: false,
+    };
+
+    let report = create_report(turn_right(create_pdf("TEXT\nTEXT")), &[widget]);
+
+    let actual = report.detections[0].rect;
+    assert!((actual.x - rect.x).hypot(actual.y - rect.y) < 0.01);
+}
