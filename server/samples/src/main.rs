@@ -3,6 +3,7 @@ use std::path::PathBuf;
 
 use anyhow::{Context, Result};
 use clap::Parser;
+use curbsign_samples::photos::{Camera, photograph_form};
 use curbsign_samples::{
     create_amendment, create_disclosure, create_document_without_fields, create_purchase_offer,
     create_representation_agreement,
@@ -12,10 +13,16 @@ use curbsign_samples::{
 #[derive(Parser)]
 struct Arguments {
     output_directory: PathBuf,
+    /// Write a simulated photo of each page instead
+    #[arg(long)]
+    photos: bool,
 }
 
 fn main() -> Result<()> {
-    let Arguments { output_directory } = Arguments::parse();
+    let Arguments {
+        output_directory,
+        photos,
+    } = Arguments::parse();
     fs::create_dir_all(&output_directory)
         .with_context(|| format!("cannot create {}", output_directory.display()))?;
     let files = [
@@ -31,6 +38,11 @@ fn main() -> Result<()> {
         ("no-fields.pdf", create_document_without_fields()),
     ];
     for (file_name, bytes) in files {
+        let bytes = if photos {
+            photograph_form(&bytes, &Camera::HANDHELD)
+        } else {
+            bytes
+        };
         let path = output_directory.join(file_name);
         fs::write(&path, bytes).with_context(|| format!("cannot write {}", path.display()))?;
     }

@@ -5,6 +5,8 @@ use curbsign_pdf::PdfError;
 pub enum ScanError {
     #[error(transparent)]
     Pdf(#[from] PdfError),
+    #[error("cannot write an image for Tesseract: {0}")]
+    WriteImage(#[from] image::ImageError),
     #[error(
         "cannot run `tesseract` ({0}); install the package `tesseract-ocr` (Debian, Ubuntu) or \
          `tesseract` (Fedora, Homebrew)"

@@ -1,5 +1,7 @@
 //! Separates ink from uneven light, shadows and sensor noise.
 
+use std::array;
+
 use image::GrayImage;
 
 use crate::raster::{
@@ -44,10 +46,7 @@ impl Ink {
     }
 
     pub fn find_components(&self) -> Vec<Component> {
-        group_runs(
-            &find_runs(&self.mask, |value| value > 0),
-            Connectivity::Eight,
-        )
+        group_runs(&find_runs(&self.mask, 1), Connectivity::Eight)
     }
 
     /// Erases the part of `outer` that is outside `inner`.
@@ -89,12 +88,21 @@ pub fn estimate_background(image: &GrayImage) -> GrayImage {
 
 /// Returns how much darker than `background` each pixel of `image` is, from 0 to 255.
 pub fn measure_darkness(image: &GrayImage, background: &GrayImage) -> GrayImage {
-    let differences = combine_images(background, image, u8::saturating_sub);
     // Most pixels are bare paper, where the difference is noise.
-    let noise = find_median(differences.iter().copied().step_by(NOISE_SAMPLE_STEP));
+    let samples = background
+        .iter()
+        .zip(image.iter())
+        .step_by(NOISE_SAMPLE_STEP);
+    let noise = find_median(samples.map(|(&paper, &value)| paper.saturating_sub(value)));
     let noise_margin = noise.saturating_mul(2).saturating_sub(1);
-    combine_images(&differences, background, |difference, paper| {
-        let signal = f32::from(difference.saturating_sub(noise_margin));
-        (255.0 * signal / f32::from(paper.max(1))) as u8
+    // A table of all pairs is faster than one division per pixel.
+    let darkness_by_paper: [[u8; 256]; 256] = array::from_fn(|paper| {
+        array::from_fn(|value| {
+            let signal = paper.saturating_sub(value + usize::from(noise_margin));
+            (255 * signal / paper.max(1)) as u8
+        })
+    });
+    combine_images(image, background, |value, paper| {
+        darkness_by_paper[usize::from(paper)][usize::from(value)]
     })
 }

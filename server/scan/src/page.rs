@@ -11,13 +11,18 @@ use crate::rectify::{PageMapping, RectifiedPage, rectify_page, render_photo};
 use crate::shapes::invert_banners;
 use crate::tesseract::Tesseract;
 use crate::text::{
-    Phrase, Recognition, Selection, measure_uprightness, recognize_phrases, select_text_near_blanks,
+    Phrase, Recognition, Selection, TextWidth, measure_uprightness, recognize_phrases,
+    select_text_near_blanks,
 };
 
 /// Above this magnitude, `measure_uprightness` is trusted even if the text is illegible.
 const MIN_CERTAIN_UPRIGHTNESS: f32 = 0.3;
 /// Tesseract's confidence is about 90 on upright text and about 40 on upside-down text.
 const MIN_UPRIGHT_CONFIDENCE: f32 = 65.0;
+/// Below this, the words were read into a picture or a texture, and could pass for captions.
+const MIN_TEXT_CONFIDENCE: f32 = 30.0;
+/// Fewer letters can get a high confidence by chance.
+const MIN_LEGIBLE_LETTER_COUNT: usize = 12;
 
 pub struct ScannedPage {
     /// The upright, rectified page, in points. A word with empty text is print that was not read.
@@ -79,22 +84,25 @@ pub fn read_page(
         });
     };
     invert_banners(&mut page.image);
-    let (content, is_upright) = read_upright(&mut page, scope, tesseract)?;
+    let (mut content, confidence) = read_upright(&mut page, scope, tesseract)?;
+    if confidence < MIN_TEXT_CONFIDENCE {
+        content.words.iter_mut().for_each(|word| word.text.clear());
+    }
     Ok(ScannedPage {
+        is_upright: is_legible(&content, confidence),
         content,
         rotation: page.rotation,
-        is_upright,
         mapping: Some(page.mapping),
     })
 }
 
 /// Turns `page` upright by the shape of its text or, where that is inconclusive, by reading it
-/// both ways. Returns the content, and whether either test was conclusive.
+/// both ways. Returns the content and Tesseract's confidence in it.
 fn read_upright(
     page: &mut RectifiedPage,
     scope: TextScope,
     tesseract: &mut Tesseract,
-) -> Result<(PageContent, bool), ScanError> {
+) -> Result<(PageContent, f32), ScanError> {
     let mut layout = analyze_layout(&page.image);
     let uprightness = measure_uprightness(&layout.phrases, &layout.text_darkness);
     if uprightness < 0.0 {
@@ -103,19 +111,23 @@ fn read_upright(
     }
     let (content, confidence) = read_layout(layout, scope, tesseract)?;
     if confidence >= MIN_UPRIGHT_CONFIDENCE || uprightness.abs() >= MIN_CERTAIN_UPRIGHTNESS {
-        return Ok((content, true));
+        return Ok((content, confidence));
     }
     page.rotate_half_turn();
     let (rotated_content, rotated_confidence) =
         read_layout(analyze_layout(&page.image), scope, tesseract)?;
     if rotated_confidence > confidence {
-        return Ok((
-            rotated_content,
-            rotated_confidence >= MIN_UPRIGHT_CONFIDENCE,
-        ));
+        return Ok((rotated_content, rotated_confidence));
     }
     page.rotate_half_turn();
-    Ok((content, false))
+    Ok((content, confidence))
+}
+
+/// The shape of the text is no proof: upright Devanagari has that of upside-down Latin.
+fn is_legible(content: &PageContent, confidence: f32) -> bool {
+    let characters = content.words.iter().flat_map(|word| word.text.chars());
+    let letter_count = characters.filter(char::is_ascii_alphabetic).count();
+    confidence >= MIN_UPRIGHT_CONFIDENCE && letter_count >= MIN_LEGIBLE_LETTER_COUNT
 }
 
 /// Returns the content and Tesseract's confidence in it.
@@ -124,17 +136,23 @@ fn read_layout(
     scope: TextScope,
     tesseract: &mut Tesseract,
 ) -> Result<(PageContent, f32), ScanError> {
-    let Selection { selected, skipped } = match scope {
-        TextScope::NearBlanks => select_text_near_blanks(&layout.phrases, &layout.shapes),
-        TextScope::WholePage => Selection {
-            selected: layout.phrases,
-            skipped: Vec::new(),
-        },
+    let (Selection { selected, skipped }, width) = match scope {
+        TextScope::NearBlanks => (
+            select_text_near_blanks(&layout.phrases, &layout.shapes),
+            TextWidth::Condensed,
+        ),
+        TextScope::WholePage => (
+            Selection {
+                selected: layout.phrases,
+                skipped: Vec::new(),
+            },
+            TextWidth::Printed,
+        ),
     };
     let Recognition {
         mut words,
         confidence,
-    } = recognize_phrases(tesseract, &selected, &layout.text_darkness)?;
+    } = recognize_phrases(tesseract, &selected, width, &layout.text_darkness)?;
     words.extend(skipped.iter().flat_map(Phrase::create_unread_words));
     let content = PageContent {
         size: measure_page(&layout.text_darkness),

@@ -1,8 +1,7 @@
 //! A long-running Tesseract process that recognizes one image after another.
 
 use std::fs::{self, File};
-use std::io::{self, BufRead, BufReader, Read, Write};
-use std::path::Path;
+use std::io::{BufRead, BufReader, Read, Write};
 use std::process::{Child, ChildStdin, ChildStdout, Command, Stdio};
 
 use image::{GrayImage, Luma};
@@ -25,8 +24,9 @@ const SETTINGS: [&str; 6] = [
     "textord_disable_pitch_test=1",
     "paragraph_text_based=0",
 ];
-const IMAGE_FILE_NAME: &str = "image.pgm";
-const SENTINEL_FILE_NAME: &str = "sentinel.pgm";
+/// Tesseract reads a PNG faster than a PGM, which it reads byte by byte.
+const IMAGE_FILE_NAME: &str = "image.png";
+const SENTINEL_FILE_NAME: &str = "sentinel.png";
 const SENTINEL_SIDE_PX: u32 = 16;
 const STDERR_FILE_NAME: &str = "stderr.log";
 const TSV_PAGE_PREFIX: &str = "1\t";
@@ -70,7 +70,7 @@ impl Tesseract {
     pub fn spawn() -> Result<Self, ScanError> {
         let directory = TempDir::with_prefix("curbsign-ocr-")?;
         let sentinel = GrayImage::from_pixel(SENTINEL_SIDE_PX, SENTINEL_SIDE_PX, Luma([WHITE]));
-        write_pgm(&directory.path().join(SENTINEL_FILE_NAME), &sentinel)?;
+        sentinel.save(directory.path().join(SENTINEL_FILE_NAME))?;
         let mut process = Command::new(PROGRAM)
             .args(["stdin", "stdout", "-l", LANGUAGE])
             .args(["--psm", PAGE_SEGMENTATION_MODE])
@@ -93,7 +93,7 @@ impl Tesseract {
     /// The TSV output has no end-of-image marker, so a blank sentinel image follows `image`, and
     /// the sentinel's page row ends the result.
     pub fn recognize_words(&mut self, image: &GrayImage) -> Result<Vec<RecognizedWord>, ScanError> {
-        write_pgm(&self.directory.path().join(IMAGE_FILE_NAME), image)?;
+        image.save(self.directory.path().join(IMAGE_FILE_NAME))?;
         writeln!(self.stdin, "{IMAGE_FILE_NAME}\n{SENTINEL_FILE_NAME}")?;
         let mut words = Vec::new();
         let mut has_seen_page_row = false;
@@ -118,13 +118,6 @@ impl Drop for Tesseract {
         let _ = self.process.kill();
         let _ = self.process.wait();
     }
-}
-
-fn write_pgm(path: &Path, image: &GrayImage) -> io::Result<()> {
-    let header = format!("P5\n{} {}\n255\n", image.width(), image.height());
-    let mut file = File::create(path)?;
-    file.write_all(header.as_bytes())?;
-    file.write_all(image)
 }
 
 fn parse_word_row(row: &str) -> Option<RecognizedWord> {

@@ -16,6 +16,15 @@ const SUBCOMMAND: &str = "pdf-worker";
 /// What Tesseract needs. The rest of the environment holds secrets such as the SMTP password.
 const INHERITED_VARIABLES: [&str; 3] = ["PATH", "LD_LIBRARY_PATH", "TESSDATA_PREFIX"];
 
+/// A child is short-lived and allocates page-sized buffers, so page faults are a large part of its
+/// time. These make glibc reuse freed memory and ask for huge pages. Other C libraries ignore them.
+const GLIBC_TUNABLES: [&str; 4] = [
+    "glibc.malloc.mmap_threshold=0x2000000",
+    "glibc.malloc.trim_threshold=0x4000000",
+    "glibc.malloc.top_pad=0x400000",
+    "glibc.malloc.hugetlb=1",
+];
+
 /// Returns the standard output of a child that succeeded.
 pub(super) async fn run_request(
     executable: &Path,
@@ -67,6 +76,7 @@ impl ProcessGroup {
             .arg(SUBCOMMAND)
             .env_clear()
             .envs(variables)
+            .env("GLIBC_TUNABLES", GLIBC_TUNABLES.join(":"))
             .env("TMPDIR", temporary_directory)
             .stdin(Stdio::piped())
             .stdout(Stdio::piped())

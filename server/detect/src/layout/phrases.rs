@@ -183,7 +183,7 @@ impl LineSplitter<'_> {
         let interpret_words =
             |words: &[Word]| -> Meaning { interpret_tokens(&self.tokenize_words(words)) };
         let is_parenthesized = words[0].text.starts_with('(')
-            && last.text.ends_with(')')
+            && words.iter().position(|word| word.text.ends_with(')')) == Some(words.len() - 1)
             && !last.text.to_lowercase().ends_with("(s)");
         let starts_value = self.find_rule_under(next) != self.find_rule_under(last);
         if is_parenthesized || starts_value {

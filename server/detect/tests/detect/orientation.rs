@@ -2,11 +2,12 @@
 
 use curbsign_detect::{DetectionReport, detect_fields};
 use curbsign_pdf::{
-    PageRotations, ParsedPdf, Rect, Rotation, Widget, WidgetKind, normalize_pdfs, rotate_pages,
+    Mark, MarkContent, PageRotations, ParsedPdf, Rect, Rotation, Widget, WidgetKind,
+    normalize_pdfs, rotate_pages, stamp_pdf,
 };
-use curbsign_samples::fixtures::create_grainy_scan;
+use curbsign_samples::create_amendment;
+use curbsign_samples::fixtures::{create_grainy_scan, create_text_pages};
 use curbsign_samples::photos::{Camera, photograph_form};
-use curbsign_samples::{create_amendment, create_document_without_fields};
 
 use crate::sketch::create_pdf;
 
@@ -49,8 +50,8 @@ fn upright_photo_is_not_rotated() {
 }
 
 #[test]
-fn upside_down_page_without_fields_is_rotated() {
-    let report = create_report(photograph_turned(&create_document_without_fields(), 2), &[]);
+fn upside_down_page_of_prose_is_rotated() {
+    let report = create_report(photograph_turned(&create_pdf("TEXT\nTEXT"), 2), &[]);
 
     assert_eq!(report.rotations[&1], Rotation::from_quarter_turns(2));
 }
@@ -58,6 +59,27 @@ fn upside_down_page_without_fields_is_rotated() {
 #[test]
 fn sideways_picture_without_legible_text_is_not_rotated() {
     let report = create_report(turn_right(create_grainy_scan()), &[]);
+
+    assert_eq!(report.rotations, PageRotations::new());
+}
+
+#[test]
+fn upright_devanagari_is_not_taken_for_upside_down_latin() {
+    let line = "खरीदार इस अनुबंध की शर्तों के अनुसार विक्रेता से संपत्ति खरीदने के लिए सहमत है और जमा राशि का भुगतान करेगा\n";
+    let mark = Mark {
+        page: 1,
+        rect: Rect {
+            x: 0.1,
+            y: 0.15,
+            w: 0.8,
+            h: 0.7,
+        },
+        content: MarkContent::MarkupText(line.repeat(30)),
+    };
+    let blank = normalize_pdfs(None, vec![create_text_pages(1)], 1).unwrap();
+    let page = stamp_pdf(&blank.bytes, &[mark]).unwrap();
+
+    let report = create_report(photograph_turned(&page, 0), &[]);
 
     assert_eq!(report.rotations, PageRotations::new());
 }

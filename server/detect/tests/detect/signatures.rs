@@ -220,3 +220,13 @@ fn witnesses_beside_the_parties() {
         ",
     );
 }
+
+#[test]
+fn checkboxes_typed_as_parentheses_do_not_divide_a_caption() {
+    assert_fields(
+        "
+        _________________S:?____________________
+        ( ) Buyer ( ) Seller Signature
+        ",
+    );
+}

@@ -2,6 +2,7 @@
 
 use image::GrayImage;
 use itertools::Itertools;
+use memchr::memchr;
 
 use super::PixelBox;
 
@@ -54,17 +55,19 @@ impl Component {
     }
 }
 
-/// Returns the runs of the pixels that satisfy `is_member`, in raster order.
-pub fn find_runs(image: &GrayImage, is_member: impl Fn(u8) -> bool) -> Vec<Run> {
+/// Returns the runs of the pixels that equal `value`, in raster order. `mask` holds only 0 and 1.
+pub fn find_runs(mask: &GrayImage, value: u8) -> Vec<Run> {
     let mut runs = Vec::new();
-    for (y, row) in (0..).zip(image.chunks_exact(image.width() as usize)) {
-        let mut left = 0;
-        for chunk in row.chunk_by(|&a, &b| is_member(a) == is_member(b)) {
-            let right = left + chunk.len() as i32;
-            if is_member(chunk[0]) {
-                runs.push(Run { y, left, right });
-            }
-            left = right;
+    for (y, row) in (0..).zip(mask.chunks_exact(mask.width() as usize)) {
+        let find_next = |value: u8, start: usize| Some(start + memchr(value, &row[start..])?);
+        let mut right = 0;
+        while let Some(left) = find_next(value, right) {
+            right = find_next(1 - value, left).unwrap_or(row.len());
+            runs.push(Run {
+                y,
+                left: left as i32,
+                right: right as i32,
+            });
         }
     }
     runs

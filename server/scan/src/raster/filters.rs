@@ -1,7 +1,9 @@
 //! Whole-image filters, written as loops over slices so that the compiler vectorizes them.
 
 use image::{GrayImage, Luma};
-use itertools::{Itertools, izip};
+use itertools::izip;
+
+use super::find_runs;
 
 /// Returns the maximum over a square of `2 * radius + 1` pixels.
 pub fn dilate(image: &GrayImage, radius: i32) -> GrayImage {
@@ -20,12 +22,9 @@ pub fn close(image: &GrayImage, radius: i32) -> GrayImage {
 
 /// Applies a 3 by 3 binomial blur.
 pub fn blur(image: &GrayImage) -> GrayImage {
-    let mut result = image.clone();
-    let mut buffer = vec![0; image.len()];
-    filter_separably(&mut result, &mut buffer, 1, |before, center, after| {
+    filter_separably(image, 1, |before, center, after| {
         ((u16::from(before) + 2 * u16::from(center) + u16::from(after) + 2) / 4) as u8
-    });
-    result
+    })
 }
 
 /// Averages blocks of `factor` by `factor` pixels and drops incomplete blocks.
@@ -50,45 +49,52 @@ pub fn downsample(image: &GrayImage, factor: usize) -> GrayImage {
 /// Writes only the pixels that are set, because each write misses the cache.
 pub fn transpose_mask(mask: &GrayImage) -> GrayImage {
     let mut result = GrayImage::new(mask.height(), mask.width());
-    for (y, row) in (0..).zip(mask.chunks_exact(mask.width() as usize)) {
-        for x in row.iter().positions(|&value| value > 0) {
-            result.put_pixel(y, x as u32, Luma([row[x]]));
+    for run in find_runs(mask, 1) {
+        for x in run.left..run.right {
+            result.put_pixel(run.y as u32, x as u32, Luma([1]));
         }
     }
     result
 }
 
-/// Each pass triples the window, so the cost is logarithmic in `radius`.
+/// Each pass triples the window, so the cost is logarithmic in `radius`, which is at least 1.
 fn filter_extremum(image: &GrayImage, radius: usize, select: impl Fn(u8, u8) -> u8) -> GrayImage {
-    let mut result = image.clone();
-    let mut buffer = vec![0; image.len()];
-    let mut covered_radius = 0;
+    let kernel = |before, center, after| select(select(before, center), after);
+    let mut result = filter_separably(image, 1, kernel);
+    let mut covered_radius = 1;
     while covered_radius < radius {
         let step = (2 * covered_radius + 1).min(radius - covered_radius);
-        filter_separably(&mut result, &mut buffer, step, |before, center, after| {
-            select(select(before, center), after)
-        });
+        result = filter_separably(&result, step, kernel);
         covered_radius += step;
     }
     result
 }
 
-/// Applies a 3-tap `kernel`, whose taps are `step` pixels apart, vertically and horizontally.
+/// Applies a 3-tap `kernel`, whose taps are `step` pixels apart, vertically and horizontally. It
+/// finishes one row at a time, so the intermediate values stay in the cache.
 fn filter_separably(
-    image: &mut GrayImage,
-    buffer: &mut [u8],
+    image: &GrayImage,
     step: usize,
     kernel: impl Fn(u8, u8, u8) -> u8,
-) {
+) -> GrayImage {
     let width = image.width() as usize;
-    filter_slice(image, buffer, step * width, &kernel);
-    for (input, output) in buffer.chunks(width).zip(image.chunks_mut(width)) {
-        filter_slice(input, output, step, &kernel);
+    let rows: Vec<&[u8]> = image.chunks_exact(width).collect();
+    let (mut vertical, mut horizontal) = (vec![0; width], vec![0; width]);
+    let mut pixels = Vec::with_capacity(image.len());
+    for (y, &centers) in rows.iter().enumerate() {
+        let befores = y.checked_sub(step).map_or(centers, |y| rows[y]);
+        let afters = rows.get(y + step).copied().unwrap_or(centers);
+        for (value, &before, &center, &after) in izip!(&mut vertical, befores, centers, afters) {
+            *value = kernel(before, center, after);
+        }
+        filter_row(&vertical, &mut horizontal, step, &kernel);
+        pixels.extend_from_slice(&horizontal);
     }
+    GrayImage::from_raw(image.width(), image.height(), pixels).expect("every row was filtered")
 }
 
 /// A tap outside `input` takes the value of the centre tap.
-fn filter_slice(input: &[u8], output: &mut [u8], step: usize, kernel: &impl Fn(u8, u8, u8) -> u8) {
+fn filter_row(input: &[u8], output: &mut [u8], step: usize, kernel: &impl Fn(u8, u8, u8) -> u8) {
     let length = input.len();
     if length < 2 * step {
         output.copy_from_slice(input);

@@ -12,7 +12,7 @@ pub use chains::{Chain, chain_boxes};
 pub use components::{Component, Connectivity, find_runs, group_runs};
 pub use filters::{blur, close, dilate, downsample, erode, transpose_mask};
 pub use pixel_box::PixelBox;
-pub use resample::{sample_bicubic, sample_clamped};
+pub use resample::{SamplePosition, sample_bicubic, sample_clamped};
 
 /// The resolution of a rectified page: 180 dpi.
 pub const PIXELS_PER_POINT: f32 = 2.5;
@@ -69,11 +69,10 @@ pub fn combine_images(
     second: &GrayImage,
     combine_values: impl Fn(u8, u8) -> u8,
 ) -> GrayImage {
-    let mut result = first.clone();
-    for (value, &other) in result.iter_mut().zip(second.iter()) {
-        *value = combine_values(*value, other);
-    }
-    result
+    let pairs = first.iter().zip(second.iter());
+    let values = pairs.map(|(&value, &other)| combine_values(value, other));
+    GrayImage::from_raw(first.width(), first.height(), values.collect())
+        .expect("`first` and `second` have the same size")
 }
 
 /// Returns the value below which `fraction` of `values` lie, or the default if there are none.

@@ -15,8 +15,10 @@ const COARSE_ANGLE_COUNT: usize = 60;
 const COARSE_STEP: f32 = PI / COARSE_ANGLE_COUNT as f32;
 const COARSE_BIN_PX: f32 = 4.0;
 const COARSE_POINT_COUNT: usize = 250;
-const FINE_STEPS_PER_SIDE: i32 = 12;
-const FINE_STEP: f32 = 0.2 * PI / 180.0;
+/// The page's direction is voted on by at most this many patches.
+const MAX_VOTER_COUNT: usize = 32;
+/// Each refinement tries this many steps, of this many degrees, on each side of the best angle.
+const REFINEMENTS: [(i32, f32); 2] = [(4, 0.6), (1, 0.2)];
 const FINE_BIN_PX: f32 = 2.0;
 const FINE_POINT_COUNT: usize = 900;
 /// Perspective and curl turn a patch by at most this many coarse steps from the page's direction.
@@ -90,7 +92,10 @@ fn vote_on_angle(patches: &[Patch]) -> f32 {
     let angles: [f32; COARSE_ANGLE_COUNT] =
         std::array::from_fn(|index| index as f32 * COARSE_STEP - FRAC_PI_4);
     let mut votes = [0.0; COARSE_ANGLE_COUNT];
-    for patch in patches {
+    for patch in patches
+        .iter()
+        .step_by(patches.len().div_ceil(MAX_VOTER_COUNT))
+    {
         let scores = angles.map(|angle| patch.measure_coarse_alignment(angle));
         let weight = patch.offsets.len() as f32 / scores.into_iter().fold(0.0, f32::max);
         for (vote, score) in votes.iter_mut().zip(scores) {
@@ -98,6 +103,12 @@ fn vote_on_angle(patches: &[Patch]) -> f32 {
         }
     }
     select_best_angle(angles.into_iter().zip(votes))
+}
+
+/// Returns the angle with the highest score within `step_count` steps of `center`.
+fn search_angles(center: f32, step_count: i32, step: f32, score_angle: impl Fn(f32) -> f32) -> f32 {
+    let angles = (-step_count..=step_count).map(|index| center + index as f32 * step);
+    select_best_angle(angles.map(|angle| (angle, score_angle(angle))))
 }
 
 fn select_best_angle(scored_angles: impl Iterator<Item = (f32, f32)>) -> f32 {
@@ -125,21 +136,14 @@ impl Patch {
     }
 
     fn measure_direction(&self, page_angle: f32) -> Option<DirectionSample> {
-        let coarse_angle = select_best_angle(
-            (-MAX_DEVIATION_STEPS..=MAX_DEVIATION_STEPS)
-                .map(|step| page_angle + step as f32 * COARSE_STEP)
-                .map(|angle| (angle, self.measure_coarse_alignment(angle))),
-        );
-        let angle = select_best_angle(
-            (-FINE_STEPS_PER_SIDE..=FINE_STEPS_PER_SIDE)
-                .map(|step| coarse_angle + step as f32 * FINE_STEP)
-                .map(|angle| {
-                    (
-                        angle,
-                        self.measure_alignment(angle, FINE_BIN_PX, FINE_POINT_COUNT),
-                    )
-                }),
-        );
+        let mut angle = search_angles(page_angle, MAX_DEVIATION_STEPS, COARSE_STEP, |angle| {
+            self.measure_coarse_alignment(angle)
+        });
+        for (step_count, degrees) in REFINEMENTS {
+            angle = search_angles(angle, step_count, degrees.to_radians(), |angle| {
+                self.measure_alignment(angle, FINE_BIN_PX, FINE_POINT_COUNT)
+            });
+        }
         let weight = self.measure_spread(angle).min(1.0);
         (weight >= MIN_SAMPLE_WEIGHT).then_some(DirectionSample {
             position: self.centroid,

@@ -9,7 +9,7 @@ use itertools::Itertools;
 use super::curl::{Curl, SlopeSample};
 use super::direction::DirectionSample;
 use super::{Photo, Point};
-use crate::raster::PIXELS_PER_POINT;
+use crate::raster::{PIXELS_PER_POINT, SamplePosition};
 
 /// A photo does not show the paper's size. Letter and legal are this wide, and A4 within 3%.
 const SHORT_SIDE_PX: f32 = 612.0 * PIXELS_PER_POINT;
@@ -18,7 +18,7 @@ const MAX_LONG_SIDE_PX: f32 = 2.0 * SHORT_SIDE_PX;
 /// A strip narrower than this holds no legible text.
 const MIN_SIDE_PX: f32 = 64.0;
 /// The warp evaluates the exact transform at this interval and interpolates in between.
-const WARP_SPAN_PX: usize = 64;
+const WARP_SPAN_PX: i32 = 64;
 /// The length of the vector that carries a direction through the projection.
 const DIRECTION_LENGTH_PX: f32 = 32.0;
 
@@ -78,22 +78,17 @@ impl PageMapping {
     }
 
     /// `sample_photo` returns the brightness at a position in the photo.
-    pub(super) fn warp_photo(&self, sample_photo: impl Fn(f32, f32) -> u8) -> GrayImage {
+    pub(super) fn warp_photo(&self, sample_photo: impl Fn(SamplePosition) -> u8) -> GrayImage {
         let mut page = GrayImage::new(self.width as u32, self.height as u32);
-        for (row_index, row) in page.chunks_exact_mut(self.width as usize).enumerate() {
-            let y = row_index as f32 + 0.5;
-            let mut start = self.map_to_photo((0.5, y));
-            for (span_index, span) in row.chunks_mut(WARP_SPAN_PX).enumerate() {
-                let end = self.map_to_photo((((span_index + 1) * WARP_SPAN_PX) as f32 + 0.5, y));
-                for (offset, value) in (0_u8..).zip(span) {
-                    let t = f32::from(offset) / WARP_SPAN_PX as f32;
-                    let (x, y) = (
-                        start.0 + t * (end.0 - start.0),
-                        start.1 + t * (end.1 - start.1),
-                    );
-                    *value = sample_photo(x, y);
+        for (y, row) in (0..).zip(page.chunks_exact_mut(self.width as usize)) {
+            let span_ends = (0..).step_by(WARP_SPAN_PX as usize).map(|x: i32| {
+                SamplePosition::from_pixels(self.map_to_photo((x as f32 + 0.5, y as f32 + 0.5)))
+            });
+            let spans = row.chunks_mut(WARP_SPAN_PX as usize);
+            for (span, (start, end)) in spans.zip(span_ends.tuple_windows()) {
+                for (offset, value) in (0..).zip(span) {
+                    *value = sample_photo(start.interpolate(end, offset, WARP_SPAN_PX));
                 }
-                start = end;
             }
         }
         page

@@ -11,7 +11,7 @@ use curbsign_pdf::Rotation;
 use image::GrayImage;
 
 use crate::lighting::{estimate_background, measure_darkness};
-use crate::raster::{dilate, sample_bicubic, sample_clamped};
+use crate::raster::{combine_images, dilate, sample_bicubic, sample_clamped};
 pub use mapping::PageMapping;
 use photo::Photo;
 pub use photo::render_photo;
@@ -19,6 +19,8 @@ use print_map::PrintMap;
 
 /// Most of a page is bare paper, which needs no interpolation.
 const MAX_BARE_PAPER_DARKNESS: u8 = 9;
+/// Replaces the brightness of the pixels that do.
+const NEAR_INK: u8 = 0;
 const INTERPOLATION_RADIUS_PX: i32 = 1;
 
 /// `x` and `y` in pixels.
@@ -50,12 +52,18 @@ pub fn rectify_page(photo: &Photo) -> Option<RectifiedPage> {
     corners.rotate_right(quarter_turns as usize);
     let mapping = PageMapping::new(photo, corners, &direction.samples)?;
     let nearby_darkness = dilate(&darkness, INTERPOLATION_RADIUS_PX);
-    let image = mapping.warp_photo(|x, y| {
-        if sample_clamped(&nearby_darkness, x, y) <= MAX_BARE_PAPER_DARKNESS {
-            return sample_clamped(&photo.image, x, y);
+    let bare_paper = combine_images(&photo.image, &nearby_darkness, |value, darkness| {
+        if darkness <= MAX_BARE_PAPER_DARKNESS {
+            value
+        } else {
+            NEAR_INK
         }
+    });
+    let image = mapping.warp_photo(|position| match sample_clamped(&bare_paper, position) {
         // The background continues the photo beyond its border without an edge or a streak of ink.
-        sample_bicubic(&photo.image, x, y).unwrap_or_else(|| sample_clamped(&background, x, y))
+        NEAR_INK => sample_bicubic(&photo.image, position)
+            .unwrap_or_else(|| sample_clamped(&background, position)),
+        value => value,
     });
     Some(RectifiedPage {
         image,

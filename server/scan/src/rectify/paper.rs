@@ -2,7 +2,7 @@
 //! frame, hidden by a thumb or invisible on a white desk.
 
 use image::GrayImage;
-use itertools::{Itertools, iproduct};
+use itertools::{Itertools, izip};
 
 use super::Point;
 use super::print_map::{PrintMap, TILE_SIDE_PX};
@@ -108,7 +108,7 @@ fn list_visible_edges(
 ) -> impl Iterator<Item = Edge> {
     let (length, full_depth) = view.get_extents();
     let half_length = length as i32 / 2;
-    let max_depth = (full_depth * MAX_EDGE_DEPTH) as usize;
+    let depth_count = (full_depth * MAX_EDGE_DEPTH / BLOCK_PX as f32).ceil() as usize;
     let profiles = (-half_length..half_length)
         .step_by(2 * BLOCK_PX)
         .map(|along| {
@@ -120,12 +120,14 @@ fn list_visible_edges(
         .collect_vec();
     let slope_step = BLOCK_PX as f32 / length;
     let max_step = (MAX_SLOPE_DEVIATION / slope_step) as i32;
-    iproduct!((0..max_depth).step_by(BLOCK_PX), -max_step..=max_step)
-        .map(|(depth, step)| Edge {
-            middle_depth: depth as f32,
-            slope: text_slope + step as f32 * slope_step,
+    (-max_step..=max_step)
+        .flat_map(|step| {
+            score_edges(
+                text_slope + step as f32 * slope_step,
+                depth_count,
+                &profiles,
+            )
         })
-        .filter_map(|edge| Some((edge, score_edge(edge, &profiles)?)))
         .sorted_by(|a, b| b.1.total_cmp(&a.1))
         .map(|(edge, _)| edge)
 }
@@ -156,15 +158,31 @@ fn measure_edge_strengths(view: &SideView, blocks: &GrayImage, along: f32) -> Ve
         .collect()
 }
 
-fn score_edge(edge: Edge, profiles: &[(f32, Vec<f32>)]) -> Option<f32> {
-    let (mut score, mut support_count) = (0.0, 0);
+/// Returns the edges with `slope` that have enough support, and their scores.
+fn score_edges(slope: f32, depth_count: usize, profiles: &[(f32, Vec<f32>)]) -> Vec<(Edge, f32)> {
+    let (mut scores, mut support_counts) = (vec![0.0; depth_count], vec![0_u32; depth_count]);
     for (along, strengths) in profiles {
-        let index = (edge.get_depth(*along) / BLOCK_PX as f32 + 0.5) as i32;
-        let strength = strengths.get(index as usize).copied().unwrap_or(0.0);
-        score += strength;
-        support_count += usize::from(strength > 0.0);
+        let shift = (slope * along / BLOCK_PX as f32).round() as i32;
+        let totals = izip!(&mut scores, &mut support_counts).skip(-shift.min(0) as usize);
+        for ((score, support_count), &strength) in
+            totals.zip(strengths.iter().skip(shift.max(0) as usize))
+        {
+            *score += strength;
+            *support_count += u32::from(strength > 0.0);
+        }
     }
-    (support_count as f32 >= MIN_EDGE_SUPPORT * profiles.len() as f32).then_some(score)
+    izip!((0..).step_by(BLOCK_PX), scores, support_counts)
+        .filter(|&(_, _, count)| count as f32 >= MIN_EDGE_SUPPORT * profiles.len() as f32)
+        .map(|(depth, score, _)| {
+            (
+                Edge {
+                    middle_depth: depth as f32,
+                    slope,
+                },
+                score,
+            )
+        })
+        .collect()
 }
 
 fn encloses_text(edge: Edge, tiles: &[Point]) -> bool {

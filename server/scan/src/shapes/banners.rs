@@ -36,7 +36,7 @@ pub fn invert_banners(page: &mut GrayImage) {
         &erode(&close(&dark_mask, LETTER_RADIUS), RULE_RADIUS),
         RULE_RADIUS,
     );
-    for bar in group_runs(&find_runs(&bars, |value| value > 0), Connectivity::Four) {
+    for bar in group_runs(&find_runs(&bars, 1), Connectivity::Four) {
         let bounds = bar.bounds.scale(BLOCK_PX);
         if bounds.width() >= MIN_WIDTH
             && HEIGHTS.contains(&bounds.height())

@@ -30,10 +30,7 @@ const MAX_OVERSHOOT: i32 = to_pixels(5.0);
 pub fn extract_outlines(ink: &mut Ink) -> (Vec<PixelShape>, Vec<PixelBox>) {
     let page_interior = PixelBox::from_image(&ink.mask).expand(-1);
     let (mut shapes, mut rectangles) = (Vec::new(), Vec::new());
-    for hole in group_runs(
-        &find_runs(&ink.mask, |value| value == 0),
-        Connectivity::Four,
-    ) {
+    for hole in group_runs(&find_runs(&ink.mask, 0), Connectivity::Four) {
         let bounds = hole.bounds;
         if !page_interior.contains(bounds) {
             continue;

@@ -35,7 +35,7 @@ pub fn find_shaded_boxes(background: &GrayImage) -> Vec<PixelShape> {
     let steps = combine_images(&dilate(&blocks, 1), &erode(&blocks, 1), |max, min| {
         u8::from(f32::from(min) < (1.0 - MIN_STEP) * f32::from(max))
     });
-    group_runs(&find_runs(&steps, |value| value == 0), Connectivity::Four)
+    group_runs(&find_runs(&steps, 0), Connectivity::Four)
         .iter()
         .filter(|region| is_rectangle(region))
         .filter_map(|region| {

@@ -75,7 +75,7 @@ pub fn extract_strokes(ink: &mut Ink) -> Strokes {
 }
 
 fn find_strokes(mask: &GrayImage) -> impl Iterator<Item = Stroke> {
-    let mut runs = find_runs(mask, |value| value > 0);
+    let mut runs = find_runs(mask, 1);
     runs.retain(|run| run.length() >= MIN_RUN_LENGTH);
     group_runs(&runs, Connectivity::Eight)
         .into_iter()

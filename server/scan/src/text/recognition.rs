@@ -4,9 +4,9 @@ use curbsign_pdf::content::Word;
 use image::GrayImage;
 use itertools::Itertools;
 
-use super::Phrase;
 use super::excerpts::is_prose;
 use super::montage::{Strip, draw_montage, lay_out_strips};
+use super::{Phrase, TextWidth};
 use crate::ScanError;
 use crate::raster::to_pixels;
 use crate::tesseract::{RecognizedWord, Tesseract};
@@ -15,7 +15,7 @@ use crate::tesseract::{RecognizedWord, Tesseract};
 const RULE_ARTIFACTS: [char; 5] = ['_', '|', '—', '~', '‘'];
 /// Tesseract refuses an image that is more than 32,767 px high.
 const MAX_MONTAGE_LINE_COUNT: usize = 500;
-/// A phrase this narrow is dirt, unless it reads as a digit or one of `LONE_CHARACTERS`.
+/// A phrase this narrow is dirt, unless `is_narrow_text` accepts what it reads as.
 const MAX_SPECK_WIDTH: i32 = to_pixels(9.0);
 const LONE_CHARACTERS: [char; 9] = ['(', ')', '[', ']', '/', '$', '%', 'x', 'X'];
 
@@ -28,11 +28,12 @@ pub struct Recognition {
 pub fn recognize_phrases(
     tesseract: &mut Tesseract,
     phrases: &[Phrase],
+    width: TextWidth,
     darkness: &GrayImage,
 ) -> Result<Recognition, ScanError> {
     let (mut words, mut all_results) = (Vec::new(), Vec::new());
     for batch in phrases.chunks(MAX_MONTAGE_LINE_COUNT) {
-        let strips = lay_out_strips(batch);
+        let strips = lay_out_strips(batch, width, darkness);
         let results = tesseract.recognize_words(&draw_montage(&strips, darkness))?;
         words.extend(
             strips
@@ -61,9 +62,7 @@ fn map_strip_words(strip: &Strip, results: &[RecognizedWord]) -> Vec<Word> {
         .map(|(text, columns)| strip.phrase.create_word(text, columns))
         .collect_vec();
     if strip.phrase.get_bounds().width() <= MAX_SPECK_WIDTH {
-        words.retain(|word| {
-            word.text.contains(LONE_CHARACTERS) || word.text.contains(char::is_numeric)
-        });
+        words.retain(|word| is_narrow_text(&word.text));
     } else if words.is_empty() {
         // Illegible ink can be handwriting that fills a blank.
         words.extend(strip.phrase.create_unread_words());
@@ -76,6 +75,12 @@ fn map_strip_words(strip: &Strip, results: &[RecognizedWord]) -> Vec<Word> {
         word.text = word.text.replace(';', ":");
     }
     words
+}
+
+fn is_narrow_text(text: &str) -> bool {
+    text.contains(LONE_CHARACTERS)
+        || text.contains(char::is_numeric)
+        || text.eq_ignore_ascii_case("by")
 }
 
 /// Corrects Tesseract's usual confusions of punctuation in small print.

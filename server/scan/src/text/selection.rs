@@ -26,6 +26,8 @@ const LINE_SPACINGS: Range<f32> = 0.5..1.6;
 const CAPTION_BUDGET: f32 = 900.0;
 const INSTRUCTION_BUDGET: f32 = 600.0;
 const HEADING_BUDGET: f32 = 80.0;
+/// About three words.
+const MIN_PAGE_LENGTH: f32 = 10.0;
 /// The fixed cost of a line of the montage.
 const LINE_OVERHEAD: f32 = 1.0;
 
@@ -64,7 +66,23 @@ pub fn select_text_near_blanks(phrases: &[Phrase], shapes: &[PixelShape]) -> Sel
     let mut headings = list_headings(phrases, &blanks);
     headings.retain(|heading| excerpts.iter().all(|excerpt| excerpt.0 != heading.0));
     excerpts.extend(take_within_budget(headings, phrases, HEADING_BUDGET));
+    excerpts.extend(find_orientation_sample(phrases, &excerpts));
     partition_words(phrases, excerpts)
+}
+
+/// A page of nothing but prose still needs some legible text to show which way up it is.
+fn find_orientation_sample(phrases: &[Phrase], excerpts: &[Excerpt]) -> Option<Excerpt> {
+    let length: f32 = excerpts
+        .iter()
+        .map(|excerpt| measure_excerpt(excerpt, phrases))
+        .sum();
+    let index = phrases.iter().position(is_prose)?;
+    (length < MIN_PAGE_LENGTH).then(|| (index, get_opening(&phrases[index])))
+}
+
+/// Returns the length in ems.
+fn measure_excerpt((index, columns): &Excerpt, phrases: &[Phrase]) -> f32 {
+    columns.len() as f32 / phrases[*index].font_size
 }
 
 fn list_excerpts(
@@ -135,8 +153,8 @@ fn take_within_budget(
     phrases: &[Phrase],
     mut budget: f32,
 ) -> Vec<Excerpt> {
-    let is_affordable = |(index, columns): &Excerpt| {
-        budget -= columns.len() as f32 / phrases[*index].font_size + LINE_OVERHEAD;
+    let is_affordable = |excerpt: &Excerpt| {
+        budget -= measure_excerpt(excerpt, phrases) + LINE_OVERHEAD;
         budget >= 0.0
     };
     excerpts.into_iter().take_while(is_affordable).collect()

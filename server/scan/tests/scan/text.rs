@@ -3,7 +3,7 @@
 use std::sync::LazyLock;
 
 use curbsign_pdf::ParsedPdf;
-use curbsign_samples::form::{Color, FormPage};
+use curbsign_samples::form::{Color, FormPage, TextStyle};
 use curbsign_samples::photos::Camera;
 use curbsign_scan::{ScannedPage, read_page_text};
 
@@ -49,4 +49,22 @@ fn page_text_includes_prose() {
         text,
         format!("{PROSE}{PROSE}Accepted by the sellers Signature")
     );
+}
+
+#[test]
+fn small_by_before_a_rule_is_read() {
+    let mut page = FormPage::default();
+    page.draw_paragraph(PROSE, 60.0, 90.0, 490.0, BODY);
+    page.draw_text(
+        "By",
+        60.0,
+        600.0,
+        TextStyle {
+            size: 7.0,
+            ..CAPTION
+        },
+    );
+    page.draw_rule(72.0, 601.0, 220.0, Color::BLACK);
+    let text = get_text(&read_first_page(&open_photo(page, &Camera::HANDHELD)));
+    assert!(text.ends_with(" By"), "{text}");
 }
