@@ -9,6 +9,7 @@ use crate::spatial::Neighborhood;
 
 /// On a shorter rule, "X" is a check mark and any other text is a value.
 const MIN_CAPTIONED_RULE_WIDTH: f64 = 70.0;
+const MAX_GAP_UNDER_RULE: f64 = 4.5;
 const CAPTION_PADDING: f64 = 1.0;
 
 /// Returns the parts of `rule` that no caption is printed on.
@@ -46,7 +47,7 @@ fn is_top_edge(rule: Bounds, layout: &PageLayout) -> bool {
 fn is_caption(phrase: &Phrase, layout: &PageLayout) -> bool {
     let area_above = phrase
         .bounds
-        .get_area_above(0.0)
+        .get_area_above(MAX_GAP_UNDER_RULE - JOINT_TOLERANCE)
         .inflate(0.0, JOINT_TOLERANCE);
     let is_under_rule = layout
         .shapes

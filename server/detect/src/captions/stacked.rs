@@ -86,7 +86,7 @@ impl Stack<'_> {
             blank.bounds,
             blank.bounds.get_area_below(MAX_EXACT_GAP_BELOW),
         );
-        below.retain(|&index| self.is_caption_below(&self.layout.phrases[index], blank));
+        below.retain(|&index| self.is_caption_below(&self.layout.phrases[index], captioned));
         let has_known_caption = below
             .iter()
             .any(|&index| self.layout.phrases[index].meaning.kind.is_known());
@@ -153,8 +153,13 @@ impl Stack<'_> {
                 .is_some()
     }
 
-    fn is_caption_below(&self, phrase: &Phrase, blank: &Blank) -> bool {
+    fn is_caption_below(&self, phrase: &Phrase, captioned: &CaptionedBlank) -> bool {
+        let blank = &captioned.blank;
         let gap = measure_gap(phrase.bounds, blank.bounds);
+        let heads_next_block = phrase.meaning.kind == CaptionKind::Party
+            && phrase.ends_with_colon()
+            && captioned.left.is_some()
+            && (gap > TIGHT_GAP || phrase.bounds.left < blank.bounds.left - ALIGNMENT_TOLERANCE);
         let is_exact =
             phrase.meaning.is_exact && phrase.meaning.kind.is_known() && !phrase.ends_with_colon();
         let max_gap = if is_exact {
@@ -168,6 +173,7 @@ impl Stack<'_> {
         phrase.meaning.kind != CaptionKind::Prose
             && !(phrase.meaning.kind.is_field() && phrase.is_sentence_fragment())
             && fits_blank
+            && !heads_next_block
             && (gap <= TIGHT_GAP || gap <= max_gap && !self.has_nearer_blank(phrase.bounds, gap))
     }
 

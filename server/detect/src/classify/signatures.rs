@@ -95,6 +95,7 @@ fn assess_party_blank(captioned: &CaptionedBlank, surroundings: &Surroundings) -
         || surroundings.is_defined_term()
         || surroundings.is_in_preamble();
     if surroundings.has_explicit_sibling(party)
+        || surroundings.is_row_header()
         || is_like_name && !(has_date && has_role_below(captioned))
     {
         None

@@ -119,7 +119,9 @@ fn identify_party(tokens: &[Token], first_index: usize) -> Party {
             })
     };
     let has_principal_alternative = split_alternatives(tokens).any(|alternative| {
-        alternative.iter().any(names_party) && find_other_party(alternative).is_none()
+        let names_principal =
+            |token: &Token| matches!(token.term, Term::Principal(_) | Term::Client);
+        alternative.iter().any(names_principal) && find_other_party(alternative).is_none()
     });
     find_other_party(tokens)
         .filter(|_| !has_principal_alternative)

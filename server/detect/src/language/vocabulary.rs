@@ -128,7 +128,7 @@ const VOCABULARY: &[(Term, &str)] = &[
     (Term::ThirdParty("Lender"), "lender mortgagee originator"),
     (Term::ThirdParty("Preparer"), "preparer"),
     (Term::ThirdParty("Interpreter"), "interpreter translator"),
-    (Term::ThirdParty("Official"), "clerk assessor recorder auctioneer"),
+    (Term::ThirdParty("Official"), "official clerk assessor recorder auctioneer"),
     (Term::Ordinal(1), "first"),
     (Term::Ordinal(2), "second co joint"),
     (Term::Ordinal(3), "third"),
@@ -198,6 +198,14 @@ pub fn find_similar_term(word: &str) -> Option<Term> {
         .get(&reduce_to_shape(word))
         .copied()
         .or_else(|| find_term_by_distance(word))
+        .or_else(|| is_misread_date_format(word).then_some(Term::DateFormat))
+}
+
+/// OCR joins the slash of "mm/dd" to a neighbour as a letter. No English word starts this way.
+fn is_misread_date_format(word: &str) -> bool {
+    ["mm", "dd", "yy"]
+        .iter()
+        .any(|prefix| word.starts_with(prefix))
 }
 
 /// Replaces the letters that OCR confuses with one of each group, so "dote" equals "date".

@@ -1,6 +1,7 @@
 //! Signers that a field's own caption does not name.
 
 use crate::FieldType;
+use crate::captions::{CaptionedBlank, get_kind};
 use crate::field::Field;
 use crate::language::{
     CaptionKind, MANAGER_TITLE, Party, Side, Signer, Term, introduces_principal,
@@ -36,11 +37,29 @@ const MIN_MENTION_RATIO: usize = 2;
 
 pub fn infer_missing_signers(fields: &mut [Field], pages: &[Page]) {
     for field in fields.iter_mut().filter(|field| field.signer.is_none()) {
-        field.signer = find_nearest_signer(field, &pages[field.page_index]).or_else(|| {
-            let previous_page = &pages[field.page_index.checked_sub(1)?];
-            find_last_heading(previous_page).filter(|_| field.field_type == FieldType::Signature)
-        });
+        let page = &pages[field.page_index];
+        field.signer = find_signer_on_same_rule(field, page)
+            .or_else(|| find_nearest_signer(field, page))
+            .or_else(|| {
+                let previous_page = &pages[field.page_index.checked_sub(1)?];
+                find_last_heading(previous_page)
+                    .filter(|_| field.field_type == FieldType::Signature)
+            });
     }
+}
+
+/// One rule can ask for "Escrow agent" and then for "Received by".
+fn find_signer_on_same_rule(field: &Field, page: &Page) -> Option<Signer> {
+    let area = field
+        .blank
+        .get_text_band()
+        .inflate(0.0, -2.0)
+        .get_area_left(1.0);
+    page.blanks
+        .find_items(area)
+        .filter(|other| other.blank.bounds.left < area.left)
+        .filter(|other| get_kind(other.below) == Some(CaptionKind::Party))
+        .find_map(CaptionedBlank::get_signer)
 }
 
 fn find_nearest_signer(field: &Field, page: &Page) -> Option<Signer> {
@@ -121,6 +140,7 @@ fn compute_cost(phrase: &Phrase, field: &Field) -> Option<f64> {
         OTHER_COLUMN_RIGHT_COST
     };
     let kind_cost = match kind {
+        CaptionKind::Detail if phrase.is_sentence_fragment() => SENTENCE_COST,
         CaptionKind::Name => distance.min(MAX_NAME_ABOVE_COST),
         CaptionKind::Label if introduces_principal(&phrase.tokens) => 0.0,
         _ if kind.is_known() => 0.0,

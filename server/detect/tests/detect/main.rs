@@ -5,6 +5,7 @@ mod dates;
 mod initials;
 mod lookalikes;
 mod orientation;
+mod role_sources;
 mod roles;
 mod running_text;
 mod samples;

@@ -1,5 +1,6 @@
 //! Blanks within sentences whose words also occur in captions.
 
+use crate::content::detect_in_content;
 use crate::sketch::assert_fields;
 
 #[test]
@@ -29,6 +30,15 @@ fn by_between_two_blanks_of_a_sentence() {
         This instrument was acknowledged before me on ______________ by ________________________
         ",
     );
+}
+
+#[test]
+fn lower_case_by_on_the_last_line_of_a_sentence() {
+    let content = "BT /F1 10 Tf 72 400 Td \
+        (The seller states that the septic tank was last pumped and inspected) Tj \
+        0 -12 Td (by ______________________.) Tj ET";
+
+    assert_eq!(detect_in_content(content), "");
 }
 
 #[test]

@@ -1,7 +1,9 @@
 //! Blanks that are table cells.
 
+use curbsign_samples::fixtures::PdfBuilder;
+
 use crate::content::detect_in_content;
-use crate::sketch::assert_fields;
+use crate::sketch::{assert_fields, detect_in_pdf};
 
 #[test]
 fn captions_inside_cells() {
@@ -164,10 +166,15 @@ fn table_of_party_details_has_no_fields() {
 fn cells_that_hold_only_an_enumerator() {
     assert_fields(
         "
-        +--------------------+------------+------------+
-        | Tenant initials    | 1.         | 2.         |
-        |                    |^^^I:b1^^^^ |^^^I:b2^^^^ |
-        +--------------------+------------+------------+
+        Obtain legal advice before signing this form.
+
+        +--------------------+--------------------------------------------------+
+        | Client 1 (vendor)  |                                                  |
+        |                    | Full name ______________________________________ |
+        |                    |                                                  |
+        |                    | Signature ________S:s1__________________________ |
+        |                    |                                                  |
+        +--------------------+--------------------------------------------------+
         ",
     );
 }
@@ -178,4 +185,29 @@ fn role_in_a_column_header_above_a_name() {
         (The undersigned declare the following.) Tj 0 -26 Td (Seller) Tj 0 -13 Td (Name) Tj ET";
 
     assert_eq!(detect_in_content(content), "");
+}
+
+#[test]
+fn role_in_a_row_header_is_not_a_second_signature() {
+    let content = "40 414 106 54 re 146 414 424 54 re S \
+        200 443 m 540 443 l 200 418 m 410 418 l 490 418 m 565 418 l S \
+        BT /F1 9 Tf 45 457 Td (Vendor 1) Tj 106 -13 Td (Full name) Tj \
+        0 -25 Td (Signature) Tj 315 0 Td (Date) Tj ET";
+
+    assert_eq!(detect_in_content(content), "S:s1 D:s1");
+}
+
+#[test]
+fn last_caption_in_a_frame_belongs_to_the_line_above_it() {
+    let content = "60 386 480 200 re S 72 400 m 250 400 l S \
+        BT /F1 8 Tf 72 390.5 Td (Signature of buyer) Tj ET";
+    let mut builder = PdfBuilder::default();
+    builder.add_page("", content);
+
+    let detections = detect_in_pdf(builder.build());
+
+    let lefts = detections
+        .iter()
+        .map(|detection| (detection.rect.x * 612.0) as u32);
+    assert_eq!(lefts.collect::<Vec<_>>(), [72]);
 }

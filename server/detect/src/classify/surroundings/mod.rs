@@ -1,9 +1,11 @@
 //! What the text and the blanks around a blank say about it.
 
 mod dividers;
+mod sentences;
 
 use curbsign_pdf::content::Bounds;
 
+use crate::blanks::BlankStyle;
 use crate::captions::{CaptionedBlank, get_kind};
 use crate::language::{CaptionKind, Party, Term};
 use crate::page::Page;
@@ -21,7 +23,8 @@ const BLOCK_LINE_DISTANCE: f64 = 48.0;
 const BLOCK_HEADING_DISTANCE: f64 = 75.0;
 /// How far below a line the role can be, after a typed name.
 const SECOND_LINE_DISTANCE: f64 = 32.0;
-const MAX_WORD_GAP: f64 = 9.0;
+/// The width of "Signature:" between a row's header and its blank.
+const MAX_ROW_CAPTION_WIDTH: f64 = 80.0;
 /// Fewer lines only introduce a list of names.
 const MIN_CLAUSE_LINE_COUNT: usize = 3;
 
@@ -38,29 +41,6 @@ impl<'a> Surroundings<'a> {
             bounds: captioned.blank.bounds,
             page,
         }
-    }
-
-    /// Returns whether the role follows the blank within a sentence: "____ (Tenant) agrees".
-    pub fn is_defined_term(&self) -> bool {
-        let band = self.captioned.blank.get_text_band();
-        let mut row_texts = self.page.layout.find_phrases_between(band.top, band.bottom);
-        self.captioned.right.is_some()
-            && row_texts.any(|text| {
-                matches!(text.meaning.kind, CaptionKind::Prose | CaptionKind::Label)
-                    && !self.page.is_in_blank(text.bounds)
-            })
-    }
-
-    /// Returns whether the caption is a word of a sentence with several blanks: "on ____ by ____".
-    pub fn continues_sentence(&self) -> bool {
-        let is_word = self.captioned.left.is_some_and(|left| !left.has_colon)
-            && !get_kind(self.captioned.below).is_some_and(CaptionKind::is_field);
-        let column = self.captioned.get_column();
-        is_word
-            && self.page.find_row_neighbors(self.captioned).any(|other| {
-                (0.0..=MAX_WORD_GAP).contains(&(column.left - other.blank.bounds.right))
-                    && get_kind(other.left) == Some(CaptionKind::Prose)
-            })
     }
 
     /// Returns whether the caption below asks for a name or a detail of the signature above.
@@ -139,6 +119,18 @@ impl<'a> Surroundings<'a> {
             (Party::Agent(..), Some(Party::Agent(_, None))) => true,
             (_, Some(other_party)) => other_party == party,
         }) || !self.has_date_in_row() && preceding.any(|other| get_party(other) == Some(party))
+    }
+
+    /// Returns whether this is the first cell of a table row that has a signature of its own.
+    pub fn is_row_header(&self) -> bool {
+        let area = self
+            .bounds
+            .inflate(0.0, -2.0)
+            .get_area_right(MAX_ROW_CAPTION_WIDTH);
+        self.captioned.blank.style == BlankStyle::Enclosed
+            && self.page.blanks.find_items(area).any(|other| {
+                other.get_kind() == Some(CaptionKind::Signature) && other.get_signer().is_none()
+            })
     }
 
     /// Returns whether a role heads or follows this line, and no other blank is nearer to it.
