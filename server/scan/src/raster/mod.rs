@@ -14,8 +14,8 @@ pub use filters::{blur, close, dilate, downsample, erode, transpose_mask};
 pub use pixel_box::PixelBox;
 pub use resample::{SamplePosition, sample_bicubic, sample_clamped};
 
-/// The resolution of a rectified page: 180 dpi.
-pub const PIXELS_PER_POINT: f32 = 2.5;
+/// The resolution of a rectified page: 162 dpi, slightly above that of a captured photo.
+pub const PIXELS_PER_POINT: f32 = 2.25;
 
 pub const WHITE: u8 = u8::MAX;
 

@@ -1,5 +1,6 @@
 //! Joins dots, dashes and the pieces of broken strokes into horizontal rules.
 
+use image::GrayImage;
 use itertools::Itertools;
 
 use super::strokes::MIN_RULE_LENGTH;
@@ -15,6 +16,8 @@ const MAX_VERTICAL_OFFSET: i32 = to_pixels(0.8);
 const MAX_LINK_DISTANCE: i32 = to_pixels(12.0);
 /// A space between two underscore runs is wider than this.
 const MAX_STROKE_GAP: i32 = to_pixels(0.8);
+/// Noise interrupts a faint stroke for this long. Blur narrows a space to about twice as much.
+const MAX_DROPOUT_WIDTH: i32 = to_pixels(0.4);
 const MAX_DOT_GAP: i32 = to_pixels(6.5);
 /// A leader ends at a gap that is this much wider than its usual gap.
 const DOT_GAP_TOLERANCE: i32 = to_pixels(1.2);
@@ -25,8 +28,10 @@ const CLEARANCE: i32 = to_pixels(3.0);
 const MAX_CLEARANCE_COVERAGE: f32 = 0.1;
 
 /// Erases the leaders. Returns all horizontal rules, and the components that are not part of one.
+/// `original_darkness` is that of `ink` before `strokes` were erased.
 pub fn extract_rules(
     ink: &mut Ink,
+    original_darkness: &GrayImage,
     strokes: Vec<PixelBox>,
     mut components: Vec<Component>,
 ) -> (Vec<PixelBox>, Vec<Component>) {
@@ -40,7 +45,7 @@ pub fn extract_rules(
     });
     let mut rules = Vec::new();
     for row in rows {
-        for pieces in split_at_gaps(ink, &row.boxes) {
+        for pieces in split_at_gaps(ink, original_darkness, &row.boxes) {
             if let Some(rule) = join_pieces(ink, pieces) {
                 pieces
                     .iter()
@@ -58,18 +63,22 @@ fn is_dot(piece: &PixelBox) -> bool {
     piece.width() < MIN_RULE_LENGTH
 }
 
-fn split_at_gaps<'a>(ink: &Ink, pieces: &'a [PixelBox]) -> Vec<&'a [PixelBox]> {
+fn split_at_gaps<'a>(
+    ink: &Ink,
+    original_darkness: &GrayImage,
+    pieces: &'a [PixelBox],
+) -> Vec<&'a [PixelBox]> {
     let gaps = list_gaps(pieces);
     let widths = gaps
         .iter()
-        .map(|&gap| measure_blank_width(ink, gap))
+        .map(|&gap| measure_blank_width(original_darkness, gap))
         .collect_vec();
     let max_dot_gap = (find_median(widths.iter().copied()) + DOT_GAP_TOLERANCE).min(MAX_DOT_GAP);
     let is_dotted = pieces.iter().filter(|piece| is_dot(piece)).count() >= MIN_DOT_COUNT;
     let max_width = if is_dotted {
         max_dot_gap
     } else {
-        MAX_STROKE_GAP
+        MAX_DROPOUT_WIDTH
     };
     let mut joints = gaps.iter().zip(widths).map(|(&gap, width)| {
         gap.width() <= MAX_STROKE_GAP || (width <= max_width && is_clear_above(ink, gap))
@@ -92,11 +101,11 @@ fn list_gaps(pieces: &[PixelBox]) -> Vec<PixelBox> {
 }
 
 /// Returns the widest stretch of `gap` that has no ink at all, not even ink too faint for the mask.
-fn measure_blank_width(ink: &Ink, gap: PixelBox) -> i32 {
-    let threshold = find_maximum(&ink.darkness, gap.expand(1)) / 3;
+fn measure_blank_width(darkness: &GrayImage, gap: PixelBox) -> i32 {
+    let threshold = find_maximum(darkness, gap.expand(1)) / 3;
     let (mut width, mut max_width) = (0, 0);
     for x in gap.columns() {
-        let mut column = get_rows(&ink.darkness, PixelBox::new(x..x + 1, gap.rows())).flatten();
+        let mut column = get_rows(darkness, PixelBox::new(x..x + 1, gap.rows())).flatten();
         width = if column.all(|&value| value <= threshold) {
             width + 1
         } else {

@@ -49,10 +49,12 @@ pub fn extract_shapes(ink: &mut Ink, background: &GrayImage) -> (Vec<PixelShape>
     }
     // Ovals precede strokes, because their flat arcs would pass for rules.
     let (mut shapes, rectangles) = outlines::extract_outlines(ink);
+    let original_darkness = ink.darkness.clone();
     let strokes = strokes::extract_strokes(ink);
     let (boxes, strokes) = outlines::extract_boxes(ink, &rectangles, strokes);
     let components = ink.find_components();
-    let (rules, components) = leaders::extract_rules(ink, strokes.horizontal, components);
+    let (rules, components) =
+        leaders::extract_rules(ink, &original_darkness, strokes.horizontal, components);
     let (graphics, glyphs) = graphics::extract_graphics(ink, components);
     for (kind, boxes) in [
         (ShapeKind::Box, boxes),

@@ -8,7 +8,9 @@ use itertools::{Itertools, iproduct};
 use super::PixelShape;
 use super::strokes::Strokes;
 use crate::lighting::Ink;
-use crate::raster::{Component, Connectivity, PixelBox, find_runs, group_runs, to_pixels};
+use crate::raster::{
+    Component, Connectivity, PixelBox, find_median, find_runs, group_runs, to_pixels,
+};
 
 /// Includes the blur around the outline.
 const OUTLINE_THICKNESS: i32 = to_pixels(2.4);
@@ -20,6 +22,8 @@ const MAX_CHECKBOX_SIDE_DIFFERENCE: i32 = to_pixels(1.2);
 const MIN_OVAL_WIDTH: i32 = to_pixels(15.0);
 const MIN_BLANK_HEIGHT: i32 = to_pixels(7.0);
 const MIN_RECTANGLE_COVERAGE: f32 = 0.92;
+/// About half of a circle's rows are within a pixel of their median width.
+const MIN_EVEN_ROW_FRACTION: f32 = 0.87;
 /// The mean error of an oval's row widths, as a fraction of its width.
 const MAX_OVAL_ERROR: f32 = 0.07;
 /// A stroke that overshoots a rectangle by more than this belongs to a table.
@@ -91,7 +95,17 @@ fn is_checkbox(hole: &Component) -> bool {
     let (width, height) = (hole.bounds.width(), hole.bounds.height());
     CHECKBOX_SIDES.contains(&width)
         && (width - height).abs() <= MAX_CHECKBOX_SIDE_DIFFERENCE
-        && is_rectangle(hole)
+        && has_even_width(hole)
+}
+
+/// Unlike coverage of the bounds, this ignores a pixel by which the hole leaks into its outline.
+fn has_even_width(hole: &Component) -> bool {
+    let widths = hole.get_row_spans().map(|span| span.length()).collect_vec();
+    let usual_width = find_median(widths.iter().copied());
+    let even_rows = widths
+        .iter()
+        .filter(|&&width| (width - usual_width).abs() <= 1);
+    even_rows.count() as f32 >= MIN_EVEN_ROW_FRACTION * widths.len() as f32
 }
 
 fn is_oval(hole: &Component) -> bool {

@@ -8,7 +8,9 @@ use curbsign_samples::photos::Camera;
 use curbsign_scan::ScannedPage;
 use itertools::Itertools;
 
-use crate::support::{BODY, CAPTION, assert_shape_at, get_text, open_photo, read_first_page};
+use crate::support::{
+    BODY, CAPTION, PROSE, assert_shape_at, get_text, list_shapes, open_photo, read_first_page,
+};
 
 const HAIRLINE: Area = Area::new(60.0, 100.0, 490.0, 0.0);
 const FIRST_UNDERSCORES: Area = Area::new(120.0, 151.0, 30.0, 0.0);
@@ -156,4 +158,17 @@ fn reads_white_heading_on_dark_banner() {
 #[test]
 fn reads_brackets_around_empty_blank() {
     assert_text("Tenant initials ( )");
+}
+
+#[test]
+fn rules_that_a_narrow_space_separates_stay_apart() {
+    let mut form_page = FormPage::default();
+    form_page.draw_paragraph(PROSE, 60.0, 90.0, 490.0, BODY);
+    for left in [300.0, 332.1, 364.2] {
+        form_page.draw_rule(left, 700.0, 30.0, Color::BLACK);
+    }
+
+    let page = read_first_page(&open_photo(form_page, &Camera::HANDHELD));
+
+    assert_eq!(list_shapes(&page, ShapeKind::HorizontalRule).len(), 3);
 }
