@@ -9,15 +9,15 @@ use rustix::process::{Pid, Signal, kill_process_group};
 use tokio::io::{AsyncReadExt, AsyncWriteExt};
 use tokio::process::{Child, Command};
 
-use super::protocol::{ERROR_EXIT_CODE, PdfWorkerError, Request};
+use super::protocol::{ERROR_EXIT_CODE, Operation, PdfWorkerError, Request};
 
 const SUBCOMMAND: &str = "pdf-worker";
 
 /// What Tesseract needs. The rest of the environment holds secrets such as the SMTP password.
 const INHERITED_VARIABLES: [&str; 3] = ["PATH", "LD_LIBRARY_PATH", "TESSDATA_PREFIX"];
 
-/// A child is short-lived and allocates page-sized buffers, so page faults are a large part of its
-/// time. These make glibc reuse freed memory and ask for huge pages. Other C libraries ignore them.
+/// Page faults are a large part of a detection's time. These make glibc reuse freed memory and ask
+/// for huge pages, which costs memory, so other work does without. Other C libraries ignore them.
 const GLIBC_TUNABLES: [&str; 4] = [
     "glibc.malloc.mmap_threshold=0x2000000",
     "glibc.malloc.trim_threshold=0x4000000",
@@ -48,7 +48,7 @@ pub(super) async fn run_request(
 async fn run_process(executable: &Path, request: &Request) -> io::Result<(ExitStatus, Vec<u8>)> {
     let mut request_line = serde_json::to_vec(request)?;
     request_line.push(b'\n');
-    let mut group = ProcessGroup::spawn(executable, &request.temporary_directory)?;
+    let mut group = ProcessGroup::spawn(executable, request)?;
     let (Some(mut stdin), Some(mut stdout)) =
         (group.leader.stdin.take(), group.leader.stdout.take())
     else {
@@ -68,16 +68,20 @@ struct ProcessGroup {
 }
 
 impl ProcessGroup {
-    fn spawn(executable: &Path, temporary_directory: &Path) -> io::Result<Self> {
+    fn spawn(executable: &Path, request: &Request) -> io::Result<Self> {
         let variables = INHERITED_VARIABLES
             .iter()
             .filter_map(|&name| Some((name, std::env::var_os(name)?)));
+        let is_detection = matches!(
+            request.operation,
+            Operation::Detect { .. } | Operation::DetectUpload { .. }
+        );
         let leader = Command::new(executable)
             .arg(SUBCOMMAND)
             .env_clear()
             .envs(variables)
-            .env("GLIBC_TUNABLES", GLIBC_TUNABLES.join(":"))
-            .env("TMPDIR", temporary_directory)
+            .envs(is_detection.then(|| ("GLIBC_TUNABLES", GLIBC_TUNABLES.join(":"))))
+            .env("TMPDIR", &request.temporary_directory)
             .stdin(Stdio::piped())
             .stdout(Stdio::piped())
             .process_group(0)
