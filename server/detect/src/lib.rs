@@ -12,10 +12,11 @@ mod output;
 mod page;
 mod page_text;
 mod roles;
+mod rotations;
 mod source;
 mod spatial;
 
-use curbsign_pdf::{PageRotations, ParsedPdf, Rotation, Widget};
+use curbsign_pdf::{ParsedPdf, Widget};
 use itertools::Itertools;
 use rayon::prelude::*;
 
@@ -23,7 +24,6 @@ pub use detection::{Detection, DetectionReport, FieldType, Role};
 pub use error::DetectError;
 use page::Page;
 pub use page_text::extract_page_text;
-use source::PageSource;
 
 /// Finds the empty fields from the 1-based `first_page` on.
 pub fn detect_fields(
@@ -43,28 +43,8 @@ pub fn detect_fields(
         .collect();
     let mut fields = classify::classify_blanks(&pages);
     let identities = roles::assign_roles(&mut fields, &pages);
-    let detections = output::create_detections(&fields, &identities, &pages, &sources, first_page);
     Ok(DetectionReport {
-        rotations: list_rotations(&sources, &detections, first_page),
-        detections,
+        detections: output::create_detections(&fields, &identities, &pages, &sources, first_page),
+        rotations: rotations::list_rotations(&sources, &fields, first_page),
     })
-}
-
-/// A page is rotated only on evidence: legible text, or a field whose caption was read.
-fn list_rotations(
-    sources: &[PageSource],
-    detections: &[Detection],
-    first_page: u32,
-) -> PageRotations {
-    let has_field = |page: u32| detections.iter().any(|detection| detection.page == page);
-    (first_page..)
-        .zip(sources)
-        .filter_map(|(page, source)| match source {
-            PageSource::Scanned(scanned) if scanned.is_upright || has_field(page) => {
-                Some((page, scanned.rotation))
-            }
-            _ => None,
-        })
-        .filter(|&(_, rotation)| rotation != Rotation::NONE)
-        .collect()
 }

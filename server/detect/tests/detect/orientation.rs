@@ -12,6 +12,17 @@ use curbsign_samples::photos::{Camera, photograph_form};
 use crate::sketch::create_pdf;
 
 const RIGHT_TURN: Rotation = Rotation::from_quarter_turns(1);
+const SIGNATURE_WIDGET: Widget = Widget {
+    page: 1,
+    rect: Rect {
+        x: 0.1,
+        y: 0.2,
+        w: 0.04,
+        h: 0.3,
+    },
+    kind: WidgetKind::Signature,
+    is_filled: false,
+};
 
 fn create_report(pdf: Vec<u8>, widgets: &[Widget]) -> DetectionReport {
     detect_fields(&ParsedPdf::open(pdf).unwrap(), widgets, 1).unwrap()
@@ -64,6 +75,13 @@ fn sideways_picture_without_legible_text_is_not_rotated() {
 }
 
 #[test]
+fn signature_widget_is_no_evidence_of_orientation() {
+    let report = create_report(turn_right(create_grainy_scan()), &[SIGNATURE_WIDGET]);
+
+    assert_eq!(report.rotations, PageRotations::new());
+}
+
+#[test]
 fn upright_devanagari_is_not_taken_for_upside_down_latin() {
     let line = "खरीदार इस अनुबंध की शर्तों के अनुसार विक्रेता से संपत्ति खरीदने के लिए सहमत है और जमा राशि का भुगतान करेगा\n";
     let mark = Mark {
@@ -96,21 +114,8 @@ fn boxes_are_in_the_coordinates_of_the_page_as_uploaded() {
 
 #[test]
 fn widget_on_a_sideways_page_keeps_its_position() {
-    let rect = Rect {
-        x: 0.1,
-        y: 0.2,
-        w: 0.04,
-        h: 0.3,
-    };
-    let widget = Widget {
-        page: 1,
-        rect,
-        kind: WidgetKind::Signature,
-        is_filled: false,
-    };
+    let report = create_report(turn_right(create_pdf("TEXT\nTEXT")), &[SIGNATURE_WIDGET]);
 
-    let report = create_report(turn_right(create_pdf("TEXT\nTEXT")), &[widget]);
-
-    let actual = report.detections[0].rect;
-    assert!((actual.x - rect.x).hypot(actual.y - rect.y) < 0.01);
+    let (actual, expected) = (report.detections[0].rect, SIGNATURE_WIDGET.rect);
+    assert!((actual.x - expected.x).hypot(actual.y - expected.y) < 0.01);
 }
