@@ -67,5 +67,9 @@ pub async fn load_rotated_pdf(
 ) -> anyhow::Result<Vec<u8>> {
     let pdf = tokio::fs::read(get_file_path(context, &document.id, &document.source_key)).await?;
     let rotations = list_rotations(context.database.reader(), &document.id).await?;
+    // Under load the low-priority threads have a queue, which most documents need not join.
+    if rotations.is_empty() {
+        return Ok(pdf);
+    }
     Ok(spawn_low_priority(move || rotate_pages(pdf, &rotations)).await??)
 }

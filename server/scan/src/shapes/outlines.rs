@@ -98,7 +98,7 @@ fn is_checkbox(hole: &Component) -> bool {
         && has_even_width(hole)
 }
 
-/// Unlike coverage of the bounds, this ignores a pixel by which the hole leaks into its outline.
+/// Unlike coverage of the bounds, this ignores a pixel by which `hole` extends into its outline.
 fn has_even_width(hole: &Component) -> bool {
     let widths = hole.get_row_spans().map(|span| span.length()).collect_vec();
     let usual_width = find_median(widths.iter().copied());
